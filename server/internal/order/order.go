@@ -1,0 +1,63 @@
+// Package order stores the orders that the lab publishes and serves them to their owners and guests.
+package order
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"aclara.mx/server/internal/api"
+)
+
+// Order is a row of the orders table. PatientID and ForPersonID are nil while it is unlinked.
+type Order struct {
+	ID                string
+	Folio             string
+	Revision          int64
+	BodyHash          []byte
+	AccessCodeHash    string
+	AccessCodeVersion int
+	PatientID         *uuid.UUID
+	ForPersonID       *uuid.UUID
+	PersonName        string
+	BirthDate         time.Time
+	BranchID          string
+	OrderedAt         time.Time
+	HasResult         bool
+	StudySummaries    []StudySummary `gorm:"serializer:json"`
+	Studies           []Study        `gorm:"serializer:json"`
+}
+
+// StudySummary is the part of a study that the order list shows.
+type StudySummary struct {
+	StudyID     string          `json:"studyId"`
+	Status      api.StudyStatus `json:"status"`
+	CorrectedAt *time.Time      `json:"correctedAt,omitempty"`
+}
+
+// Study is one study of an order. Its Result is empty unless the study is ready.
+type Study struct {
+	StudySummary
+	Result
+
+	StatusHistory    []api.StatusChange `json:"statusHistory"`
+	StatusNote       *string            `json:"statusNote,omitempty"`
+	UpdatedAt        time.Time          `json:"updatedAt"`
+	EstimatedReadyAt *time.Time         `json:"estimatedReadyAt,omitempty"`
+}
+
+// Result is what the lab releases when it validates a study.
+type Result struct {
+	ResultFileKey *string           `json:"resultFileKey,omitempty"`
+	ImageSeries   []api.ImageItem   `json:"imageSeries,omitempty"`
+	Values        []api.ResultValue `json:"values,omitempty"`
+}
+
+// IsReady reports whether the study's result may be served.
+func (s StudySummary) IsReady() bool {
+	return isReadyStatus(s.Status)
+}
+
+func isReadyStatus(status api.StudyStatus) bool {
+	return status == api.StudyStatusValidated || status == api.StudyStatusDelivered
+}
