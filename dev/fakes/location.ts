@@ -1,0 +1,3 @@
+import type {LocationService} from '../../src/services/location';
+
+export class FakeLocationService implements LocationService {}

@@ -1,0 +1,87 @@
+import {
+  configureStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {persistStore} from 'redux-persist';
+import createSagaMiddleware, {END} from 'redux-saga';
+import {ApiClient} from '../api/apiClient';
+import {baseApi} from '../api/baseApi';
+import type {Services} from '../services';
+import type {StoreContext} from './context';
+import {subscribeToDeviceEvents} from './lifecycle';
+import {createRootReducer, type RootState} from './rootReducer';
+import {rootSaga} from './rootSaga';
+import {signedOut} from './sessionActions';
+import {selectIsSignedIn} from './sessionSlice';
+
+const INSTALLATION_MARKER_KEY = 'isInstalled';
+
+export type AppDispatch = ThunkDispatch<RootState, StoreContext, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  StoreContext,
+  UnknownAction
+>;
+
+export interface AppStore {
+  dispatch: AppDispatch;
+  getState(): RootState;
+  subscribe(listener: () => void): () => void;
+}
+
+/** The iOS keychain survives an uninstall, and unencrypted storage does not. */
+async function clearSecretsOnFirstLaunch(services: Services): Promise<void> {
+  const {keyValueStorage, secureStorage} = services;
+  if ((await keyValueStorage.getItem(INSTALLATION_MARKER_KEY)) === null) {
+    await secureStorage.clear();
+    await keyValueStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
+  }
+}
+
+/** Builds the store, restores what earlier launches stored, and starts the sagas. */
+export async function createStore(services: Services) {
+  const apiClient = new ApiClient(services, {
+    onSessionExpired: () => store.dispatch(signedOut('expired')),
+  });
+  const context: StoreContext = {apiClient, services};
+  const sagaMiddleware = createSagaMiddleware();
+  const store = configureStore({
+    reducer: createRootReducer(services),
+    devTools: __DEV__,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: context},
+        // Both checks walk the whole cached catalog on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware, sagaMiddleware),
+  });
+
+  // A storage failure must not keep the app from opening.
+  await Promise.allSettled([
+    clearSecretsOnFirstLaunch(services),
+    services.files.clearTemporaryFiles(),
+  ]);
+  await Promise.all([
+    apiClient.restoreSession(),
+    new Promise<void>(resolve => persistStore(store, null, resolve)),
+  ]);
+  // The tokens and the patient are stored apart, and neither is usable alone.
+  const hasTokens = apiClient.getAccessToken() !== undefined;
+  const isSessionCorrupt = hasTokens !== selectIsSignedIn(store.getState());
+  if (isSessionCorrupt) {
+    store.dispatch(signedOut('expired'));
+    await Promise.allSettled([apiClient.endSession()]);
+  }
+
+  const unsubscribe = subscribeToDeviceEvents(store, services);
+  sagaMiddleware.run(rootSaga, context);
+  const stop = () => {
+    unsubscribe();
+    store.dispatch(END);
+  };
+  return {store, stop};
+}
