@@ -1543,7 +1543,7 @@ components:
           description: Required when the order is created, and ignored afterwards.
           allOf: [{$ref: '#/components/schemas/CodeText'}]
         patientId: {type: string, format: uuid, description: The account that owns the order. When absent an existing link is kept.}
-        forPersonId: {type: string, format: uuid, description: The patient or one of their dependents. Defaults to `patientId`.}
+        forPersonId: {type: string, format: uuid, description: "The patient or one of their dependents. Defaults to the order's current person, or else to `patientId`."}
         personName: {$ref: '#/components/schemas/PersonName'}
         birthDate: {type: string, format: date}
         branchId: {$ref: '#/components/schemas/LabIdentifier'}
