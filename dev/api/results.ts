@@ -1,0 +1,6 @@
+import type {FakeApiServer} from './server';
+
+/** Registers the area's routes, and returns the data that tests arrange and inspect. */
+export function registerResultsRoutes(_server: FakeApiServer) {
+  return {};
+}
