@@ -7,3 +7,9 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+// Every test starts on a Monday at 09:00 in Mexico City, with no timer left from the one before.
+beforeEach(() => {
+  jest.clearAllTimers();
+  jest.setSystemTime(new Date('2027-01-11T15:00:00Z'));
+});

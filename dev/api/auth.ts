@@ -50,5 +50,7 @@ export function registerAuthRoutes(server: FakeApiServer): void {
   server.handle('signOut', () => sessions.revokeSessions());
   server.handle('signOutAllDevices', () => sessions.revokeSessions());
   server.handle('getPatient', ({patient}) => patient);
-  server.handle('getFileLink', ({params}) => server.files.createLink(params.key));
+  server.handle('getFileLink', ({params}) =>
+    server.files.createLink(params.key),
+  );
 }

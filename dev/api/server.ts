@@ -32,7 +32,10 @@ function waitForTimeout(config: InternalAxiosRequestConfig): Promise<never> {
   );
 }
 
-function createFailure(failure: Failure, details?: ProblemDetails): Interceptor {
+function createFailure(
+  failure: Failure,
+  details?: ProblemDetails,
+): Interceptor {
   return async (runHandler, config) => {
     switch (failure) {
       case 'offline':
@@ -54,7 +57,8 @@ export class FakeApiServer {
   readonly sessions = new FakeSessions();
   private readonly handlers = new Map<OperationId, RouteHandler<any>>();
   private readonly requests: {id: OperationId; request: unknown}[] = [];
-  private readonly interceptors: {id: OperationId; intercept: Interceptor}[] = [];
+  private readonly interceptors: {id: OperationId; intercept: Interceptor}[] =
+    [];
 
   /** Sets the handler of an operation, replacing any earlier one. */
   handle<Id extends OperationId>(id: Id, handler: RouteHandler<Id>): void {
