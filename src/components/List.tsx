@@ -1,0 +1,78 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type {ReactNode, Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {sizes, spacing, useTheme} from '../theme';
+import {IsScrollingScreenContext} from './Screen';
+import {useBottomInset} from './useBottomInset';
+import {useRefreshControl} from './useRefreshControl';
+
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  ref?: Ref<FlashListRef<Item>>;
+  header?: ReactNode;
+  footer?: ReactNode;
+  onRefresh?: () => unknown;
+  isLoadingMore?: boolean;
+  hasFloatingButton?: boolean;
+}
+
+/** A virtualized list of cards, for a `Screen` with `scroll={false}`. */
+export function List<Item>({
+  header,
+  footer,
+  onRefresh,
+  isLoadingMore,
+  hasFloatingButton,
+  ...props
+}: ListProps<Item>) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom =
+    useBottomInset() + (hasFloatingButton ? sizes.control + spacing.xl : 0);
+
+  return (
+    <IsScrollingScreenContext value={true}>
+      <FlashList
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        // FlashList would otherwise scroll past rows that are added at the top.
+        maintainVisibleContentPosition={{disabled: true}}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponent={
+          header ? <View style={styles.header}>{header}</View> : null
+        }
+        ListFooterComponent={
+          <View style={[styles.footer, {paddingBottom}]}>
+            {isLoadingMore && (
+              <ActivityIndicator
+                aria-label={t('common.loading')}
+                color={colors.primary}
+              />
+            )}
+            {footer}
+          </View>
+        }
+        {...props}
+      />
+    </IsScrollingScreenContext>
+  );
+}
+
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  content: {padding: spacing.lg},
+  header: {gap: spacing.md, paddingBottom: spacing.md},
+  footer: {gap: spacing.md, paddingTop: spacing.md},
+  separator: {height: spacing.md},
+});

@@ -1,0 +1,35 @@
+import {Switch} from 'react-native';
+
+import {useTheme} from '../theme';
+import {ListRow, type ListRowProps} from './ListRow';
+
+interface SwitchRowProps
+  extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  disabled,
+  ...props
+}: SwitchRowProps) {
+  const {colors} = useTheme();
+  return (
+    <ListRow
+      {...props}
+      trailing={
+        <Switch
+          aria-label={props.title}
+          hitSlop={12}
+          disabled={disabled}
+          value={value}
+          onValueChange={onChange}
+          thumbColor={colors.white}
+          trackColor={{false: colors.textSecondary, true: colors.accent}}
+        />
+      }
+    />
+  );
+}

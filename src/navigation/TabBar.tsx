@@ -1,0 +1,80 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Icon, Text, Touchable} from '../components';
+import {createStyles, spacing} from '../theme';
+import type {TabRoutes} from './types';
+
+const ICONS = {
+  Studies: 'flask',
+  Appointments: 'calendar',
+  Results: 'document-text',
+  Branches: 'location',
+  More: 'grid',
+} as const;
+
+/** Sizes each tab by its label, since equal widths would truncate "Appointments". */
+export function TabBar({state, navigation, insets}: BottomTabBarProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const label = t(`common.tabs.${name}`);
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primaryText' : 'textSecondary';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => {
+              // `useScrollToTop` listens for this event.
+              navigation.emit({
+                type: 'tabPress',
+                target: route.key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(name);
+            }}
+            style={styles.tab}>
+            <Icon
+              name={isSelected ? ICONS[name] : `${ICONS[name]}-outline`}
+              size={24}
+              color={color}
+            />
+            <Text
+              variant="caption"
+              weight="medium"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+}));
