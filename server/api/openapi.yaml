@@ -1229,6 +1229,7 @@ components:
         priceMXN: {$ref: '#/components/schemas/Amount'}
         requiresAppointment: {type: boolean}
         active: {type: boolean}
+        featuredRank: {type: integer, minimum: 1, maximum: 1000, description: Studies with a rank lead the catalog in ascending order. The rest follow by name.}
         synonyms:
           type: array
           maxItems: 50
