@@ -26,20 +26,20 @@ CREATE TABLE dependents (
     relation   text NOT NULL,
     created_at timestamptz NOT NULL
 );
-CREATE INDEX dependents_patient_id_idx ON dependents (patient_id);
+CREATE INDEX dependents_patient_id_index ON dependents (patient_id);
 
--- A session is valid for as long as its row exists. Refresh tokens are signed and carry their
--- generation, so none is stored.
+-- A session is valid for as long as its row exists.
 CREATE TABLE sessions (
-    id                 uuid PRIMARY KEY,
-    patient_id         uuid NOT NULL REFERENCES patients ON DELETE CASCADE,
-    -- The newest generation that has been used.
-    refresh_generation bigint NOT NULL,
-    created_at         timestamptz NOT NULL,
-    expires_at         timestamptz NOT NULL
+    id                    uuid PRIMARY KEY,
+    patient_id            uuid NOT NULL REFERENCES patients ON DELETE CASCADE,
+    -- The ID of the last refresh token that was exchanged; NULL before the first refresh. Tokens are
+    -- signed, so the ID alone grants nothing.
+    used_refresh_token_id uuid,
+    created_at            timestamptz NOT NULL,
+    expires_at            timestamptz NOT NULL
 );
-CREATE INDEX sessions_patient_id_idx ON sessions (patient_id);
-CREATE INDEX sessions_expires_at_idx ON sessions (expires_at);
+CREATE INDEX sessions_patient_id_index ON sessions (patient_id);
+CREATE INDEX sessions_expires_at_index ON sessions (expires_at);
 
 CREATE TABLE email_codes (
     email         text NOT NULL,
@@ -54,10 +54,10 @@ CREATE TABLE email_codes (
 CREATE TABLE rate_limits (
     rule           text NOT NULL,
     -- A keyed hash, so that the table holds no email or IP address.
-    subject_hash   bytea NOT NULL,
+    subject_hash   text NOT NULL,
     attempt_count  integer NOT NULL,
     window_ends_at timestamptz NOT NULL,
-    PRIMARY KEY (rule, subject_hash)
+    PRIMARY KEY (subject_hash, rule)
 );
 
 -- +goose Down

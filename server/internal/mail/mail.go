@@ -1,0 +1,114 @@
+// Package mail sends email through SMTP, in one layout with HTML and plain-text parts.
+package mail
+
+import (
+	"context"
+	_ "embed"
+	"errors"
+	"fmt"
+	htmltemplate "html/template"
+	texttemplate "text/template"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+
+	"aclara.mx/server/internal/api"
+	"aclara.mx/server/internal/config"
+	"aclara.mx/server/internal/problem"
+)
+
+// smtpTimeout is below the 10 seconds after which the app offers a retry.
+const smtpTimeout = 8 * time.Second
+
+// ErrRecipientRejected means that the relay refuses the address permanently, so a retry is useless.
+var ErrRecipientRejected = errors.New("mail relay rejected the recipient")
+
+var (
+	//go:embed layout.html
+	htmlSource string
+	//go:embed layout.txt
+	textSource string
+
+	htmlLayout = htmltemplate.Must(htmltemplate.New("html").Parse(htmlSource))
+	textLayout = texttemplate.Must(texttemplate.New("text").Parse(textSource))
+)
+
+// Message is one email. Every field is plain text, and none may name a study or a value.
+type Message struct {
+	To         string
+	Locale     api.Locale
+	Subject    string
+	Heading    string
+	Paragraphs []string
+	// Code is optional, and appears in large type below the heading.
+	Code string
+}
+
+// Sender delivers messages to the relay, on one connection each.
+type Sender struct {
+	client *gomail.Client
+	from   string
+}
+
+// NewSender makes no connection, so the server starts while the relay is down.
+func NewSender(settings config.SMTP) (*Sender, error) {
+	options := []gomail.Option{gomail.WithPort(settings.Port), gomail.WithTimeout(smtpTimeout)}
+	switch settings.TLS {
+	case config.SMTPImplicitTLS:
+		options = append(options, gomail.WithSSL())
+	case config.SMTPNoTLS:
+		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+	default:
+		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
+	}
+	if settings.Username != "" {
+		options = append(options,
+			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+			gomail.WithUsername(settings.Username),
+			gomail.WithPassword(settings.Password),
+		)
+	}
+	client, err := gomail.NewClient(settings.Host, options...)
+	if err != nil {
+		return nil, fmt.Errorf("create SMTP client: %w", err)
+	}
+	return &Sender{client: client, from: settings.From}, nil
+}
+
+// Send returns once the relay has accepted the message. A failure is ErrRecipientRejected or a 503 problem.
+func (s *Sender) Send(ctx context.Context, message Message) error {
+	email := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
+	if email.To(message.To) != nil {
+		return ErrRecipientRejected
+	}
+	email.Subject(message.Subject)
+	email.SetGenHeader("Auto-Submitted", "auto-generated")
+	err := errors.Join(
+		email.From(s.from),
+		email.SetBodyTextTemplate(textLayout, message),
+		email.AddAlternativeHTMLTemplate(htmlLayout, message),
+	)
+	if err != nil {
+		return fmt.Errorf("build email: %w", err)
+	}
+	return translateError(s.client.DialAndSendWithContext(ctx, email))
+}
+
+func translateError(err error) error {
+	if err == nil {
+		return nil
+	}
+	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
+		if sendError.Reason == gomail.ErrSMTPRcptTo && isMailboxError(sendError.ErrorCode()) {
+			return ErrRecipientRejected
+		}
+		// The text of a SendError quotes the recipient, which must stay out of the logs.
+		err = fmt.Errorf("%s: SMTP status %d", sendError.Reason, sendError.ErrorCode())
+	}
+	return problem.Unavailable("email", err)
+}
+
+// isMailboxError reports whether an SMTP status blames the address rather than the relay's setup.
+func isMailboxError(status int) bool {
+	return status == 501 || status == 550 || status == 553
+}

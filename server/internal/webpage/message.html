@@ -1,0 +1,5 @@
+{{define "content"}}
+<section class="card">
+  {{range .Data}}<p>{{.}}</p>{{end}}
+</section>
+{{end}}
