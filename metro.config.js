@@ -1,11 +1,10 @@
+const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const matchDirectory = name =>
+  new RegExp(`^${path.join(__dirname, name).replace(/\W/g, '\\$&')}[\\\\/]`);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The development server and the builds write to these while Metro watches.
+  resolver: {blockList: ['build', 'server'].map(matchDirectory)},
+});
