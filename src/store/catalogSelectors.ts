@@ -8,7 +8,8 @@ function createBodySelector<Body>(
 ) {
   return createSelector(
     (state: {catalog: CatalogState}) => state.catalog[resource],
-    response => (isValid(response?.body) ? response.body : undefined),
+    response =>
+      response && isValid(response.body) ? response.body : undefined,
   );
 }
 

@@ -1,1 +1,82 @@
-export const branches = {};
+export const branches = {
+  title: 'Branches',
+  searchLabel: 'Search branches',
+  searchPlaceholder: 'Search by city or area',
+  nearest: 'Nearest',
+  showOnMap: 'Show {{name}} on the map',
+  opening: {
+    open: 'Open',
+    closed: 'Closed',
+    allDay: '24 hours',
+    closesAt: 'closes at {{time}}',
+    opensToday: 'opens at {{time}}',
+    opensTomorrow: 'opens tomorrow at {{time}}',
+    opensOn: 'opens {{weekday}} at {{time}}',
+  },
+  weekdays: {
+    monday: 'Monday',
+    tuesday: 'Tuesday',
+    wednesday: 'Wednesday',
+    thursday: 'Thursday',
+    friday: 'Friday',
+    saturday: 'Saturday',
+    sunday: 'Sunday',
+  },
+  location: {
+    requestable: {
+      message: 'Find the nearest one. Your location stays on your phone.',
+      action: 'Use my location',
+    },
+    denied: {
+      message: 'Without your location, we sort them by name.',
+      action: 'Use my location',
+    },
+    blocked: {
+      message: 'Your location is turned off. You can search by city.',
+      action: 'Open settings',
+    },
+    timeout: {
+      message: 'Finding you took too long. You can search by city.',
+      action: 'Try again',
+    },
+    unavailable: {
+      message: 'We couldn’t find you. Check that location is turned on.',
+      action: 'Try again',
+    },
+    locating: 'Finding your location…',
+  },
+  map: {
+    label: 'Map of branches',
+    pin: 'Marker for {{name}}',
+    cluster: 'Zoom to {{count}} branches',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    yourLocation: 'Your location',
+    credits: '© GeoNames · Natural Earth',
+  },
+  empty: {
+    title: 'No branches yet',
+    message: 'The lab will publish them soon.',
+  },
+  noMatches: {
+    title: 'We found no branches there',
+    message: 'Try another city or area.',
+    showAll: 'See all branches',
+  },
+  detail: {
+    title: 'Branch',
+    distance: '{{distance}} from you',
+    call: 'Call',
+    hours: 'Hours',
+    today: '{{weekday}} (today)',
+    localTime: 'In {{city}} local time.',
+    closedDates: 'Closed: {{dates}}.',
+    services: 'Services',
+    book: 'Book here',
+    notFoundTitle: 'This branch is no longer available',
+    notFoundMessage: 'Look for another one near you.',
+  },
+  routeWithWaze: 'Route with Waze',
+  routeWithGoogleMaps: 'Route with Google Maps',
+  linkFailed: 'We couldn’t open it on this phone.',
+};

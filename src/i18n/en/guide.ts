@@ -1,1 +1,37 @@
-export const guide = {};
+export const guide = {
+  title: 'Health guide',
+  searchLabel: 'Search articles',
+  searchPlaceholder: 'Search fasting, cholesterol…',
+  topicFilter: 'Topic',
+  readingTime: '{{count}} min read',
+  empty: {
+    title: 'No articles yet',
+    message: 'The lab is preparing its guide. Check back soon.',
+  },
+  noMatches: {
+    title: 'We found no articles',
+    message: 'Try another word or another topic.',
+    showAll: 'See all articles',
+  },
+  article: {
+    source: 'Source: {{source}}',
+    updatedAt: 'Updated on {{date}}',
+    disclaimer: 'This information does not replace a visit to your doctor.',
+    relatedStudies: 'Related studies',
+    notFoundTitle: 'This article is no longer available',
+    notFoundMessage: 'There are more topics in the health guide.',
+  },
+  certifications: {
+    title: 'Certifications and contact',
+    heading: 'Certifications',
+    national: 'National',
+    international: 'International',
+    validUntil: 'Valid until {{date}}',
+    expiredOn: 'Expired on {{date}}',
+    none: 'The lab has not published its certifications yet.',
+    email: 'Send an email',
+    address: 'Address',
+    emptyTitle: 'No information yet',
+    emptyMessage: 'In the meantime, you can call any branch.',
+  },
+};

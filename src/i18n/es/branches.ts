@@ -1,1 +1,82 @@
-export const branches = {};
+export const branches = {
+  title: 'Sucursales',
+  searchLabel: 'Buscar sucursales',
+  searchPlaceholder: 'Busca por ciudad o colonia',
+  nearest: 'Más cercana',
+  showOnMap: 'Ver {{name}} en el mapa',
+  opening: {
+    open: 'Abierto',
+    closed: 'Cerrado',
+    allDay: 'las 24 horas',
+    closesAt: 'cierra a las {{time}}',
+    opensToday: 'abre a las {{time}}',
+    opensTomorrow: 'abre mañana a las {{time}}',
+    opensOn: 'abre el {{weekday}} a las {{time}}',
+  },
+  weekdays: {
+    monday: 'lunes',
+    tuesday: 'martes',
+    wednesday: 'miércoles',
+    thursday: 'jueves',
+    friday: 'viernes',
+    saturday: 'sábado',
+    sunday: 'domingo',
+  },
+  location: {
+    requestable: {
+      message: 'Encuentra la más cercana. Tu ubicación no sale de tu teléfono.',
+      action: 'Usar mi ubicación',
+    },
+    denied: {
+      message: 'Sin tu ubicación, las ordenamos por nombre.',
+      action: 'Usar mi ubicación',
+    },
+    blocked: {
+      message: 'Tu ubicación está desactivada. Puedes buscar por ciudad.',
+      action: 'Abrir ajustes',
+    },
+    timeout: {
+      message: 'Tu ubicación tardó demasiado. Puedes buscar por ciudad.',
+      action: 'Reintentar',
+    },
+    unavailable: {
+      message: 'No pudimos ubicarte. Revisa que la ubicación esté encendida.',
+      action: 'Reintentar',
+    },
+    locating: 'Buscando tu ubicación…',
+  },
+  map: {
+    label: 'Mapa de sucursales',
+    pin: 'Marcador de {{name}}',
+    cluster: 'Acercar a {{count}} sucursales',
+    zoomIn: 'Acercar el mapa',
+    zoomOut: 'Alejar el mapa',
+    yourLocation: 'Tu ubicación',
+    credits: '© GeoNames · Natural Earth',
+  },
+  empty: {
+    title: 'Aún no hay sucursales',
+    message: 'El laboratorio las publicará pronto.',
+  },
+  noMatches: {
+    title: 'No encontramos sucursales ahí',
+    message: 'Prueba con otra ciudad o colonia.',
+    showAll: 'Ver todas las sucursales',
+  },
+  detail: {
+    title: 'Sucursal',
+    distance: 'A {{distance}} de ti',
+    call: 'Llamar',
+    hours: 'Horario',
+    today: '{{weekday}} (hoy)',
+    localTime: 'En la hora local de {{city}}.',
+    closedDates: 'Cerrado: {{dates}}.',
+    services: 'Servicios',
+    book: 'Agendar aquí',
+    notFoundTitle: 'Esta sucursal ya no está disponible',
+    notFoundMessage: 'Busca otra cerca de ti.',
+  },
+  routeWithWaze: 'Ruta con Waze',
+  routeWithGoogleMaps: 'Ruta con Google Maps',
+  linkFailed: 'No pudimos abrirlo en este teléfono.',
+};

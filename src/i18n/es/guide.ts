@@ -1,1 +1,37 @@
-export const guide = {};
+export const guide = {
+  title: 'Guía de salud',
+  searchLabel: 'Buscar artículos',
+  searchPlaceholder: 'Busca ayuno, colesterol…',
+  topicFilter: 'Tema',
+  readingTime: '{{count}} min de lectura',
+  empty: {
+    title: 'Aún no hay artículos',
+    message: 'El laboratorio está preparando su guía. Vuelve pronto.',
+  },
+  noMatches: {
+    title: 'No encontramos artículos',
+    message: 'Prueba con otra palabra o con otro tema.',
+    showAll: 'Ver todos los artículos',
+  },
+  article: {
+    source: 'Fuente: {{source}}',
+    updatedAt: 'Actualizado el {{date}}',
+    disclaimer: 'Esta información no sustituye la consulta con tu médico.',
+    relatedStudies: 'Estudios relacionados',
+    notFoundTitle: 'Este artículo ya no está disponible',
+    notFoundMessage: 'Hay más temas en la guía de salud.',
+  },
+  certifications: {
+    title: 'Certificaciones y contacto',
+    heading: 'Certificaciones',
+    national: 'Nacional',
+    international: 'Internacional',
+    validUntil: 'Vigente hasta el {{date}}',
+    expiredOn: 'Venció el {{date}}',
+    none: 'El laboratorio aún no publica sus certificaciones.',
+    email: 'Escribir un correo',
+    address: 'Dirección',
+    emptyTitle: 'Aún no hay información',
+    emptyMessage: 'Mientras tanto, puedes llamar a cualquier sucursal.',
+  },
+};

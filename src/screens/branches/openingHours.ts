@@ -1,4 +1,4 @@
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import {formatInTimeZone} from 'date-fns-tz';
 import type {Branch, WeeklyHours} from '../../api/types.generated';
 
 export type Weekday = keyof WeeklyHours;

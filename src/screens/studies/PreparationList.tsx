@@ -1,0 +1,77 @@
+import {useTranslation} from 'react-i18next';
+
+import {Column, Icon, Row, Text, type IconName} from '../../components';
+import {mergePreparation, type StudyPreparation} from './preparation';
+import {RESTRICTION_ICONS} from './studyIcons';
+
+interface PreparationListProps {
+  /** Already localized. */
+  studies: readonly StudyPreparation[];
+  /** Precedes the fast's standard detail, for example with its start time. */
+  fastingDetail?: string;
+}
+
+/** The steps that prepare for all `studies`, to place inside a `Card`. */
+export function PreparationList({
+  studies,
+  fastingDetail,
+}: PreparationListProps) {
+  const {t} = useTranslation();
+  const {fastingHours, restrictions, notes} = mergePreparation(studies);
+  const needsFast = fastingHours > 0;
+
+  if (!needsFast && restrictions.length === 0 && notes.length === 0) {
+    return (
+      <Step
+        icon="checkmark-circle-outline"
+        title={t('studies.preparation.noneTitle')}
+        detail={t('studies.preparation.noneDetail')}
+      />
+    );
+  }
+  return (
+    <Column gap="md">
+      {needsFast && (
+        <Step
+          icon="restaurant-outline"
+          title={t('studies.preparation.fast', {count: fastingHours})}
+          detail={[fastingDetail, t('studies.preparation.water')]
+            .filter(Boolean)
+            .join(' ')}
+        />
+      )}
+      {restrictions.map(({kind, title, detail}, index) => (
+        <Step
+          key={index}
+          icon={RESTRICTION_ICONS[kind]}
+          title={title}
+          detail={detail}
+        />
+      ))}
+      {notes.map(note => (
+        <Step key={note} icon={RESTRICTION_ICONS.other} detail={note} />
+      ))}
+      {needsFast && (
+        <Text variant="caption">{t('studies.preparation.fastingCaution')}</Text>
+      )}
+    </Column>
+  );
+}
+
+interface StepProps {
+  icon: IconName;
+  title?: string;
+  detail?: string;
+}
+
+function Step({icon, title, detail}: StepProps) {
+  return (
+    <Row accessible align="flex-start">
+      <Icon name={icon} />
+      <Column fill>
+        {title ? <Text variant="bodyStrong">{title}</Text> : null}
+        {detail ? <Text variant="secondary">{detail}</Text> : null}
+      </Column>
+    </Row>
+  );
+}
