@@ -1,1 +1,9 @@
-export const account = {};
+export const account = {
+  personPicker: {
+    title: 'Who is it for?',
+    self: 'For me',
+    unknown: 'A family member',
+    signIn: 'Sign in to choose a family member',
+  },
+  dependents: {add: 'Add family member'},
+};

@@ -32,7 +32,7 @@ export const common = {
   offline: {
     title: 'You are offline',
     message: 'Check your internet to continue.',
-    lastUpdated: 'Last updated: {{time}}',
+    lastUpdated: 'Last updated: {{day}}, {{time}}',
     emptyTitle: 'You need internet to see this',
     emptyMessage: 'We will load it as soon as you reconnect.',
   },

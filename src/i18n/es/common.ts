@@ -32,7 +32,7 @@ export const common = {
   offline: {
     title: 'Sin conexión',
     message: 'Revisa tu internet para continuar.',
-    lastUpdated: 'Última actualización: {{time}}',
+    lastUpdated: 'Última actualización: {{day}}, {{time}}',
     emptyTitle: 'Necesitas internet para ver esto',
     emptyMessage: 'Lo cargaremos en cuanto vuelvas a conectarte.',
   },
