@@ -27,12 +27,12 @@ CREATE TABLE orders (
     access_code_hash    text NOT NULL,
     -- Guest tokens carry this number, so incrementing it ends their sessions.
     access_code_version integer NOT NULL,
-    patient_id          uuid REFERENCES patients (id),
+    patient_id          uuid CONSTRAINT orders_patient_id_fkey REFERENCES patients (id),
     -- Not a foreign key: the orders of a deleted dependent keep their own person ID.
     for_person_id       uuid,
     person_name         text NOT NULL,
     birth_date          date NOT NULL,
-    branch_id           text NOT NULL,
+    branch_id           text NOT NULL REFERENCES branches (id),
     ordered_at          timestamptz NOT NULL,
     -- Derived from studies, so that the list and the access log need not decompress it.
     has_result          boolean NOT NULL,

@@ -2,6 +2,7 @@
 package order
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,7 +17,7 @@ type Order struct {
 	Revision          int64
 	BodyHash          []byte
 	AccessCodeHash    string
-	AccessCodeVersion int
+	AccessCodeVersion int64
 	PatientID         *uuid.UUID
 	ForPersonID       *uuid.UUID
 	PersonName        string
@@ -44,6 +45,9 @@ type Study struct {
 	StatusNote       *string            `json:"statusNote,omitempty"`
 	UpdatedAt        time.Time          `json:"updatedAt"`
 	EstimatedReadyAt *time.Time         `json:"estimatedReadyAt,omitempty"`
+	// ResultHash identifies the last result released. It outlives a withdrawal, so that the next
+	// result counts as a correction.
+	ResultHash []byte `json:"resultHash,omitempty"`
 }
 
 // Result is what the lab releases when it validates a study.
@@ -56,6 +60,29 @@ type Result struct {
 // IsReady reports whether the study's result may be served.
 func (s StudySummary) IsReady() bool {
 	return isReadyStatus(s.Status)
+}
+
+// findStudy returns the zero Study when the order has none with studyID.
+func (o *Order) findStudy(studyID string) Study {
+	for _, study := range o.Studies {
+		if study.StudyID == studyID {
+			return study
+		}
+	}
+	return Study{}
+}
+
+func (o *Order) isOwnedBy(patientID uuid.UUID) bool {
+	return o.PatientID != nil && *o.PatientID == patientID
+}
+
+func (o *Order) setStudies(studies []Study) {
+	o.Studies = studies
+	o.StudySummaries = make([]StudySummary, len(studies))
+	for index, study := range studies {
+		o.StudySummaries[index] = study.StudySummary
+	}
+	o.HasResult = slices.ContainsFunc(o.StudySummaries, StudySummary.IsReady)
 }
 
 func isReadyStatus(status api.StudyStatus) bool {
