@@ -1,1 +1,139 @@
-export const results = {};
+export const results = {
+  title: 'My results',
+  personFilter: 'Filter by person',
+  addWithFolio: 'Add a study with its folio',
+  viewWithFolio: 'Consult results with folio',
+  moreStudies: '{{name}} +{{count}}',
+  moreStudiesLabel_one: '{{name}} and {{count}} more study',
+  moreStudiesLabel_other: '{{name}} and {{count}} more studies',
+  empty: {
+    title: 'No studies yet',
+    personTitle: 'No studies for {{name}} yet',
+    message:
+      'After you visit a branch, you can follow your studies and see your results here.',
+    personMessage:
+      'After they visit a branch, you can follow their studies and see their results here.',
+    action: 'Explore studies',
+  },
+  signedOut: {
+    title: 'Your results, all in one place',
+    message: 'Sign in to follow your studies and your family’s.',
+  },
+  badge: {
+    registered: 'Registered',
+    sample_taken: 'Sample taken',
+    in_process: 'In process',
+    validated: 'Ready',
+    delivered: 'Ready',
+    corrected: 'Corrected',
+    partly_ready: '{{readyCount}} of {{studyCount}} ready',
+    sample_rejected: 'New sample',
+    cancelled: 'Cancelled',
+    withdrawn: 'Withdrawn',
+  },
+  status: {
+    registered: 'Registered',
+    sample_taken: 'Sample taken',
+    in_process: 'In process',
+    validated: 'Validated',
+    delivered: 'Delivered',
+    corrected: 'Corrected',
+    sample_rejected: 'Sample rejected',
+    cancelled: 'Cancelled',
+    withdrawn: 'Result withdrawn',
+  },
+  step: {
+    done: 'completed',
+    current: 'current step',
+    pending: 'pending',
+    interrupted: 'stopped',
+  },
+  order: {
+    title: 'Order',
+    titleWithFolio: 'Order {{folio}}',
+    statusTime: '{{status}} {{day}}, {{time}}',
+    estimate: 'Expected {{day}}',
+    open: 'Open results',
+    pending: 'In process',
+    callBranch: 'Call the branch',
+    shareWithDoctor: 'Share with your doctor',
+    shareWithDoctorHint: 'A link that you can turn off at any time',
+    missingTitle: 'We couldn’t find this order',
+    missingMessage:
+      'It is no longer in your account. If you have the receipt, you can consult it with its folio.',
+  },
+  interruption: {
+    sample_rejected: {
+      title: 'We need a new sample',
+      message: 'We couldn’t analyze the last one. Call us to arrange another.',
+    },
+    cancelled: {
+      title: 'This study was cancelled',
+      message: 'It will have no result. If you didn’t expect this, call us.',
+    },
+    withdrawn: {
+      title: 'We withdrew this result',
+      message:
+        'Don’t use the earlier version. If you already shared it, let your doctor know.',
+    },
+  },
+  result: {
+    title: 'Result',
+    studySwitcher: 'Studies in this order',
+    report: 'PDF report',
+    values: 'Values',
+    reportLabel: 'PDF report of {{name}}',
+    viewImages: 'View images',
+    imageCount_one: '{{count}} image',
+    imageCount_other: '{{count}} images',
+    correctedTitle: 'Corrected on {{date}}',
+    correctedMessage: 'This version replaces the earlier one.',
+    criticalTitle: 'There is a critical value',
+    viewValues: 'View values',
+  },
+  document: {
+    page: '{{pageNumber}} of {{pageCount}}',
+    pageLabel: 'Page {{pageNumber}} of {{pageCount}}',
+    unreadableTitle: 'We couldn’t show the PDF',
+    unreadableMessage: 'Try again, or download it to open it in another app.',
+    saved: {
+      ios: 'Saved to Files, in the Aclara folder',
+      android: 'Saved to Downloads',
+    },
+    saveFailed: 'We couldn’t save the file. Check your phone’s free space.',
+    shareFailed: 'We couldn’t share the file. Please try again.',
+  },
+  guest: {
+    subtitle: 'Folio access, until {{time}}',
+    expiredTitle: 'Your access has ended',
+    expiredMessage:
+      'To protect your results, it lasts 30 minutes. Enter your folio and code again.',
+    expiredAction: 'Consult again',
+  },
+  folio: {
+    label: 'Folio',
+    codeLabel: 'Access code',
+    codeShortLabel: 'Code',
+    invalid: 'The folio has 10 letters and numbers.',
+    invalidCode: 'The code has 6 digits.',
+    receiptTitle: 'Have your receipt at hand',
+    lockedTitle: 'Too many attempts',
+    lockedMessage: 'To protect your results, you can try again in {{time}}.',
+  },
+  quick: {
+    title: 'Results with folio',
+    receiptMessage:
+      'The folio and code are at the bottom. You don’t need an account.',
+    submit: 'View results',
+  },
+  link: {
+    title: 'Add a study',
+    receiptMessage:
+      'With the folio and code at the bottom, the study stays in your account.',
+    person: 'Whose study is it?',
+    addDependent: 'It’s another family member’s',
+    viewOnly: 'Consult without adding it',
+    submit: 'Add to my account',
+    added: 'We added the study to your account',
+  },
+};
