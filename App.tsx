@@ -12,6 +12,7 @@ import {ErrorBoundary, ToastHost} from './src/components';
 import {AppProviders} from './src/context/AppProviders';
 import {LanguageSync} from './src/i18n/LanguageSync';
 import {RootNavigator} from './src/navigation/RootNavigator';
+import {AppLock} from './src/screens/auth/AppLock';
 import type {Services} from './src/services';
 import {ThemeProvider} from './src/theme';
 
@@ -31,7 +32,9 @@ export default function App({services, initialState, children}: AppProps) {
             <ErrorBoundary onError={() => services.splash.hide()}>
               <AppProviders services={services}>
                 <LanguageSync />
-                <RootNavigator initialState={initialState} />
+                <AppLock>
+                  <RootNavigator initialState={initialState} />
+                </AppLock>
                 <ToastHost />
                 {children}
               </AppProviders>

@@ -72,6 +72,7 @@ const useStyles = createStyles(({colors}) => ({
   },
   tab: {
     flexGrow: 1,
+    minWidth: '17%',
     alignItems: 'center',
     gap: 2,
     paddingTop: spacing.sm,

@@ -1,0 +1,53 @@
+import {test as base, expect} from '@playwright/test';
+
+import {
+  createAccount,
+  createClientAddressHeader,
+  signInByApi,
+  type Account,
+} from './apiClient';
+import {PreviewApp} from './previewApp';
+
+export {expect};
+export * from './apiClient';
+export * from './captureScreen';
+export * from './previewApp';
+
+interface TestFixtures {
+  app: PreviewApp;
+  /** A new patient with a complete profile. Pass it to `app.launchAs`. */
+  account: Account;
+}
+
+interface WorkerFixtures {
+  /** The patient with the sample history, which tests must not change. */
+  sampleAccount: Account;
+}
+
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  extraHTTPHeaders: ({}, provide) => provide(createClientAddressHeader()),
+
+  async page({page}, provide) {
+    const pageErrors: Error[] = [];
+    page.on('pageerror', error => pageErrors.push(error));
+    await provide(page);
+    expect(pageErrors, 'uncaught errors in the page').toEqual([]);
+  },
+
+  app: ({page}, provide) => provide(new PreviewApp(page)),
+
+  account: async ({}, provide) => provide(await createAccount()),
+
+  sampleAccount: [
+    async ({}, provide) => {
+      let account!: Account;
+      // Workers that sign in at the same moment replace each other's code.
+      await expect(async () => {
+        account = await signInByApi('ana@example.com');
+      }).toPass({timeout: 30_000});
+      await provide(account);
+    },
+    {scope: 'worker'},
+  ],
+});
