@@ -4,7 +4,8 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 // These match src/components/Logo.tsx and the theme's `header` colour, on a 48-unit grid.
-const DROP_PATH = 'M24 2C17 11 8 20.5 8 30a16 16 0 0 0 32 0C40 20.5 31 11 24 2Z';
+const DROP_PATH =
+  'M24 2C17 11 8 20.5 8 30a16 16 0 0 0 32 0C40 20.5 31 11 24 2Z';
 const CHECK_PATH = 'm16.5 30 5.5 5.5L32 24.5';
 const GRID_SIZE = 48;
 const BACKGROUND_COLOR = '#007B8E';
@@ -26,7 +27,9 @@ function drawSvg({size, logoSize, cornerRadius}, scale) {
     <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${size} ${size}"
         width="${size * scale}" height="${size * scale}">
       ${background}
-      <g transform="translate(${offset} ${offset}) scale(${logoSize / GRID_SIZE})">
+      <g transform="translate(${offset} ${offset}) scale(${
+    logoSize / GRID_SIZE
+  })">
         <mask id="check">
           <path d="${DROP_PATH}" fill="white"/>
           <path d="${CHECK_PATH}" fill="none" stroke="black" stroke-width="4"
