@@ -22,6 +22,7 @@ export const lightColors = {
   onError: '#FFFFFF',
   errorContainer: '#FDECEA',
   referenceRange: '#8FD3A8',
+  mapWater: '#BFE3EA',
   scrim: 'rgba(6, 20, 24, 0.55)',
   /** For QR codes, documents and medical images, which ignore the scheme. */
   white: '#FFFFFF',
@@ -52,6 +53,7 @@ export const darkColors: Colors = {
   onError: '#3B1C1A',
   errorContainer: '#3B1C1A',
   referenceRange: '#2F7A4D',
+  mapWater: '#0B2A31',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
