@@ -1,5 +1,9 @@
 import {Stack, Tab} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {LinkOrderScreen} from './LinkOrderScreen';
+import {OrderDetailScreen} from './OrderDetailScreen';
+import {QuickResultsScreen} from './QuickResultsScreen';
+import {ResultDetailScreen} from './ResultDetailScreen';
+import {ResultsScreen} from './ResultsScreen';
 
 export type ResultsRoutes = {
   QuickResults: undefined;
@@ -9,14 +13,14 @@ export type ResultsRoutes = {
 };
 
 export const resultsTab = (
-  <Tab.Screen name="Results" component={PendingScreen} />
+  <Tab.Screen name="Results" component={ResultsScreen} />
 );
 
 export const resultsScreens = (
   <>
-    <Stack.Screen name="QuickResults" component={PendingScreen} />
-    <Stack.Screen name="LinkOrder" component={PendingScreen} />
-    <Stack.Screen name="OrderDetail" component={PendingScreen} />
-    <Stack.Screen name="ResultDetail" component={PendingScreen} />
+    <Stack.Screen name="QuickResults" component={QuickResultsScreen} />
+    <Stack.Screen name="LinkOrder" component={LinkOrderScreen} />
+    <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+    <Stack.Screen name="ResultDetail" component={ResultDetailScreen} />
   </>
 );

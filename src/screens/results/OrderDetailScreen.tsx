@@ -1,0 +1,127 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import type {Order} from '../../api/types.generated';
+import {
+  Avatar,
+  Card,
+  Column,
+  Header,
+  IconTile,
+  ListGroup,
+  ListRow,
+  OfflineBanner,
+  Row,
+  Screen,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+} from '../../components';
+import type {ScreenProps} from '../../navigation/types';
+import {radii, sizes} from '../../theme';
+import {formatFolio, joinDetails} from '../../utils/text';
+import {useDateFormat} from '../../utils/useDateFormat';
+import {OrderContent} from './OrderContent';
+import {StudyCard} from './StudyCard';
+import {isStudyReady} from './studyStatus';
+import {useGuestSubtitle} from './useGuestSubtitle';
+import {useOrder} from './useOrder';
+
+export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
+  const {t} = useTranslation();
+  const {orderId} = route.params;
+  const query = useOrder(orderId);
+  const subtitle = useGuestSubtitle(orderId);
+  const title = query.order
+    ? t('results.order.titleWithFolio', {folio: formatFolio(query.order.folio)})
+    : t('results.order.title');
+
+  return (
+    <Screen
+      header={<Header title={title} subtitle={subtitle} />}
+      onRefresh={query.hasAccess ? query.refetch : undefined}>
+      <OrderContent query={query} skeleton={<OrderSkeleton />}>
+        {order => (
+          <>
+            <OfflineBanner />
+            <OrderStudies order={order} />
+            {!query.isGuest && <OwnerActions order={order} />}
+          </>
+        )}
+      </OrderContent>
+    </Screen>
+  );
+}
+
+function OrderStudies({order}: {order: Order}) {
+  const {formatDate} = useDateFormat();
+  const firstUnreadyStudy = order.studies.find(study => !isStudyReady(study));
+  return (
+    <>
+      <Row>
+        <Avatar name={order.personName} />
+        <Column fill>
+          <Text variant="bodyStrong">{order.personName}</Text>
+          <Text variant="secondary">
+            {joinDetails(
+              formatDate(order.date, 'longDate', order.timeZone),
+              order.branchName,
+            )}
+          </Text>
+        </Column>
+      </Row>
+      {order.studies.map(study => (
+        <StudyCard
+          key={study.studyId}
+          order={order}
+          study={study}
+          isExpandedByDefault={
+            study === firstUnreadyStudy || order.studies.length === 1
+          }
+        />
+      ))}
+    </>
+  );
+}
+
+function OwnerActions({order}: {order: Order}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      {order.studies.some(isStudyReady) && (
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon="medkit-outline" />}
+            title={t('results.order.shareWithDoctor')}
+            subtitle={t('results.order.shareWithDoctorHint')}
+            onPress={() =>
+              navigation.navigate('DoctorLinks', {orderId: order.id})
+            }
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+function OrderSkeleton() {
+  return (
+    <Skeleton>
+      <Row>
+        <SkeletonBlock width={40} height={40} radius={radii.full} />
+        <Column fill gap="sm">
+          <SkeletonBlock width="55%" height={16} />
+          <SkeletonBlock width="75%" />
+        </Column>
+      </Row>
+      {[0, 1].map(index => (
+        <Card key={index}>
+          <SkeletonBlock width="65%" height={20} />
+          <SkeletonBlock width="40%" />
+          <SkeletonBlock height={sizes.control} radius={radii.control} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
