@@ -34,7 +34,7 @@ type Session struct {
 // State is the outcome of a session so far.
 type State string
 
-// Every state but StatePending is final.
+// Only StatePaid is final: a bank can confirm a charge after the session has closed.
 const (
 	StatePending  State = "pending"
 	StatePaid     State = "paid"
