@@ -1,1 +1,25 @@
-export const invoices = {};
+export const invoices = {
+  title: 'Invoices',
+  invoice: 'Invoice {{folio}}',
+  fileName: 'Invoice-{{folio}}',
+  fiscalFolio: 'Fiscal folio',
+  format: 'Format',
+  download: 'Download {{format}}',
+  share: 'Share {{format}}',
+  xml: {
+    title: 'XML file',
+    message:
+      'This is the document that is valid for taxes. Save it or send it to your accountant.',
+    issuedAt: 'Issue date',
+    total: 'Total',
+  },
+  empty: {
+    title: 'No invoices yet',
+    message:
+      'Ask for an invoice when you pay. It will appear here as soon as the lab issues it.',
+  },
+  signedOut: {
+    title: 'Your invoices, in one place',
+    message: 'Sign in to view and share them as PDF and XML.',
+  },
+};

@@ -1,1 +1,25 @@
-export const invoices = {};
+export const invoices = {
+  title: 'Facturas',
+  invoice: 'Factura {{folio}}',
+  fileName: 'Factura-{{folio}}',
+  fiscalFolio: 'Folio fiscal',
+  format: 'Formato',
+  download: 'Descargar {{format}}',
+  share: 'Compartir {{format}}',
+  xml: {
+    title: 'Archivo XML',
+    message:
+      'Es el comprobante con validez fiscal. Guárdalo o envíaselo a tu contador.',
+    issuedAt: 'Fecha de emisión',
+    total: 'Total',
+  },
+  empty: {
+    title: 'Aún no tienes facturas',
+    message:
+      'Pide tu factura al pagar. Aparecerá aquí en cuanto el laboratorio la emita.',
+  },
+  signedOut: {
+    title: 'Tus facturas, en un solo lugar',
+    message: 'Inicia sesión para verlas y compartirlas en PDF y XML.',
+  },
+};

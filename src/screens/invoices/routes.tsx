@@ -1,9 +1,10 @@
+import type {Invoice} from '../../api/types.generated';
 import {Stack} from '../../navigation/navigators';
 import {PendingScreen} from '../../navigation/PendingScreen';
 
 export type InvoicesRoutes = {
   Invoices: undefined;
-  InvoiceDetail: {invoiceId: string};
+  InvoiceDetail: {invoice: Invoice};
 };
 
 export const invoicesScreens = (

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import {Text} from '../../components';
+import {radii, spacing, useTheme} from '../../theme';
+import {formatFolio} from '../../utils/text';
+
+const CODE_SIZE = 176;
+
+/** A purchase's QR code and folio. The code stays black on white, which every scanner reads. */
+export function VoucherCode({folio}: {folio: string}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return (
+    <View style={styles.container}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('checkout.voucher.code')}
+        style={[styles.quietZone, {backgroundColor: colors.white}]}>
+        <QRCode
+          value={folio}
+          size={CODE_SIZE}
+          color={colors.black}
+          backgroundColor={colors.white}
+        />
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {t('checkout.voucher.folio')}
+      </Text>
+      <Text selectable variant="figure" align="center" style={styles.folio}>
+        {formatFolio(folio)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {alignItems: 'center'},
+  quietZone: {padding: spacing.lg, borderRadius: radii.control},
+  folio: {letterSpacing: 1.5},
+});

@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {useListInvoicesQuery} from '../../api/invoices';
+import {ListGroup, ListRow} from '../../components';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsSignedIn} from '../../store/sessionSlice';
+import {formatMoney} from '../../utils/money';
+
+/** Links to an order's invoices. It shows nothing to a guest, or when there are none. */
+export function OrderInvoiceLinks({orderId}: {orderId: string}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const {currentData} = useListInvoicesQuery({orderId}, {skip: !isSignedIn});
+
+  if (!currentData?.items.length) {
+    return null;
+  }
+  return (
+    <ListGroup hasIcons>
+      {currentData.items.map(invoice => (
+        <ListRow
+          key={invoice.id}
+          icon="receipt-outline"
+          title={t('invoices.invoice', {folio: invoice.folio})}
+          value={formatMoney(invoice.totalMXN)}
+          onPress={() => navigation.navigate('InvoiceDetail', {invoice})}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,25 @@
+import type {CfdiUse, TaxRegime} from '../api/types.generated';
+
+// These follow the tax authority's c_UsoCFDI catalog. S01 is valid for every regime.
+// prettier-ignore
+const D01_REGIMES: TaxRegime[] = ['605', '606', '607', '608', '611', '612', '614', '615', '625'];
+// prettier-ignore
+const G03_REGIMES: TaxRegime[] = ['601', '603', '606', '612', '620', '621', '622', '623', '624', '625', '626'];
+
+/** Returns the uses that are valid for `regime`, with medical expenses (D01) first. */
+export function listCfdiUses(regime: TaxRegime): CfdiUse[] {
+  const uses: CfdiUse[] = [];
+  if (D01_REGIMES.includes(regime)) {
+    uses.push('D01');
+  }
+  if (G03_REGIMES.includes(regime)) {
+    uses.push('G03');
+  }
+  return [...uses, 'S01'];
+}
+
+/** Returns the 5 digits of a postal code, or undefined when `text` is not one. */
+export function parsePostalCode(text: string): string | undefined {
+  const digits = text.replace(/\s/g, '');
+  return /^\d{5}$/.test(digits) ? digits : undefined;
+}
