@@ -1,4 +1,4 @@
-import type {UnknownAction} from '@reduxjs/toolkit';
+import type {Action} from '@reduxjs/toolkit';
 import {api} from './endpoints.generated';
 import {cursorPaging, flattenPages, type Cursor} from './paging';
 import type {Purchase, PurchasePage} from './types.generated';
@@ -37,7 +37,7 @@ export const {
 } = purchasesApi;
 
 /** Returns the purchases that `action` brings from the server, whichever request asked. */
-export function getReceivedPurchases(action: UnknownAction): Purchase[] {
+export function getReceivedPurchases(action: Action): Purchase[] {
   const {createPurchase, getPurchase, purchasePages} = purchasesApi.endpoints;
   if (
     createPurchase.matchFulfilled(action) ||

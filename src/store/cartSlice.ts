@@ -12,6 +12,8 @@ import {
   type CartLine,
   type CartLineKey,
 } from '../utils/cart';
+import {catalogRefreshed} from './catalogSlice';
+import {isStudyList} from './catalogValidation';
 import {paymentConfirmed} from './checkoutSlice';
 import type {Persistence} from './persistence';
 
@@ -108,6 +110,15 @@ export const cartSlice = createSlice({
       .addCase(paymentConfirmed, (state, {payload}) => {
         state.items = subtractLines(state.items, payload.lines);
       })
+      .addCase(catalogRefreshed, (state, {payload: {resource, response}}) => {
+        const studies = response?.body;
+        if (resource === 'studies' && isStudyList(studies)) {
+          for (const {studyId} of state.items) {
+            const study = studies.find(other => other.id === studyId);
+            applyPrice(state, studyId, study?.priceMXN);
+          }
+        }
+      })
       .addMatcher(api.endpoints.createPurchase.matchFulfilled, state => {
         state.priceChanges = [];
       })
@@ -118,16 +129,6 @@ export const cartSlice = createSlice({
           changes?.forEach(change =>
             applyPrice(state, change.studyId, change.currentPriceMXN),
           );
-        },
-      )
-      .addMatcher(
-        api.endpoints.listStudies.matchFulfilled,
-        (state, {payload: studies}) => {
-          // A 304 has no payload.
-          for (const {studyId} of studies ? state.items : []) {
-            const study = studies.find(other => other.id === studyId);
-            applyPrice(state, studyId, study?.priceMXN);
-          }
         },
       )
       .addMatcher(

@@ -1,13 +1,15 @@
-import {nanoid, type UnknownAction} from '@reduxjs/toolkit';
+import {nanoid, type Action} from '@reduxjs/toolkit';
 import {
   call,
   put,
   race,
+  spawn,
   take,
   takeEvery,
   takeLeading,
 } from 'redux-saga/effects';
-import {isApiError} from '../api/apiError';
+import {getErrorCode, isApiError} from '../api/apiError';
+import {catalogApi} from '../api/catalog';
 import {getReceivedPurchases, purchasesApi} from '../api/purchases';
 import type {Purchase, PurchaseInput} from '../api/types.generated';
 import type {BrowserService, PaymentPageResult} from '../services/browser';
@@ -58,6 +60,11 @@ function* createOrResumePurchase(input: PurchaseInput): Saga<Purchase> {
   return yield* sendAttempt(attempt);
 }
 
+function* refreshStudies(): Saga {
+  const {refreshCatalog} = catalogApi.endpoints;
+  yield* runRequest(refreshCatalog.initiate('studies', {forceRefetch: true}));
+}
+
 function* runCheckout(browser: BrowserService, input: PurchaseInput): Saga {
   try {
     const purchase = yield* createOrResumePurchase(input);
@@ -80,11 +87,14 @@ function* runCheckout(browser: BrowserService, input: PurchaseInput): Saga {
     yield put(
       checkoutEnded(isApiError(error) ? error : {errorCode: 'internal_error'}),
     );
+    if (getErrorCode(error) === 'price_changed') {
+      yield spawn(ignoreFailure, refreshStudies);
+    }
   }
 }
 
 /** Takes each newly paid purchase's own lines out of the cart, however late its payment arrived. */
-function* confirmPayments(action: UnknownAction): Saga {
+function* confirmPayments(action: Action): Saga {
   const {unconfirmedPurchaseIds} = yield* selectState(selectCheckout);
   const patient = yield* selectState(selectPatient);
   for (const {id, paidAt, isRefundDue, items} of getReceivedPurchases(action)) {
@@ -101,7 +111,7 @@ export function* checkoutSaga({services}: StoreContext): Saga {
     yield race([call(runCheckout, services.browser, payload), take(signedOut)]);
   });
   yield takeEvery(
-    (action: UnknownAction) => getReceivedPurchases(action).length > 0,
+    (action: Action) => getReceivedPurchases(action).length > 0,
     confirmPayments,
   );
   yield* keepSubscribed(purchasePages.initiate());

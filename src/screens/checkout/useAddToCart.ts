@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Study} from '../../api/types.generated';
 import {showToast} from '../../components';
 import {itemAdded, selectCartItems} from '../../store/cartSlice';
+import {selectStudies} from '../../store/catalogSelectors';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   createCartItem,
@@ -16,9 +17,13 @@ export function useAddToCart() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const items = useAppSelector(selectCartItems);
+  const studies = useAppSelector(selectStudies);
 
   return (study: Study) => {
-    const item = createCartItem(study);
+    // `study` may be localized, and the cart keeps the name in both languages.
+    const item = createCartItem(
+      studies?.find(({id}) => id === study.id) ?? study,
+    );
     const existing = items.find(other => isSameLine(other, item));
     if (existing?.quantity === MAX_QUANTITY) {
       showToast(t('checkout.cart.quantityLimit', {max: MAX_QUANTITY}), 'info');
