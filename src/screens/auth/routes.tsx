@@ -1,5 +1,7 @@
 import {Stack} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {SignInCodeScreen} from './SignInCodeScreen';
+import {SignInScreen} from './SignInScreen';
+import {WelcomeScreen} from './WelcomeScreen';
 
 export type AuthRoutes = {
   Welcome: undefined;
@@ -9,8 +11,8 @@ export type AuthRoutes = {
 
 export const authScreens = (
   <>
-    <Stack.Screen name="Welcome" component={PendingScreen} />
-    <Stack.Screen name="SignIn" component={PendingScreen} />
-    <Stack.Screen name="SignInCode" component={PendingScreen} />
+    <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
   </>
 );

@@ -1,0 +1,121 @@
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {useRequestSignInCodeMutation} from '../../api/auth';
+import {applyFieldError} from '../../api/errorMessage';
+import {
+  Button,
+  Card,
+  Column,
+  FormTextField,
+  IconTile,
+  LargeHeader,
+  Row,
+  Screen,
+  Text,
+} from '../../components';
+import {useLanguage} from '../../i18n';
+import type {ScreenProps} from '../../navigation/types';
+import {isValidEmail, normalizeEmail} from './email';
+import {RequestNotice} from './RequestNotice';
+import {useRequestStatus} from './useRequestStatus';
+
+const BENEFITS = [
+  {name: 'results', icon: 'document-text-outline'},
+  {name: 'booking', icon: 'calendar-outline'},
+  {name: 'family', icon: 'people-outline'},
+] as const;
+
+export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
+  const {t} = useTranslation();
+  const locale = useLanguage();
+  const [requestCode, {isLoading}] = useRequestSignInCodeMutation();
+  const [requestError, setRequestError] = useState<unknown>();
+  const {isUnreachable, shouldOfferRetry} = useRequestStatus(requestError);
+  const {control, handleSubmit, setError} = useForm({
+    defaultValues: {email: ''},
+  });
+
+  const submitEmail = handleSubmit(async values => {
+    if (isLoading || isUnreachable) {
+      return;
+    }
+    const email = normalizeEmail(values.email);
+    setRequestError(undefined);
+    const {error} = await requestCode({signInCodeRequest: {email, locale}});
+    if (error) {
+      if (
+        !applyFieldError(error, setError, {
+          email: t('auth.signIn.emailInvalid'),
+        })
+      ) {
+        setRequestError(error);
+      }
+    } else if (navigation.isFocused()) {
+      navigation.navigate('SignInCode', {email});
+    }
+  });
+
+  return (
+    <Screen
+      header={
+        <LargeHeader hasBackButton title={t('auth.signIn.title')}>
+          <Text color="onHeader" maxFontSizeMultiplier={1.4}>
+            {t('auth.signIn.subtitle')}
+          </Text>
+        </LargeHeader>
+      }
+      footer={
+        <Button
+          label={t(shouldOfferRetry ? 'common.retry' : 'auth.signIn.submit')}
+          loading={isLoading}
+          disabled={isUnreachable}
+          onPress={() => submitEmail()}
+        />
+      }>
+      <RequestNotice error={requestError} />
+      <FormTextField
+        control={control}
+        name="email"
+        rules={{
+          required: t('auth.signIn.emailRequired'),
+          validate: text => isValidEmail(text) || t('auth.signIn.emailInvalid'),
+        }}
+        label={t('auth.signIn.emailLabel')}
+        placeholder={t('auth.signIn.emailPlaceholder')}
+        hint={t('auth.signIn.emailHint')}
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => submitEmail()}
+      />
+      <Card>
+        <Column gap="md">
+          <Text role="heading" variant="bodyStrong">
+            {t('auth.signIn.benefitsTitle')}
+          </Text>
+          {BENEFITS.map(({name, icon}) => (
+            <Row key={name}>
+              <IconTile icon={icon} size={36} />
+              <Column fill>
+                <Text variant="secondary" color="text">
+                  {t(`auth.signIn.benefits.${name}`)}
+                </Text>
+              </Column>
+            </Row>
+          ))}
+        </Column>
+      </Card>
+      <Button
+        variant="text"
+        size="small"
+        label={t('auth.signIn.privacyNotice')}
+        onPress={() => navigation.navigate('PrivacyNotice')}
+      />
+    </Screen>
+  );
+}

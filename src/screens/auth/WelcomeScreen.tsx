@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Button, Column, Icon, Notice, Text, Touchable} from '../../components';
+import type {ScreenProps} from '../../navigation/types';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {welcomeDismissed} from '../../store/preferencesSlice';
+import {selectSignOutReason} from '../../store/sessionSlice';
+import {createStyles, spacing} from '../../theme';
+import {WelcomeHero} from './WelcomeHero';
+
+export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const signOutReason = useAppSelector(selectSignOutReason);
+
+  function startBrowsing() {
+    dispatch(welcomeDismissed());
+    navigation.reset({routes: [{name: 'Home'}]});
+  }
+
+  return (
+    <ScrollView
+      bounces={false}
+      style={styles.screen}
+      contentContainerStyle={styles.content}>
+      <WelcomeHero />
+      <View
+        style={[styles.actions, {paddingBottom: Math.max(bottom, spacing.md)}]}>
+        <Touchable
+          role="link"
+          onPress={() => navigation.navigate('Certifications')}
+          style={styles.certifications}>
+          <Icon name="ribbon-outline" size={20} color="primaryText" />
+          <Column fill>
+            <Text variant="secondary">{t('auth.welcome.certifications')}</Text>
+          </Column>
+          <Icon name="chevron-forward" size={16} color="textSecondary" />
+        </Touchable>
+        {signOutReason && signOutReason !== 'requested' && (
+          <Notice message={t(`auth.welcome.signOutReasons.${signOutReason}`)} />
+        )}
+        <Button
+          label={t('common.signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+        <Button
+          variant="secondary"
+          icon="receipt-outline"
+          label={t('auth.welcome.quickResults')}
+          onPress={() => navigation.navigate('QuickResults')}
+        />
+        <Button
+          variant="text"
+          label={t('auth.welcome.browse')}
+          onPress={startBrowsing}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  screen: {backgroundColor: colors.surface},
+  content: {flexGrow: 1},
+  actions: {
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
+  certifications: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+}));
