@@ -11,12 +11,11 @@ import {baseApi} from '../api/baseApi';
 import type {Services} from '../services';
 import type {StoreContext} from './context';
 import {subscribeToDeviceEvents} from './lifecycle';
+import {clearSecretsOnFirstLaunch} from './persistence';
 import {createRootReducer, type RootState} from './rootReducer';
 import {rootSaga} from './rootSaga';
 import {signedOut} from './sessionActions';
 import {selectIsSignedIn} from './sessionSlice';
-
-const INSTALLATION_MARKER_KEY = 'isInstalled';
 
 export type AppDispatch = ThunkDispatch<RootState, StoreContext, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<
@@ -30,15 +29,6 @@ export interface AppStore {
   dispatch: AppDispatch;
   getState(): RootState;
   subscribe(listener: () => void): () => void;
-}
-
-/** The iOS keychain survives an uninstall, and unencrypted storage does not. */
-async function clearSecretsOnFirstLaunch(services: Services): Promise<void> {
-  const {keyValueStorage, secureStorage} = services;
-  if ((await keyValueStorage.getItem(INSTALLATION_MARKER_KEY)) === null) {
-    await secureStorage.clear();
-    await keyValueStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
-  }
 }
 
 /** Builds the store, restores what earlier launches stored, and starts the sagas. */

@@ -3,6 +3,8 @@ import {persistReducer, type PersistedState} from 'redux-persist';
 import type {Services} from '../services';
 import {signedOut} from './sessionActions';
 
+const INSTALLATION_MARKER_KEY = 'isInstalled';
+
 /** How a slice survives a restart. */
 export interface Persistence<State> {
   /** `public` is unencrypted. Anything about a patient is `secure`. */
@@ -72,4 +74,15 @@ export function persistSlice<State extends object>(
   );
   // The cast hides redux-persist's own `_persist` field from selectors.
   return persistedReducer as unknown as Reducer<State>;
+}
+
+/** The iOS keychain survives an uninstall, and unencrypted storage does not. */
+export async function clearSecretsOnFirstLaunch(
+  services: Services,
+): Promise<void> {
+  const {keyValueStorage, secureStorage} = services;
+  if ((await keyValueStorage.getItem(INSTALLATION_MARKER_KEY)) === null) {
+    await secureStorage.clear();
+    await keyValueStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
+  }
 }

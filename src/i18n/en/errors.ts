@@ -29,7 +29,7 @@ export const errors = {
     folio_in_use: 'That folio belongs to another order.',
     birth_date_mismatch:
       'This person’s date of birth does not match the order’s.',
-    order_already_linked: 'This order is already saved to an account.',
+    order_already_linked: 'This order is already saved to another account.',
     stale_revision: 'There is a newer version. Refresh and try again.',
     revision_conflict: 'The information has changed. Refresh and try again.',
     invalid_file: 'We could not open the file. Call your branch.',

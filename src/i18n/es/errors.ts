@@ -24,12 +24,12 @@ export const errors = {
     dependent_has_appointments:
       'Esta persona tiene citas próximas. Cancélalas primero.',
     invalid_folio_or_code:
-      'El folio o la clave no coinciden. Revisa tu comprobante.',
+      'El folio o el código no coinciden. Revisa tu recibo.',
     folio_locked: 'Por seguridad, pausamos la consulta de este folio.',
     folio_in_use: 'Ese folio pertenece a otra orden.',
     birth_date_mismatch:
       'La fecha de nacimiento de esta persona no coincide con la de la orden.',
-    order_already_linked: 'Esta orden ya está guardada en una cuenta.',
+    order_already_linked: 'Esta orden ya está guardada en otra cuenta.',
     stale_revision:
       'Hay una versión más reciente. Actualiza e inténtalo de nuevo.',
     revision_conflict: 'La información cambió. Actualiza e inténtalo de nuevo.',
