@@ -21,6 +21,8 @@ import type {ScreenProps} from '../../navigation/types';
 import {radii, sizes} from '../../theme';
 import {formatFolio, joinDetails} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
+import {BuyAgainButton} from '../checkout/BuyAgainButton';
+import {OrderInvoiceLinks} from '../invoices/OrderInvoiceLinks';
 import {OrderContent} from './OrderContent';
 import {StudyCard} from './StudyCard';
 import {isStudyReady} from './studyStatus';
@@ -101,6 +103,11 @@ function OwnerActions({order}: {order: Order}) {
           />
         </ListGroup>
       )}
+      <OrderInvoiceLinks orderId={order.id} />
+      <BuyAgainButton
+        studyIds={order.studies.map(study => study.studyId)}
+        forPersonId={order.forPersonId}
+      />
     </>
   );
 }
