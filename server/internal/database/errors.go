@@ -15,6 +15,7 @@ import (
 const (
 	uniqueViolation            = "23505"
 	foreignKeyViolation        = "23503"
+	checkViolation = "23514"
 	connectionExceptionClass   = "08"
 	transactionRollbackClass   = "40"
 	insufficientResourcesClass = "53"
@@ -29,6 +30,11 @@ func IsUniqueViolation(err error, constraint string) bool {
 // IsForeignKeyViolation reports whether err violates the named foreign key.
 func IsForeignKeyViolation(err error, constraint string) bool {
 	return isViolation(err, foreignKeyViolation, constraint)
+}
+
+// IsCheckViolation reports whether err violates the named check constraint.
+func IsCheckViolation(err error, constraint string) bool {
+	return isViolation(err, checkViolation, constraint)
 }
 
 func isViolation(err error, code, constraint string) bool {

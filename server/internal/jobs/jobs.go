@@ -31,19 +31,19 @@ type job struct {
 
 // Scheduler holds the registered jobs.
 type Scheduler struct {
-	redis    *redis.Client
+	redis    redisConnector
 	logger   *slog.Logger
 	runCount *prometheus.CounterVec
 	jobs     map[string]job
 }
 
 // NewScheduler returns a Scheduler without jobs.
-func NewScheduler(redisClient *redis.Client, logger *slog.Logger, metrics prometheus.Registerer) *Scheduler {
+func NewScheduler(redisOptions redis.Options, logger *slog.Logger, metrics prometheus.Registerer) *Scheduler {
 	runCount := promauto.With(metrics).NewCounterVec(prometheus.CounterOpts{
 		Name: "job_runs_total",
 		Help: "Finished runs of periodic jobs.",
 	}, []string{"name", "outcome"})
-	return &Scheduler{redis: redisClient, logger: logger, runCount: runCount, jobs: map[string]job{}}
+	return &Scheduler{redis: redisConnector{redisOptions}, logger: logger, runCount: runCount, jobs: map[string]job{}}
 }
 
 // Register adds a job with a unique name and an interval of at least one second. Call it before Run.
@@ -66,7 +66,7 @@ func (s *Scheduler) RunOnce(ctx context.Context, name string) error {
 // Run schedules and executes the jobs until ctx is done. While Redis is down they pause.
 func (s *Scheduler) Run(ctx context.Context) error {
 	logger := asynqLogger{s.logger}
-	scheduler := asynq.NewSchedulerFromRedisClient(s.redis, &asynq.SchedulerOpts{
+	scheduler := asynq.NewScheduler(s.redis, &asynq.SchedulerOpts{
 		Logger: logger,
 		PostEnqueueFunc: func(_ *asynq.TaskInfo, err error) {
 			if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
@@ -83,7 +83,7 @@ func (s *Scheduler) Run(ctx context.Context) error {
 		}
 	}
 
-	worker := asynq.NewServerFromRedisClient(s.redis, asynq.Config{
+	worker := asynq.NewServer(s.redis, asynq.Config{
 		Concurrency: workerCount,
 		Queues:      map[string]int{queueName: 1},
 		BaseContext: func() context.Context { return ctx },
@@ -112,6 +112,11 @@ func (s *Scheduler) handleTask(ctx context.Context, task *asynq.Task) error {
 	s.runCount.WithLabelValues(task.Type(), outcome).Inc()
 	return nil
 }
+
+// redisConnector gives asynq clients of its own, which it closes on shutdown.
+type redisConnector struct{ options redis.Options }
+
+func (c redisConnector) MakeRedisClient() any { return redis.NewClient(&c.options) }
 
 // asynqLogger sends asynq's messages to the structured log.
 type asynqLogger struct{ logger *slog.Logger }

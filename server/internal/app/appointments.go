@@ -1,0 +1,7 @@
+package app
+
+type appointmentArea struct{}
+
+func (a *areas) wireAppointments(d *Dependencies) {
+	a.appointmentArea = appointmentArea{}
+}

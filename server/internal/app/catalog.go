@@ -1,0 +1,7 @@
+package app
+
+type catalogArea struct{}
+
+func (a *areas) wireCatalog(d *Dependencies) {
+	a.catalogArea = catalogArea{}
+}
