@@ -15,7 +15,7 @@ import (
 const (
 	uniqueViolation            = "23505"
 	foreignKeyViolation        = "23503"
-	checkViolation = "23514"
+	checkViolation             = "23514"
 	connectionExceptionClass   = "08"
 	transactionRollbackClass   = "40"
 	insufficientResourcesClass = "53"

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"net"
 	"net/http"
 	"net/url"
 	"time"
@@ -56,15 +55,11 @@ func NewBucket(settings config.S3, now func() time.Time) *Bucket {
 
 // NewClient returns an SDK client whose options suit AWS and S3-compatible servers alike.
 func NewClient(settings config.S3, endpoint string) *s3.Client {
-	// The timeouts cover the wait for a response and not its body, which Open streams.
-	httpClient := awshttp.NewBuildableClient().
-		WithDialerOptions(func(dialer *net.Dialer) { dialer.Timeout = attemptTimeout }).
-		WithTransportOptions(func(transport *http.Transport) { transport.ResponseHeaderTimeout = attemptTimeout })
 	return s3.New(s3.Options{
 		BaseEndpoint:               &endpoint,
 		Region:                     settings.Region,
 		Credentials:                credentials.NewStaticCredentialsProvider(settings.AccessKey, settings.SecretKey, ""),
-		HTTPClient:                 httpClient,
+		HTTPClient:                 awshttp.NewBuildableClient().WithTimeout(attemptTimeout),
 		RetryMaxAttempts:           maxAttempts,
 		UsePathStyle:               true,
 		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
@@ -94,15 +89,6 @@ func (b *Bucket) ReadRange(ctx context.Context, key string, offset, byteCount in
 	defer output.Body.Close()
 	content, err := io.ReadAll(io.LimitReader(output.Body, byteCount))
 	return content, translateError(err)
-}
-
-// Open returns an object's content as a stream, which the caller must close. ctx bounds the reading too.
-func (b *Bucket) Open(ctx context.Context, key string) (io.ReadCloser, Object, error) {
-	output, err := b.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &b.name, Key: &key})
-	if err != nil {
-		return nil, Object{}, translateError(err)
-	}
-	return output.Body, Object{ContentType: aws.ToString(output.ContentType), ByteCount: aws.ToInt64(output.ContentLength)}, nil
 }
 
 // Copy duplicates an object inside the bucket.

@@ -1,0 +1,7 @@
+package sample
+
+import "context"
+
+func (l *loader) loadAppointments(ctx context.Context) error {
+	return nil
+}

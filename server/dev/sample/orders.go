@@ -1,0 +1,7 @@
+package sample
+
+import "context"
+
+func (l *loader) loadOrders(ctx context.Context) error {
+	return nil
+}
