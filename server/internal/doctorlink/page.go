@@ -12,6 +12,7 @@ import (
 	"aclara.mx/server/internal/accesslog"
 	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/catalog"
+	"aclara.mx/server/internal/file"
 	"aclara.mx/server/internal/storage"
 	"aclara.mx/server/internal/webpage"
 )
@@ -83,11 +84,11 @@ func (p *Pages) renderResults(c fiber.Ctx, shared sharedOrder) error {
 // sendFile relays the object instead of redirecting to it, since a presigned URL would outlive a
 // revocation.
 func (p *Pages) sendFile(c fiber.Ctx, shared sharedOrder) error {
-	key := c.Params("key")
-	if !shared.hasFile(key) {
+	if !shared.hasFile(c.Params("key")) {
 		return errLinkUnavailable
 	}
-	object, err := p.bucket.Head(c.Context(), key)
+	objectKey := file.GetObjectKey(c.Params("key"))
+	object, err := p.bucket.Head(c.Context(), objectKey)
 	if err != nil {
 		return fmt.Errorf("read shared file: %w", err)
 	}
@@ -95,11 +96,13 @@ func (p *Pages) sendFile(c fiber.Ctx, shared sharedOrder) error {
 		return err
 	}
 	c.Set(fiber.HeaderContentType, object.ContentType)
-	c.Set(fiber.HeaderContentDisposition, fmt.Sprintf(`inline; filename="Aclara-%s%s"`, shared.Folio, fileExtensions[api.FileContentType(object.ContentType)]))
+	extension := fileExtensions[api.FileContentType(object.ContentType)]
+	c.Set(fiber.HeaderContentDisposition, fmt.Sprintf(`inline; filename="Aclara-%s%s"`, shared.Folio, extension))
 	c.Set(fiber.HeaderReferrerPolicy, "no-referrer")
 	c.Set(fiber.HeaderXRobotsTag, "noindex, nofollow")
 	// The body is sent after the handler returns, which cancels the request's context.
-	return c.SendStream(p.bucket.NewChunkReader(context.WithoutCancel(c.Context()), key, object.ByteCount), int(object.ByteCount))
+	body := p.bucket.NewChunkReader(context.WithoutCancel(c.Context()), objectKey, object.ByteCount)
+	return c.SendStream(body, int(object.ByteCount))
 }
 
 var fileExtensions = map[api.FileContentType]string{

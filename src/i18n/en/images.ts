@@ -1,1 +1,30 @@
-export const images = {};
+export const images = {
+  title: 'Images',
+  position: 'Image {{number}} of {{total}}',
+  modalities: {
+    xray: 'X-ray',
+    mammogram: 'Mammogram',
+    ecg: 'Electrocardiogram',
+    colposcopy: 'Colposcopy',
+  },
+  previous: 'Previous image',
+  next: 'Next image',
+  reset: 'Reset image',
+  share: 'Share image',
+  expand: 'View full screen',
+  collapse: 'Exit full screen',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  zoomLevel: 'Zoom {{scale}}×',
+  brightness: 'Brightness',
+  contrast: 'Contrast',
+  loading: 'Loading image',
+  loadFailed: 'We couldn’t load this image',
+  report: 'Report',
+  noReport: 'The findings are in the PDF report.',
+  correctedOn: 'Corrected on {{date}}',
+  disclaimer: 'For reference only, not for diagnosis.',
+  emptyTitle: 'No images available',
+  emptyMessage:
+    'This study isn’t ready yet, has no images, or was withdrawn by the lab.',
+};

@@ -1,1 +1,30 @@
-export const images = {};
+export const images = {
+  title: 'Imágenes',
+  position: 'Imagen {{number}} de {{total}}',
+  modalities: {
+    xray: 'Radiografía',
+    mammogram: 'Mastografía',
+    ecg: 'Electrocardiograma',
+    colposcopy: 'Colposcopía',
+  },
+  previous: 'Imagen anterior',
+  next: 'Imagen siguiente',
+  reset: 'Restablecer imagen',
+  share: 'Compartir imagen',
+  expand: 'Ver en pantalla completa',
+  collapse: 'Salir de pantalla completa',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
+  zoomLevel: 'Zoom {{scale}}×',
+  brightness: 'Brillo',
+  contrast: 'Contraste',
+  loading: 'Cargando imagen',
+  loadFailed: 'No pudimos cargar esta imagen',
+  report: 'Interpretación',
+  noReport: 'La interpretación está en el informe PDF.',
+  correctedOn: 'Corregido el {{date}}',
+  disclaimer: 'Imagen de consulta, no apta para diagnóstico.',
+  emptyTitle: 'No hay imágenes disponibles',
+  emptyMessage:
+    'Este estudio aún no está listo, no incluye imágenes o el laboratorio lo retiró.',
+};

@@ -1,10 +1,15 @@
 import {Stack} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {ImageViewerScreen} from './ImageViewerScreen';
 
 export type ImagesRoutes = {
   ImageViewer: {orderId: string; studyId: string};
 };
 
+// The swipe that goes back would compete with swiping and panning the images.
 export const imagesScreens = (
-  <Stack.Screen name="ImageViewer" component={PendingScreen} />
+  <Stack.Screen
+    name="ImageViewer"
+    component={ImageViewerScreen}
+    options={{animation: 'fade', gestureEnabled: false}}
+  />
 );

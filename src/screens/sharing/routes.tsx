@@ -1,5 +1,6 @@
 import {Stack} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {AccessLogScreen} from './AccessLogScreen';
+import {DoctorLinksScreen} from './DoctorLinksScreen';
 
 export type SharingRoutes = {
   DoctorLinks: {orderId: string};
@@ -8,7 +9,7 @@ export type SharingRoutes = {
 
 export const sharingScreens = (
   <>
-    <Stack.Screen name="DoctorLinks" component={PendingScreen} />
-    <Stack.Screen name="AccessLog" component={PendingScreen} />
+    <Stack.Screen name="DoctorLinks" component={DoctorLinksScreen} />
+    <Stack.Screen name="AccessLog" component={AccessLogScreen} />
   </>
 );

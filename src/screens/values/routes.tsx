@@ -1,10 +1,10 @@
 import {Stack} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {AnalyteHistoryScreen} from './AnalyteHistoryScreen';
 
 export type ValuesRoutes = {
   AnalyteHistory: {personId: string; analyteCode: string};
 };
 
 export const valuesScreens = (
-  <Stack.Screen name="AnalyteHistory" component={PendingScreen} />
+  <Stack.Screen name="AnalyteHistory" component={AnalyteHistoryScreen} />
 );

@@ -1,0 +1,66 @@
+import Slider from '@react-native-community/slider';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Icon, Row, Text} from '../../components';
+import {sizes, spacing, useIsLargeText, useTheme} from '../../theme';
+import type {Tone} from './toneAdjustment';
+
+const CONTROLS = [
+  {name: 'brightness', icon: 'sunny-outline'},
+  {name: 'contrast', icon: 'contrast-outline'},
+] as const;
+
+// Sliders run from 0 to 100 on a logarithmic scale: the middle is 1 and the ends are 1/2 and 2.
+const toMultiplier = (position: number) => 2 ** (position / 50 - 1);
+const toPosition = (multiplier: number) =>
+  Math.round((Math.log2(multiplier) + 1) * 50);
+
+export function ToneControls({
+  tone,
+  onChange,
+}: {
+  tone: Tone;
+  onChange: (tone: Tone) => void;
+}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const isStacked = useIsLargeText();
+  return (
+    <View style={styles.controls}>
+      {CONTROLS.map(({name, icon}) => (
+        <Row key={name} gap="xs" stackOnLargeText>
+          <Row aria-hidden gap="sm" style={styles.label}>
+            <Icon name={icon} color="textSecondary" />
+            <Text variant="secondary">{t(`images.${name}`)}</Text>
+          </Row>
+          <Slider
+            aria-label={t(`images.${name}`)}
+            maximumValue={100}
+            step={1}
+            tapToSeek
+            value={toPosition(tone[name])}
+            onValueChange={position =>
+              onChange({...tone, [name]: toMultiplier(position)})
+            }
+            minimumTrackTintColor={colors.primary}
+            maximumTrackTintColor={colors.border}
+            thumbTintColor={colors.white}
+            style={[
+              styles.slider,
+              isStacked ? styles.stackedSlider : styles.inlineSlider,
+            ]}
+          />
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+  label: {minWidth: 108},
+  slider: {height: sizes.touchTarget},
+  inlineSlider: {flex: 1},
+  stackedSlider: {alignSelf: 'stretch'},
+});

@@ -1,0 +1,174 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {flattenPages} from '../../api/paging';
+import {useAccessLogPagesInfiniteQuery} from '../../api/sharing';
+import type {AccessLogEntry} from '../../api/types.generated';
+import {
+  Card,
+  Column,
+  EmptyState,
+  Header,
+  Icon,
+  IconTile,
+  List,
+  Notice,
+  OfflineBanner,
+  QueryContent,
+  Row,
+  Screen,
+  SignedOutState,
+  Skeleton,
+  SkeletonCards,
+  Text,
+} from '../../components';
+import {openTab} from '../../navigation/navigationRef';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsSignedIn} from '../../store/sessionSlice';
+import {useIsLargeText} from '../../theme';
+import {
+  capitalize,
+  formatFolio,
+  getFirstName,
+  joinDetails,
+} from '../../utils/text';
+import {useDateFormat} from '../../utils/useDateFormat';
+
+const VIEWER_ICONS = {
+  owner: 'person-outline',
+  guest: 'receipt-outline',
+  doctor_link: 'link-outline',
+} as const;
+
+export function AccessLogScreen() {
+  const {t} = useTranslation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  return (
+    <Screen
+      scroll={false}
+      header={<Header title={t('sharing.accessLog.title')} />}>
+      {isSignedIn ? (
+        <AccessLog />
+      ) : (
+        <SignedOutState
+          icon="eye-outline"
+          title={t('sharing.accessLog.signedOutTitle')}
+          message={t('sharing.accessLog.signedOutMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function AccessLog() {
+  const {t} = useTranslation();
+  const query = useAccessLogPagesInfiniteQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const {
+    hasNextPage,
+    isFetching,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    fetchNextPage,
+  } = query;
+  const entries = flattenPages(query.data);
+
+  return (
+    <QueryContent
+      query={query}
+      skeleton={
+        <Skeleton>
+          <SkeletonCards count={6} />
+        </Skeleton>
+      }>
+      {() =>
+        entries.length === 0 ? (
+          <EmptyState
+            icon="eye-outline"
+            badgeIcon="shield-checkmark"
+            title={t('sharing.accessLog.emptyTitle')}
+            message={t('sharing.accessLog.emptyMessage')}
+            action={{
+              label: t('sharing.accessLog.openResults'),
+              onPress: () => openTab('Results'),
+            }}
+          />
+        ) : (
+          <List
+            data={entries}
+            keyExtractor={entry => entry.id}
+            renderItem={({item}) => <EntryCard entry={item} />}
+            header={
+              <>
+                <OfflineBanner lastUpdatedAt={query.fulfilledTimeStamp} />
+                <Notice
+                  icon="shield-checkmark-outline"
+                  message={t('sharing.accessLog.advice')}
+                />
+              </>
+            }
+            footer={
+              isFetchNextPageError && (
+                <Notice
+                  tone="error"
+                  message={t('common.loadFailed')}
+                  action={{label: t('common.retry'), onPress: fetchNextPage}}
+                />
+              )
+            }
+            onRefresh={query.refetch}
+            isLoadingMore={isFetchingNextPage}
+            onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+          />
+        )
+      }
+    </QueryContent>
+  );
+}
+
+const EntryCard = memo(function EntryCardContent({
+  entry,
+}: {
+  entry: AccessLogEntry;
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatDate, formatRelativeDay} = useDateFormat();
+  const isLargeText = useIsLargeText();
+  const {orderId, folio, personName, viewer, openedAt} = entry;
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate(
+          viewer === 'doctor_link' ? 'DoctorLinks' : 'OrderDetail',
+          {orderId},
+        )
+      }>
+      <Row>
+        {!isLargeText && (
+          <IconTile
+            icon={VIEWER_ICONS[viewer]}
+            tone={viewer === 'owner' ? 'neutral' : 'primary'}
+          />
+        )}
+        <Column fill>
+          <Text variant="bodyStrong">
+            {t(`sharing.accessLog.viewers.${viewer}`)}
+          </Text>
+          <Text variant="secondary">
+            {`${capitalize(formatRelativeDay(openedAt, 'date'))}, ${formatDate(
+              openedAt,
+              'time',
+            )}`}
+          </Text>
+          <Text variant="secondary">
+            {joinDetails(getFirstName(personName), formatFolio(folio))}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </Row>
+    </Card>
+  );
+});

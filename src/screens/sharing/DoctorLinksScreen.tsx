@@ -1,0 +1,107 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useListDoctorLinksQuery} from '../../api/sharing';
+import {
+  Button,
+  Card,
+  Header,
+  OfflineBanner,
+  QueryContent,
+  Screen,
+  SectionTitle,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCards,
+} from '../../components';
+import type {ScreenProps} from '../../navigation/types';
+import {useIsOnline} from '../../store/hooks';
+import {OrderContent} from '../results/OrderContent';
+import {isStudyReady} from '../results/studyStatus';
+import {useOrder} from '../results/useOrder';
+import {DoctorLinkCard} from './DoctorLinkCard';
+import {NewLinkCard, type ValidDays} from './NewLinkCard';
+import {useLinkSharing} from './useLinkSharing';
+
+export function DoctorLinksScreen({route}: ScreenProps<'DoctorLinks'>) {
+  const {t} = useTranslation();
+  const {orderId} = route.params;
+  const isOnline = useIsOnline();
+  const orderQuery = useOrder(orderId);
+  const {hasAccess} = orderQuery;
+  const linksQuery = useListDoctorLinksQuery(
+    {orderId},
+    {skip: !hasAccess, refetchOnMountOrArgChange: true},
+  );
+  const {createdLinks, createAndShareLink, shareLink} = useLinkSharing(orderId);
+  const [validDays, setValidDays] = useState<ValidDays>(7);
+
+  return (
+    <Screen
+      header={<Header title={t('sharing.links.title')} />}
+      onRefresh={hasAccess ? linksQuery.refetch : undefined}
+      footer={
+        orderQuery.order?.studies.some(isStudyReady) && (
+          <Button
+            icon="link-outline"
+            label={t('sharing.links.create')}
+            disabled={!isOnline}
+            onPress={() => createAndShareLink({validDays})}
+          />
+        )
+      }>
+      <OrderContent query={orderQuery} skeleton={<NewLinkSkeleton />}>
+        {order => (
+          <>
+            <OfflineBanner />
+            <NewLinkCard
+              order={order}
+              validDays={validDays}
+              onChange={setValidDays}
+            />
+            <QueryContent
+              query={{...linksQuery, data: linksQuery.currentData}}
+              skeleton={
+                <Skeleton>
+                  <SkeletonCards count={1} leading="none" />
+                </Skeleton>
+              }>
+              {links => (
+                <>
+                  {links.length > 0 && (
+                    <SectionTitle title={t('sharing.links.listTitle')} />
+                  )}
+                  {links.map(link => {
+                    const createdLink = createdLinks.find(
+                      ({id}) => id === link.id,
+                    );
+                    return (
+                      <DoctorLinkCard
+                        key={link.id}
+                        link={link}
+                        onShare={createdLink && (() => shareLink(createdLink))}
+                      />
+                    );
+                  })}
+                </>
+              )}
+            </QueryContent>
+          </>
+        )}
+      </OrderContent>
+    </Screen>
+  );
+}
+
+function NewLinkSkeleton() {
+  return (
+    <Skeleton>
+      <Card>
+        <SkeletonBlock width="70%" height={18} />
+        <SkeletonBlock />
+        <SkeletonBlock width="50%" />
+        <SkeletonBlock height={40} />
+      </Card>
+    </Skeleton>
+  );
+}
