@@ -1,7 +1,9 @@
 import type {
   AccessLogEntry,
+  AnalytePoint,
   AnalyteSeries,
   DoctorLink,
+  ResultValue,
 } from '../../src/api/types.generated';
 import {ProblemError} from './problem';
 import type {FakeApiServer} from './server';
@@ -9,29 +11,45 @@ import type {FakeApiServer} from './server';
 const MILLISECONDS_PER_DAY = 86_400_000;
 const PAGE_SIZE = 20;
 
-/** History follows the orders that a test publishes. Links are not kept apart by order. */
+/** Returns a glucose of 85 mg/dL, inside its range of 70-99. */
+export function buildValue(overrides: Partial<ResultValue> = {}): ResultValue {
+  const valueText = overrides.valueText ?? '85';
+  return {
+    analyteCode: 'GLU',
+    name: 'Glucosa',
+    valueText,
+    numericValue: Number(valueText),
+    unit: 'mg/dL',
+    referenceRange: '70-99',
+    rangeLow: {value: 70, text: '70'},
+    rangeHigh: {value: 99, text: '99'},
+    flag: 'normal',
+    ...overrides,
+  };
+}
+
+/** Returns a value without a number, a band or a flag, such as "Negativo". */
+export function buildTextValue(name: string, valueText: string): ResultValue {
+  return {analyteCode: name, name, valueText};
+}
+
+export function buildPoint(day: string, value: ResultValue): AnalytePoint {
+  return {
+    orderId: 'order-1',
+    studyId: 'quimica-sanguinea',
+    date: `${day}T14:00:00Z`,
+    timeZone: 'America/Mexico_City',
+    value,
+  };
+}
+
+/** Holds the history of one analyte and the links of one order, whichever the app asks for. */
 export function registerResultsRoutes(server: FakeApiServer) {
+  const analyteSeries: AnalyteSeries[] = [];
   const doctorLinks: DoctorLink[] = [];
   const accessLog: AccessLogEntry[] = [];
 
-  server.handle('getAnalyteHistory', ({params: {personId, analyteCode}}) => {
-    const points = server.orders.orders
-      .filter(order => order.forPersonId === personId)
-      .sort((first, second) => second.date.localeCompare(first.date))
-      .flatMap(({id: orderId, date, timeZone, studies}) =>
-        studies.flatMap(({studyId, values}) =>
-          values
-            .filter(value => value.analyteCode === analyteCode)
-            .map(value => ({orderId, studyId, date, timeZone, value})),
-        ),
-      );
-    const units = new Set(points.map(({value}) => value.unit));
-    const series: AnalyteSeries[] = [...units].map(unit => ({
-      unit,
-      points: points.filter(({value}) => value.unit === unit),
-    }));
-    return {series};
-  });
+  server.handle('getAnalyteHistory', () => ({series: analyteSeries}));
 
   server.handle('listDoctorLinks', () => doctorLinks);
 
@@ -67,5 +85,5 @@ export function registerResultsRoutes(server: FakeApiServer) {
     };
   });
 
-  return {doctorLinks, accessLog};
+  return {analyteSeries, doctorLinks, accessLog};
 }
