@@ -4,7 +4,12 @@ import type {StackRoutes} from '../../navigation/types';
 
 type Navigation = Pick<NavigationProp<StackRoutes>, 'dispatch'>;
 
-const SIGN_IN_SCREENS = ['Welcome', 'SignIn', 'SignInCode', 'ProfileSetup'];
+export const SIGN_IN_SCREENS = [
+  'Welcome',
+  'SignIn',
+  'SignInCode',
+  'ProfileSetup',
+];
 
 /** Removes the sign-in screens from the stack, keeps the others with their state, and pushes `screens`. */
 function replaceSignInScreens(
