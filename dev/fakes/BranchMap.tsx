@@ -1,5 +1,7 @@
+import {TileMap} from '../../src/components/map/TileMap';
 import type {BranchMapProps} from '../../src/services/branchMap';
 
-export function FakeBranchMap(_props: BranchMapProps) {
-  return null;
+/** The preview server publishes `src/assets/bundled` at its root. */
+export function FakeBranchMap(props: BranchMapProps) {
+  return <TileMap {...props} tilesUri="/map-tiles" />;
 }

@@ -2,7 +2,6 @@ export const branches = {
   title: 'Branches',
   searchLabel: 'Search branches',
   searchPlaceholder: 'Search by city or area',
-  nearest: 'Nearest',
   showOnMap: 'Show {{name}} on the map',
   opening: {
     open: 'Open',

@@ -2,7 +2,6 @@ export const branches = {
   title: 'Sucursales',
   searchLabel: 'Buscar sucursales',
   searchPlaceholder: 'Busca por ciudad o colonia',
-  nearest: 'Más cercana',
   showOnMap: 'Ver {{name}} en el mapa',
   opening: {
     open: 'Abierto',

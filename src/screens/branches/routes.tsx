@@ -1,14 +1,15 @@
 import {Stack, Tab} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {BranchDetailScreen} from './BranchDetailScreen';
+import {BranchesScreen} from './BranchesScreen';
 
 export type BranchesRoutes = {
   BranchDetail: {branchId: string};
 };
 
 export const branchesTab = (
-  <Tab.Screen name="Branches" component={PendingScreen} />
+  <Tab.Screen name="Branches" component={BranchesScreen} />
 );
 
 export const branchesScreens = (
-  <Stack.Screen name="BranchDetail" component={PendingScreen} />
+  <Stack.Screen name="BranchDetail" component={BranchDetailScreen} />
 );

@@ -1,5 +1,7 @@
 import {Stack} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {ArticleScreen} from './ArticleScreen';
+import {CertificationsScreen} from './CertificationsScreen';
+import {GuideScreen} from './GuideScreen';
 
 export type GuideRoutes = {
   Guide: undefined;
@@ -9,8 +11,8 @@ export type GuideRoutes = {
 
 export const guideScreens = (
   <>
-    <Stack.Screen name="Guide" component={PendingScreen} />
-    <Stack.Screen name="Article" component={PendingScreen} />
-    <Stack.Screen name="Certifications" component={PendingScreen} />
+    <Stack.Screen name="Guide" component={GuideScreen} />
+    <Stack.Screen name="Article" component={ArticleScreen} />
+    <Stack.Screen name="Certifications" component={CertificationsScreen} />
   </>
 );

@@ -1,14 +1,15 @@
 import {Stack, Tab} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {StudiesScreen} from './StudiesScreen';
+import {StudyDetailScreen} from './StudyDetailScreen';
 
 export type StudiesRoutes = {
   StudyDetail: {studyId: string};
 };
 
 export const studiesTab = (
-  <Tab.Screen name="Studies" component={PendingScreen} />
+  <Tab.Screen name="Studies" component={StudiesScreen} />
 );
 
 export const studiesScreens = (
-  <Stack.Screen name="StudyDetail" component={PendingScreen} />
+  <Stack.Screen name="StudyDetail" component={StudyDetailScreen} />
 );

@@ -1,0 +1,135 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+
+import type {Branch} from '../../api/types.generated';
+import {EmptyState, List, OfflineBanner} from '../../components';
+import {useScrollToTopOnChange} from '../../components/useScrollToTopOnChange';
+import {spacing} from '../../theme';
+import {createSearchIndex, searchItems} from '../../utils/search';
+import {BranchCard} from './BranchCard';
+import type {WithDistance} from './distance';
+import {LocationNotice} from './LocationNotice';
+import {chooseMapFocus} from './mapFocus';
+import {MapPanel} from './MapPanel';
+import type {useDeviceLocation} from './useDeviceLocation';
+
+/** The map's height as a fraction of the window's. */
+const MAP_HEIGHT_RATIO = 0.26;
+const CITY_ALIASES: Record<string, string> = {
+  'Ciudad de México': 'CDMX DF Mexico City',
+};
+
+interface BranchFinderProps {
+  branches: WithDistance<Branch>[];
+  location: ReturnType<typeof useDeviceLocation>;
+  query: string;
+  updatedAt?: number;
+  onClearQuery: () => void;
+  onRefresh: () => unknown;
+}
+
+/** The map above the list. A pin and its card select each other. */
+export function BranchFinder({
+  branches,
+  location,
+  query,
+  updatedAt,
+  onClearQuery,
+  onRefresh,
+}: BranchFinderProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {height} = useWindowDimensions();
+  const listRef = useScrollToTopOnChange<Branch>(query);
+  // An object, so that choosing the same branch again centers the map again.
+  const [selection, setSelection] = useState<{
+    branchId: string;
+    query: string;
+  }>();
+
+  const matches = useMemo(() => {
+    const index = createSearchIndex(branches, ({name, city, address}) => [
+      [name, city, CITY_ALIASES[city], address].join(' '),
+    ]);
+    return searchItems(index, query);
+  }, [branches, query]);
+  const selectedId =
+    selection?.query === query ? selection.branchId : undefined;
+  const focus = useMemo(() => {
+    const selected = matches.filter(
+      ({id}) => selection?.query === query && id === selection.branchId,
+    );
+    return selected.length > 0
+      ? selected
+      : chooseMapFocus(matches, location.position);
+  }, [location.position, matches, query, selection]);
+
+  const openBranch = useCallback(
+    (branchId: string) => navigation.navigate('BranchDetail', {branchId}),
+    [navigation],
+  );
+  const selectBranch = useCallback(
+    (branchId: string) => setSelection({branchId, query}),
+    [query],
+  );
+
+  function selectPin(branchId: string) {
+    selectBranch(branchId);
+    listRef.current?.scrollToIndex({
+      index: matches.findIndex(branch => branch.id === branchId),
+      animated: true,
+    });
+  }
+
+  if (matches.length === 0) {
+    return (
+      <EmptyState
+        icon="map-outline"
+        badgeIcon="search"
+        title={t('branches.noMatches.title')}
+        message={t('branches.noMatches.message')}
+        action={{label: t('branches.noMatches.showAll'), onPress: onClearQuery}}
+      />
+    );
+  }
+  return (
+    <>
+      <MapPanel
+        branches={matches}
+        focus={focus}
+        selectedId={selectedId}
+        position={location.position}
+        onSelect={selectPin}
+        style={[styles.map, {height: height * MAP_HEIGHT_RATIO}]}
+      />
+      <List
+        ref={listRef}
+        data={matches}
+        keyExtractor={branch => branch.id}
+        renderItem={({item}) => (
+          <BranchCard
+            branch={item}
+            isSelected={item.id === selectedId}
+            onOpen={openBranch}
+            onShowOnMap={selectBranch}
+          />
+        )}
+        onRefresh={onRefresh}
+        contentContainerStyle={styles.list}
+        header={
+          <>
+            <OfflineBanner lastUpdatedAt={updatedAt} />
+            <LocationNotice location={location} />
+          </>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: {margin: spacing.lg, marginBottom: spacing.md},
+  list: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+});

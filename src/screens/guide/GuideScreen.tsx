@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  EmptyState,
+  LargeHeader,
+  QueryContent,
+  Screen,
+  SearchField,
+} from '../../components';
+import {FilteredListSkeleton} from '../studies/FilteredListSkeleton';
+import {ArticleList} from './ArticleList';
+import {useGuide} from './useGuide';
+
+export function GuideScreen() {
+  const {t} = useTranslation();
+  const guide = useGuide();
+  const [query, setQuery] = useState('');
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <LargeHeader hasBackButton title={t('guide.title')}>
+          <SearchField
+            label={t('guide.searchLabel')}
+            placeholder={t('guide.searchPlaceholder')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </LargeHeader>
+      }>
+      <QueryContent query={guide} skeleton={<FilteredListSkeleton />}>
+        {({articles}) =>
+          articles.length === 0 ? (
+            <EmptyState
+              icon="book-outline"
+              badgeIcon="time"
+              title={t('guide.empty.title')}
+              message={t('guide.empty.message')}
+              action={{label: t('common.retry'), onPress: guide.refetch}}
+            />
+          ) : (
+            <ArticleList
+              articles={articles}
+              query={query}
+              updatedAt={guide.updatedAt}
+              onClearQuery={() => setQuery('')}
+              onRefresh={guide.refetch}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
