@@ -1,7 +1,11 @@
 package app
 
-type catalogArea struct{}
+import "aclara.mx/server/internal/catalog"
+
+type catalogArea struct {
+	*catalog.Handler
+}
 
 func (a *areas) wireCatalog(d *Dependencies) {
-	a.catalogArea = catalogArea{}
+	a.catalogArea = catalogArea{catalog.NewHandler(d.Catalog, d.Now)}
 }
