@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import {ListRow} from '../../components';
-import {formatPhone} from '../../utils/phone';
 import {useExternalLink} from './useExternalLink';
 
 export function CallRow({phone}: {phone: string}) {
@@ -11,7 +10,7 @@ export function CallRow({phone}: {phone: string}) {
     <ListRow
       icon="call-outline"
       title={t('branches.detail.call')}
-      subtitle={formatPhone(phone)}
+      subtitle={phone}
       onPress={() => openLink(browser => browser.dialPhone(phone))}
     />
   );
