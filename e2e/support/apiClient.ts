@@ -72,15 +72,10 @@ export interface Account extends SignInResult {
 
 /** Starts a session for `email`, which creates the account on first use. */
 export async function signInByApi(email: string): Promise<Account> {
-  const visitor = new ApiClient(createClientAddressHeader());
-  const previousCode = findSignInCode(
-    await fetchNewestMessage(SERVER_URL, email),
-  );
-  await visitor.request('POST', '/auth/request-code', {email});
-  const session = await visitor.request<SignInResult>(
+  const session = await new ApiClient({}).request<SignInResult>(
     'POST',
-    '/auth/verify-code',
-    {email, code: await waitForSignInCode(email, previousCode)},
+    '/dev/sessions',
+    {email},
   );
   const api = new ApiClient({
     ...createClientAddressHeader(),

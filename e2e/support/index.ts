@@ -40,14 +40,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   account: async ({}, provide) => provide(await createAccount()),
 
   sampleAccount: [
-    async ({}, provide) => {
-      let account!: Account;
-      // Workers that sign in at the same moment replace each other's code.
-      await expect(async () => {
-        account = await signInByApi('ana@example.com');
-      }).toPass({timeout: 30_000});
-      await provide(account);
-    },
+    async ({}, provide) => provide(await signInByApi('ana@example.com')),
     {scope: 'worker'},
   ],
 });

@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import type {Patient} from '../../api/types.generated';
+import {Avatar, Column, Row, Text, Touchable} from '../../components';
+
+/** The patient's name in the header of More, or an invitation to sign in. */
+export function AccountLink({patient}: {patient: Patient | null}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate(patient ? 'Profile' : 'SignIn')}>
+      <Row>
+        <Avatar name={patient?.fullName} size="large" />
+        <Column fill>
+          <Text
+            variant="heading"
+            color="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}>
+            {patient?.fullName ?? t('common.signIn')}
+          </Text>
+          <Text
+            variant="secondary"
+            color="onHeader"
+            maxFontSizeMultiplier={1.3}>
+            {patient
+              ? t('account.more.editProfile')
+              : t('account.more.signInMessage')}
+          </Text>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,36 @@
+import {useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {fieldLimits} from '../../api/constraints.generated';
+import {FormTextField} from '../../components';
+import type {ProfileValues} from './useProfileForm';
+
+/** The server owns the formats of both fields, and its refusal shows beside them. */
+export function ContactFields() {
+  const {t} = useTranslation();
+  const {control} = useFormContext<ProfileValues>();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="phone"
+        rules={{required: t('account.fields.phoneInvalid')}}
+        label={t('account.fields.phone')}
+        placeholder="55 1234 5678"
+        maxLength={fieldLimits.ProfileInput.phone.maxLength}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <FormTextField
+        control={control}
+        name="rfc"
+        label={t('account.fields.rfc')}
+        hint={t('account.fields.rfcHint')}
+        maxLength={fieldLimits.ProfileInput.rfc.maxLength}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+    </>
+  );
+}
