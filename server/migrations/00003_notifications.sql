@@ -11,8 +11,8 @@ CREATE TABLE notifications (
     -- When the next attempt to email this notification is due; NULL when no email is pending.
     email_due_at timestamptz
 );
-CREATE INDEX notifications_patient_index ON notifications (patient_id, created_at DESC, id DESC);
-CREATE INDEX notifications_email_due_index ON notifications (email_due_at) WHERE email_due_at IS NOT NULL;
+CREATE INDEX notifications_patient_idx ON notifications (patient_id, created_at DESC, id DESC);
+CREATE INDEX notifications_email_due_idx ON notifications (email_due_at) WHERE email_due_at IS NOT NULL;
 
 -- A patient without a row has every type enabled.
 CREATE TABLE notification_settings (
@@ -24,13 +24,14 @@ CREATE TABLE notification_settings (
 );
 
 CREATE TABLE device_tokens (
-    token      uuid PRIMARY KEY,
+    session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
     patient_id uuid NOT NULL REFERENCES patients ON DELETE CASCADE,
-    session_id uuid NOT NULL UNIQUE REFERENCES sessions ON DELETE CASCADE,
+    token      uuid NOT NULL,
     platform   text NOT NULL,
     updated_at timestamptz NOT NULL
 );
-CREATE INDEX device_tokens_patient_index ON device_tokens (patient_id);
+CREATE INDEX device_tokens_patient_idx ON device_tokens (patient_id);
+CREATE INDEX device_tokens_token_idx ON device_tokens (token);
 
 -- +goose Down
 DROP TABLE device_tokens, notification_settings, notifications;

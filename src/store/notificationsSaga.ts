@@ -1,4 +1,130 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
+import {Platform} from 'react-native';
+import {buffers, eventChannel} from 'redux-saga';
+import {
+  all,
+  call,
+  fork,
+  put,
+  race,
+  take,
+  takeEvery,
+  takeLeading,
+} from 'redux-saga/effects';
+import {notificationsApi} from '../api/notifications';
+import type {NotificationPage} from '../api/types.generated';
+import type {PushMessage} from '../services/push';
 import type {StoreContext} from './context';
-import type {Saga} from './sagaEffects';
+import {getInstallationId} from './installationId';
+import {appForegrounded} from './lifecycle';
+import {keepSocketOpen} from './liveSocketSaga';
+import {
+  notificationsHandled,
+  permissionChanged,
+  permissionNeeded,
+  permissionRequested,
+  pushMessageReceived,
+  selectHandledIds,
+  selectHasRequestedPermission,
+  selectNotificationSettings,
+} from './notificationsSlice';
+import {remindersSaga, selectLanguage} from './remindersSaga';
+import {ignoreFailure, runRequest, selectState, type Saga} from './sagaEffects';
+import {signedIn, signedOut} from './sessionActions';
+import {selectIsSignedIn} from './sessionSlice';
+import {
+  buildSystemNotification,
+  pickNotificationsToAlert,
+} from './systemNotifications';
 
-export function* notificationsSaga(_context: StoreContext): Saga {}
+const {getNotificationSettings, inbox, registerDeviceToken} =
+  notificationsApi.endpoints;
+
+/** Keeps the inbox and the settings loaded, whichever screen is open. */
+function* subscribeToInbox(): Saga {
+  if (yield* selectState(selectIsSignedIn)) {
+    yield put(inbox.initiate() as unknown as UnknownAction);
+    yield put(getNotificationSettings.initiate() as unknown as UnknownAction);
+  }
+}
+
+function* alertNewNotifications(
+  {services}: StoreContext,
+  {payload}: {payload: {pages: NotificationPage[]}},
+): Saga {
+  const {items} = payload.pages[0];
+  const handledIds = yield* selectState(selectHandledIds);
+  yield put(notificationsHandled(items.map(({id}) => id)));
+  // What was already in the inbox at sign-in is not news.
+  if (handledIds === null) {
+    return;
+  }
+  const settings = yield* selectState(selectNotificationSettings);
+  const language = yield* selectState(state => selectLanguage(state, services));
+  for (const item of pickNotificationsToAlert(items, handledIds, settings)) {
+    yield* ignoreFailure(() =>
+      services.push.showLocal(buildSystemNotification(item, language)),
+    );
+  }
+}
+
+function* registerDevice({services}: StoreContext): Saga {
+  const token: string = yield call(getInstallationId, services.keyValueStorage);
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  yield* runRequest(
+    registerDeviceToken.initiate({deviceToken: {token, platform}}),
+  );
+}
+
+/** The patient can change the permission in the system's settings while the app is away. */
+function* readPermission({services}: StoreContext): Saga {
+  yield* ignoreFailure(function* (): Saga {
+    yield put(permissionChanged(yield services.push.getPermission()));
+  });
+}
+
+function* requestPermission({services}: StoreContext): Saga {
+  yield* ignoreFailure(function* (): Saga {
+    yield put(permissionChanged(yield services.push.requestPermission()));
+  });
+}
+
+function* requestPermissionOnce(): Saga {
+  if (!(yield* selectState(selectHasRequestedPermission))) {
+    yield put(permissionRequested());
+  }
+}
+
+function* runSession(context: StoreContext): Saga {
+  yield all([
+    call(subscribeToInbox),
+    call(readPermission, context),
+    call(ignoreFailure, () => registerDevice(context)),
+    call(keepSocketOpen, context),
+  ]);
+}
+
+export function* notificationsSaga(context: StoreContext): Saga {
+  const {push} = context.services;
+  const messages = eventChannel<PushMessage>(
+    emit => push.onMessage(emit),
+    buffers.expanding(),
+  );
+  yield takeEvery(messages, function* (message) {
+    yield put(pushMessageReceived(message));
+  });
+  yield takeEvery(notificationsApi.util.resetApiState.type, subscribeToInbox);
+  yield takeEvery(inbox.matchFulfilled, alertNewNotifications, context);
+  yield takeEvery(appForegrounded, readPermission, context);
+  yield takeEvery(permissionNeeded, requestPermissionOnce);
+  yield takeLeading(permissionRequested, requestPermission, context);
+  yield fork(remindersSaga, context);
+
+  while (true) {
+    if (!(yield* selectState(selectIsSignedIn))) {
+      yield take(signedIn);
+    }
+    yield race([call(runSession, context), take(signedOut)]);
+    yield fork(ignoreFailure, () => push.cancelAll());
+  }
+}

@@ -1,7 +1,7 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {notificationsApi} from '../api/notifications';
 import type {NotificationSettings} from '../api/types.generated';
-import type {NotificationSubject, PushMessage} from '../services/push';
+import type {NotificationSubject, PushMessage, PushPermission} from '../services/push';
 import type {Persistence} from './persistence';
 
 export interface NotificationsState {
@@ -10,6 +10,8 @@ export interface NotificationsState {
   handledIds: string[] | null;
   /** A copy for scheduling reminders while offline. */
   settings: NotificationSettings;
+  /** Null until it is read from the system. */
+  permission: PushPermission | null;
   hasRequestedPermission: boolean;
   /** A pressed notification whose screen is not open yet. */
   pendingSubject: NotificationSubject | null;
@@ -19,6 +21,7 @@ const initialState: NotificationsState = {
   unreadCount: 0,
   handledIds: null,
   settings: {status: true, resultReady: true, reminder: true, payment: true},
+  permission: null,
   hasRequestedPermission: false,
   pendingSubject: null,
 };
@@ -46,7 +49,10 @@ export const notificationsSlice = createSlice({
     notificationsHandled(state, {payload}: PayloadAction<string[]>) {
       state.handledIds = payload;
     },
-    permissionAnswered(state) {
+    permissionChanged(state, {payload}: PayloadAction<PushPermission>) {
+      state.permission = payload;
+    },
+    permissionRequested(state) {
       state.hasRequestedPermission = true;
     },
     pendingSubjectOpened(state) {
@@ -74,16 +80,18 @@ export const notificationsSlice = createSlice({
     selectHandledIds: state => state.handledIds,
     selectNotificationSettings: state => state.settings,
     selectHasRequestedPermission: state => state.hasRequestedPermission,
+    selectPushPermission: state => state.permission,
     selectPendingSubject: state => state.pendingSubject,
   },
 });
 
-export const {notificationsHandled, pendingSubjectOpened, permissionAnswered} =
+export const {notificationsHandled, pendingSubjectOpened, permissionChanged, permissionRequested} =
   notificationsSlice.actions;
 export const {
   selectHandledIds,
   selectHasRequestedPermission,
   selectNotificationSettings,
   selectPendingSubject,
+  selectPushPermission,
   selectUnreadCount,
 } = notificationsSlice.selectors;

@@ -1,5 +1,6 @@
 import {Stack} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {NotificationSettingsScreen} from './NotificationSettingsScreen';
+import {NotificationsScreen} from './NotificationsScreen';
 
 export type NotificationsRoutes = {
   Notifications: undefined;
@@ -8,7 +9,7 @@ export type NotificationsRoutes = {
 
 export const notificationsScreens = (
   <>
-    <Stack.Screen name="Notifications" component={PendingScreen} />
-    <Stack.Screen name="NotificationSettings" component={PendingScreen} />
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
   </>
 );

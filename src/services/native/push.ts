@@ -52,36 +52,40 @@ async function buildNotification({
   };
 }
 
+const handlers = new Set<(message: PushMessage) => void>();
+/** The press that launched the app arrives before the store has a handler. */
+let undeliveredPress: PushMessage | undefined;
+
+function emit(message: PushMessage) {
+  handlers.forEach(handler => handler(message));
+}
+
+function emitPress(notification?: Notification) {
+  const subjectJson = notification?.data?.subject;
+  if (typeof subjectJson !== 'string') {
+    return;
+  }
+  const press: PushMessage = {
+    kind: 'notification_pressed',
+    subject: JSON.parse(subjectJson),
+  };
+  if (handlers.size === 0) {
+    undeliveredPress = press;
+  }
+  emit(press);
+}
+
+async function handleEvent({type, detail}: Event) {
+  if (type === EventType.PRESS) {
+    emitPress(detail.notification);
+  }
+}
+
+// Android runs this handler without mounting any view, so it is registered at import.
+notifee.onBackgroundEvent(handleEvent);
+
 export function createPushService(apiUrl: string): PushService {
-  const handlers = new Set<(message: PushMessage) => void>();
-  /** The press that launched the app arrives before the store has a handler. */
-  let undeliveredPress: PushMessage | undefined;
-  const emit = (message: PushMessage) =>
-    handlers.forEach(handler => handler(message));
   const socket = new LiveSocket(apiUrl, emit);
-
-  function emitPress(notification?: Notification) {
-    const subjectJson = notification?.data?.subject;
-    if (typeof subjectJson !== 'string') {
-      return;
-    }
-    const press: PushMessage = {
-      kind: 'notification_pressed',
-      subject: JSON.parse(subjectJson),
-    };
-    if (handlers.size === 0) {
-      undeliveredPress = press;
-    }
-    emit(press);
-  }
-
-  async function handleEvent({type, detail}: Event) {
-    if (type === EventType.PRESS) {
-      emitPress(detail.notification);
-    }
-  }
-
-  notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
   // iOS reports the launching press as an event.
   if (Platform.OS === 'android') {
