@@ -1,4 +1,4 @@
-import type {UnknownAction} from '@reduxjs/toolkit';
+import type {Action, PayloadAction, UnknownAction} from '@reduxjs/toolkit';
 import {Platform} from 'react-native';
 import {buffers, eventChannel} from 'redux-saga';
 import {
@@ -40,6 +40,8 @@ import {
 const {getNotificationSettings, inbox, registerDeviceToken} =
   notificationsApi.endpoints;
 
+const isInboxLoaded = (action: Action): boolean => inbox.matchFulfilled(action);
+
 /** Keeps the inbox and the settings loaded, whichever screen is open. */
 function* subscribeToInbox(): Saga {
   if (yield* selectState(selectIsSignedIn)) {
@@ -50,7 +52,7 @@ function* subscribeToInbox(): Saga {
 
 function* alertNewNotifications(
   {services}: StoreContext,
-  {payload}: {payload: {pages: NotificationPage[]}},
+  {payload}: PayloadAction<{pages: NotificationPage[]}>,
 ): Saga {
   const {items} = payload.pages[0];
   const handledIds = yield* selectState(selectHandledIds);
@@ -114,7 +116,7 @@ export function* notificationsSaga(context: StoreContext): Saga {
     yield put(pushMessageReceived(message));
   });
   yield takeEvery(notificationsApi.util.resetApiState.type, subscribeToInbox);
-  yield takeEvery(inbox.matchFulfilled, alertNewNotifications, context);
+  yield takeEvery(isInboxLoaded, alertNewNotifications, context);
   yield takeEvery(appForegrounded, readPermission, context);
   yield takeEvery(permissionNeeded, requestPermissionOnce);
   yield takeLeading(permissionRequested, requestPermission, context);

@@ -1,7 +1,11 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {notificationsApi} from '../api/notifications';
 import type {NotificationSettings} from '../api/types.generated';
-import type {NotificationSubject, PushMessage, PushPermission} from '../services/push';
+import type {
+  NotificationSubject,
+  PushMessage,
+  PushPermission,
+} from '../services/push';
 import type {Persistence} from './persistence';
 
 export interface NotificationsState {
@@ -85,8 +89,12 @@ export const notificationsSlice = createSlice({
   },
 });
 
-export const {notificationsHandled, pendingSubjectOpened, permissionChanged, permissionRequested} =
-  notificationsSlice.actions;
+export const {
+  notificationsHandled,
+  pendingSubjectOpened,
+  permissionChanged,
+  permissionRequested,
+} = notificationsSlice.actions;
 export const {
   selectHandledIds,
   selectHasRequestedPermission,

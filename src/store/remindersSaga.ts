@@ -14,7 +14,10 @@ import type {RootState} from './rootReducer';
 import {ignoreFailure, selectState, type Saga} from './sagaEffects';
 import {buildReminders} from './systemNotifications';
 
-export const selectLanguage = (state: RootState, services: Services): Language =>
+export const selectLanguage = (
+  state: RootState,
+  services: Services,
+): Language =>
   resolveLanguage(
     selectLanguagePreference(state),
     services.locale.getLanguageTags(),

@@ -75,7 +75,9 @@ export const NotificationCard = memo(function NotificationCard({
             <Text weight={read ? 'medium' : 'bold'}>{title}</Text>
             <Text variant="secondary">{body}</Text>
           </View>
-          <Text variant="caption" color={read ? 'textSecondary' : 'primaryText'}>
+          <Text
+            variant="caption"
+            color={read ? 'textSecondary' : 'primaryText'}>
             {details}
           </Text>
         </Column>

@@ -81,7 +81,10 @@ function Inbox() {
             data={notifications}
             keyExtractor={({id}) => id}
             renderItem={({item}) => (
-              <NotificationCard notification={item} onPress={openNotification} />
+              <NotificationCard
+                notification={item}
+                onPress={openNotification}
+              />
             )}
             header={<InboxHeader />}
             onRefresh={query.refetch}

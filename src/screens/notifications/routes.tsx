@@ -10,6 +10,9 @@ export type NotificationsRoutes = {
 export const notificationsScreens = (
   <>
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
-    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+    <Stack.Screen
+      name="NotificationSettings"
+      component={NotificationSettingsScreen}
+    />
   </>
 );
