@@ -41,51 +41,50 @@ interface NotificationCardProps {
   onPress: (notification: Notification) => void;
 }
 
-export const NotificationCard = memo(function NotificationCard({
-  notification,
-  onPress,
-}: NotificationCardProps) {
-  const {t} = useTranslation();
-  const {formatDate, formatRelativeDay} = useDateFormat();
-  const styles = useStyles();
-  const isLargeText = useIsLargeText();
-  const {event, read, personName, createdAt} = notification;
-  const title = t(`notifications.events.${event}.title`);
-  const body = t(`notifications.events.${event}.body`);
-  const day = capitalize(formatRelativeDay(createdAt, 'date'));
-  const details = joinDetails(
-    personName && getFirstName(personName),
-    `${day}, ${formatDate(createdAt, 'time')}`,
-  );
-  const status = read ? undefined : t('notifications.unread');
+export const NotificationCard = memo(
+  ({notification, onPress}: NotificationCardProps) => {
+    const {t} = useTranslation();
+    const {formatDate, formatRelativeDay} = useDateFormat();
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const {event, read, personName, createdAt} = notification;
+    const title = t(`notifications.events.${event}.title`);
+    const body = t(`notifications.events.${event}.body`);
+    const day = capitalize(formatRelativeDay(createdAt, 'date'));
+    const details = joinDetails(
+      personName && getFirstName(personName),
+      `${day}, ${formatDate(createdAt, 'time')}`,
+    );
+    const status = read ? undefined : t('notifications.unread');
 
-  return (
-    <Card
-      aria-label={joinDetails(status, title, body, details)}
-      onPress={() => onPress(notification)}>
-      <Row align="flex-start">
-        {!isLargeText && (
-          <IconTile
-            icon={ICONS[event]}
-            tone={WARNING_EVENTS.includes(event) ? 'warning' : 'primary'}
-          />
-        )}
-        <Column fill gap="xs">
-          <View>
-            <Text weight={read ? 'medium' : 'bold'}>{title}</Text>
-            <Text variant="secondary">{body}</Text>
-          </View>
-          <Text
-            variant="caption"
-            color={read ? 'textSecondary' : 'primaryText'}>
-            {details}
-          </Text>
-        </Column>
-        {!read && <View style={styles.unreadMark} />}
-      </Row>
-    </Card>
-  );
-});
+    return (
+      <Card
+        aria-label={joinDetails(status, title, body, details)}
+        onPress={() => onPress(notification)}>
+        <Row align="flex-start">
+          {!isLargeText && (
+            <IconTile
+              icon={ICONS[event]}
+              tone={WARNING_EVENTS.includes(event) ? 'warning' : 'primary'}
+            />
+          )}
+          <Column fill gap="xs">
+            <View>
+              <Text weight={read ? 'medium' : 'bold'}>{title}</Text>
+              <Text variant="secondary">{body}</Text>
+            </View>
+            <Text
+              variant="caption"
+              color={read ? 'textSecondary' : 'primaryText'}>
+              {details}
+            </Text>
+          </Column>
+          {!read && <View style={styles.unreadMark} />}
+        </Row>
+      </Card>
+    );
+  },
+);
 
 const useStyles = createStyles(({colors}) => ({
   unreadMark: {
