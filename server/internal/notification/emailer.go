@@ -16,7 +16,7 @@ import (
 
 const (
 	// EmailJobName names the periodic job that calls Emailer.SendDueEmails.
-	EmailJobName = "send_notification_emails"
+	EmailJobName = "send-notification-emails"
 	// EmailRetryDelay is how long a claimed email waits for another attempt if sending it fails.
 	EmailRetryDelay = 5 * time.Minute
 

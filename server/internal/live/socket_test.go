@@ -1,0 +1,87 @@
+package live_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/fasthttp/websocket"
+	"github.com/stretchr/testify/require"
+
+	"aclara.mx/server/internal/apitest"
+)
+
+const closeTokenRejected = 4401
+
+// startSubscribedReplica returns a second replica once both listen to Redis.
+func startSubscribedReplica(t *testing.T, server *apitest.Server) *apitest.Server {
+	t.Helper()
+	replica := server.StartReplica()
+	require.Eventually(t, func() bool {
+		return server.Redis.PubSubNumSub("aclara:live")["aclara:live"] == 2
+	}, 10*time.Second, 5*time.Millisecond)
+	return replica
+}
+
+func TestSocket_RejectsAnInvalidToken(t *testing.T) {
+	t.Parallel()
+	apitest.New(t).DialSocket("invalid").RequireClose(closeTokenRejected)
+}
+
+func TestSocket_ClosesOnSignOutAtAnotherReplica(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	ana := server.NewPatient()
+	socket := startSubscribedReplica(t, server).ConnectSocket(ana)
+
+	ana.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	socket.RequireClose(closeTokenRejected)
+}
+
+func TestSocket_StaysOpenWhenAnotherSessionSignsOut(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	ana := server.NewPatient()
+	socket := server.ConnectSocket(ana)
+
+	server.SignIn(ana.Email).Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+	server.App.Live.Notify(t.Context(), ana.ID)
+
+	socket.RequireMessage("data_changed")
+}
+
+func TestSocket_ReceivesLocalSignalsWhileRedisIsDown(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	ana := server.NewPatient()
+	server.Redis.Close()
+	socket := server.ConnectSocket(ana)
+
+	server.App.Live.Notify(t.Context(), ana.ID)
+
+	socket.RequireMessage("data_changed")
+}
+
+func TestSocket_CatchesUpWhenRedisReturns(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	ana := server.NewPatient()
+	server.Redis.Close()
+	socket := server.ConnectSocket(ana)
+
+	require.NoError(t, server.Redis.Restart())
+
+	socket.RequireMessage("data_changed")
+}
+
+func TestSocket_RefusesAnEleventhSocketOfOnePatient(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	ana := server.NewPatient()
+	for range 10 {
+		server.ConnectSocket(ana)
+	}
+
+	server.DialSocket(ana.AccessToken).RequireClose(websocket.CloseTryAgainLater)
+}
