@@ -1,7 +1,5 @@
 import {expect, test, waitForSignInCode} from './support';
 import {requestCodeInApp} from './support/auth';
-import {fetchNewestMessage, findSignInCode} from '../dev/preview/mailbox';
-import {SERVER_URL} from './support/environment';
 
 const CODE_FIELD = 'Código de 6 dígitos';
 
@@ -11,13 +9,10 @@ test('a patient signs in with the address and the code as pasted, and stays sign
   page,
 }) => {
   const {email} = account.patient;
-  const previousCode = findSignInCode(
-    await fetchNewestMessage(SERVER_URL, email),
-  );
   await app.launch();
   await requestCodeInApp(app, ` ${email.toUpperCase()} `);
 
-  const code = await waitForSignInCode(email, previousCode);
+  const code = await waitForSignInCode(email);
   await app.getField(CODE_FIELD).fill(`${code.slice(0, 3)} ${code.slice(3)}`);
   await expect(page.getByRole('tab', {name: 'Más'})).toBeVisible();
 
@@ -39,12 +34,9 @@ test('a wrong code is explained, and the right one still works', async ({
   page,
 }) => {
   const {email} = account.patient;
-  const previousCode = findSignInCode(
-    await fetchNewestMessage(SERVER_URL, email),
-  );
   await app.launch();
   await requestCodeInApp(app, email);
-  const code = await waitForSignInCode(email, previousCode);
+  const code = await waitForSignInCode(email);
 
   await app.getField(CODE_FIELD).fill(code === '000000' ? '111111' : '000000');
   await expect(app.getByText(/El código no es correcto/)).toBeVisible();

@@ -16,7 +16,8 @@ export const auth = {
   },
   signIn: {
     title: 'Sign in',
-    subtitle: 'No passwords: we email you a code.',
+    heading: 'No password needed',
+    message: 'We will email you a code.',
     emailLabel: 'Email',
     emailPlaceholder: 'name@email.com',
     emailHint: 'First time? We will create your account with this email.',
@@ -32,8 +33,8 @@ export const auth = {
     submit: 'Send code',
   },
   code: {
-    title: 'Check your email',
-    subtitle: 'We sent a code to',
+    heading: 'Check your email',
+    message: 'We sent a code to',
     label: '6-digit code',
     hint: 'It expires in 10 minutes. If you cannot find it, check your spam folder.',
     incomplete: 'Enter all 6 digits.',

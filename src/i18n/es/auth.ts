@@ -16,7 +16,8 @@ export const auth = {
   },
   signIn: {
     title: 'Inicia sesión',
-    subtitle: 'Sin contraseñas: te enviamos un código a tu correo.',
+    heading: 'Entra sin contraseña',
+    message: 'Te enviamos un código a tu correo.',
     emailLabel: 'Correo electrónico',
     emailPlaceholder: 'nombre@correo.com',
     emailHint: '¿Primera vez? Con este correo creamos tu cuenta.',
@@ -32,8 +33,8 @@ export const auth = {
     submit: 'Enviar código',
   },
   code: {
-    title: 'Revisa tu correo',
-    subtitle: 'Enviamos un código a',
+    heading: 'Revisa tu correo',
+    message: 'Enviamos un código a',
     label: 'Código de 6 dígitos',
     hint: 'Vence en 10 minutos. Si no lo ves, busca en tu correo no deseado.',
     incomplete: 'Escribe los 6 dígitos.',

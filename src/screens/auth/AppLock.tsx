@@ -14,7 +14,9 @@ export function AppLock({children}: PropsWithChildren) {
   const isHidden = state !== 'open';
   return (
     <>
+      {/* A collapsable view would re-parent the native stack whenever its style changes. */}
       <View
+        collapsable={false}
         aria-hidden={isHidden}
         style={[styles.content, isHidden && styles.hidden]}>
         {children}

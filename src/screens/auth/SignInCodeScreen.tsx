@@ -4,7 +4,7 @@ import {
   Button,
   CodeField,
   Column,
-  LargeHeader,
+  Header,
   Screen,
   Text,
 } from '../../components';
@@ -12,6 +12,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {continueToProfileSetup, finishSignIn} from './finishSignIn';
 import {RequestNotice} from './RequestNotice';
 import {ResendCodeButton} from './ResendCodeButton';
+import {StepIntroduction} from './StepIntroduction';
 import {useSignInCode} from './useSignInCode';
 
 export function SignInCodeScreen({
@@ -28,16 +29,7 @@ export function SignInCodeScreen({
 
   return (
     <Screen
-      header={
-        <LargeHeader hasBackButton title={t('auth.code.title')}>
-          <Text color="onHeader" numberOfLines={3} maxFontSizeMultiplier={1.4}>
-            {t('auth.code.subtitle')}{' '}
-            <Text weight="bold" color="onHeader">
-              {email}
-            </Text>
-          </Text>
-        </LargeHeader>
-      }
+      header={<Header title={t('auth.signIn.title')} />}
       footer={
         <Button
           label={t(form.shouldOfferRetry ? 'common.retry' : 'auth.code.submit')}
@@ -46,6 +38,13 @@ export function SignInCodeScreen({
           onPress={form.submitCode}
         />
       }>
+      <StepIntroduction
+        icon="mail-unread-outline"
+        title={t('auth.code.heading')}>
+        {t('auth.code.message')}
+        {'\n'}
+        <Text weight="semibold">{email}</Text>
+      </StepIntroduction>
       <RequestNotice error={form.requestError} />
       <CodeField
         autoFocus

@@ -9,8 +9,8 @@ import {
   Card,
   Column,
   FormTextField,
+  Header,
   IconTile,
-  LargeHeader,
   Row,
   Screen,
   Text,
@@ -19,6 +19,7 @@ import {useLanguage} from '../../i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {isValidEmail, normalizeEmail} from './email';
 import {RequestNotice} from './RequestNotice';
+import {StepIntroduction} from './StepIntroduction';
 import {useRequestStatus} from './useRequestStatus';
 
 const BENEFITS = [
@@ -59,13 +60,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
 
   return (
     <Screen
-      header={
-        <LargeHeader hasBackButton title={t('auth.signIn.title')}>
-          <Text color="onHeader" maxFontSizeMultiplier={1.4}>
-            {t('auth.signIn.subtitle')}
-          </Text>
-        </LargeHeader>
-      }
+      header={<Header title={t('auth.signIn.title')} />}
       footer={
         <Button
           label={t(shouldOfferRetry ? 'common.retry' : 'auth.signIn.submit')}
@@ -74,6 +69,9 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
           onPress={() => submitEmail()}
         />
       }>
+      <StepIntroduction icon="key-outline" title={t('auth.signIn.heading')}>
+        {t('auth.signIn.message')}
+      </StepIntroduction>
       <RequestNotice error={requestError} />
       <FormTextField
         control={control}

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -13,7 +14,8 @@ import {WelcomeHero} from './WelcomeHero';
 export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {bottom} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const dispatch = useAppDispatch();
   const signOutReason = useAppSelector(selectSignOutReason);
 
@@ -23,48 +25,69 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
   }
 
   return (
-    <ScrollView
-      bounces={false}
-      style={styles.screen}
-      contentContainerStyle={styles.content}>
-      <WelcomeHero />
-      <View
-        style={[styles.actions, {paddingBottom: Math.max(bottom, spacing.md)}]}>
-        <Touchable
-          role="link"
-          onPress={() => navigation.navigate('Certifications')}
-          style={styles.certifications}>
-          <Icon name="ribbon-outline" size={20} color="primaryText" />
-          <Column fill>
-            <Text variant="secondary">{t('auth.welcome.certifications')}</Text>
-          </Column>
-          <Icon name="chevron-forward" size={16} color="textSecondary" />
-        </Touchable>
-        {signOutReason && signOutReason !== 'requested' && (
-          <Notice message={t(`auth.welcome.signOutReasons.${signOutReason}`)} />
-        )}
-        <Button
-          label={t('common.signIn')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
-        <Button
-          variant="secondary"
-          icon="receipt-outline"
-          label={t('auth.welcome.quickResults')}
-          onPress={() => navigation.navigate('QuickResults')}
-        />
-        <Button
-          variant="text"
-          label={t('auth.welcome.browse')}
-          onPress={startBrowsing}
-        />
-      </View>
-    </ScrollView>
+    <View style={styles.screen}>
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={100}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={styles.content}>
+        <WelcomeHero />
+        <View
+          style={[
+            styles.actions,
+            {paddingBottom: Math.max(bottom, spacing.md)},
+          ]}>
+          <Touchable
+            role="link"
+            onPress={() => navigation.navigate('Certifications')}
+            style={styles.certifications}>
+            <Icon name="ribbon-outline" size={20} color="primaryText" />
+            <Column fill>
+              <Text variant="secondary">
+                {t('auth.welcome.certifications')}
+              </Text>
+            </Column>
+            <Icon name="chevron-forward" size={16} color="textSecondary" />
+          </Touchable>
+          {signOutReason && signOutReason !== 'requested' && (
+            <Notice
+              tone={signOutReason === 'expired' ? 'warning' : 'success'}
+              message={t(`auth.welcome.signOutReasons.${signOutReason}`)}
+            />
+          )}
+          <Button
+            label={t('common.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Button
+            variant="secondary"
+            icon="receipt-outline"
+            label={t('auth.welcome.quickResults')}
+            onPress={() => navigation.navigate('QuickResults')}
+          />
+          <Button
+            variant="text"
+            label={t('auth.welcome.browse')}
+            onPress={startBrowsing}
+          />
+        </View>
+      </ScrollView>
+      {isScrolled && (
+        <View style={[styles.statusBarBackground, {height: top}]} />
+      )}
+    </View>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
-  screen: {backgroundColor: colors.surface},
+  screen: {flex: 1, backgroundColor: colors.surface},
+  // The status bar's white text would vanish over the buttons.
+  statusBarBackground: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    backgroundColor: colors.header,
+  },
   content: {flexGrow: 1},
   actions: {
     gap: spacing.md,
