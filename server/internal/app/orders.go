@@ -1,7 +1,51 @@
 package app
 
-type orderArea struct{}
+import (
+	"context"
+	"time"
+
+	"aclara.mx/server/internal/file"
+	"aclara.mx/server/internal/invoice"
+	"aclara.mx/server/internal/order"
+	"aclara.mx/server/internal/principal"
+)
+
+type (
+	fileHandler  = file.Handler
+	orderHandler = order.Handler
+)
+
+type orderArea struct {
+	*fileHandler
+	*orderHandler
+	files *file.Service
+}
 
 func (a *areas) wireOrders(d *Dependencies) {
-	a.orderArea = orderArea{}
+	files := &file.Service{DB: d.DB, Bucket: d.Bucket, Logger: d.Logger, Now: d.Now}
+	orders := &order.Service{
+		DB:        d.DB,
+		Catalog:   d.Catalog,
+		Files:     files,
+		Hasher:    d.Hasher,
+		Limiter:   d.Limiter,
+		Tokens:    d.Tokens,
+		Publisher: d.Live,
+		Now:       d.Now,
+	}
+	accessChecks := map[file.OwnerType]file.AccessCheck{
+		file.OwnerOrder: orders.CanReadFiles,
+		// A guest has the nil patient ID, which owns no invoice.
+		file.OwnerInvoice: func(ctx context.Context, invoiceID string) (bool, error) {
+			return invoice.CanReadFiles(d.DB.WithContext(ctx), principal.GetPatient(ctx).ID, invoiceID)
+		},
+	}
+	a.orderArea = orderArea{
+		fileHandler:  &file.Handler{Service: files, AccessChecks: accessChecks},
+		orderHandler: &order.Handler{Service: orders},
+		files:        files,
+	}
+
+	d.Jobs.Register("archive-revoked-files", 15*time.Second, files.ArchivePending)
+	d.Jobs.Register("delete-expired-folio-attempts", time.Hour, orders.DeleteExpiredAttempts)
 }
