@@ -18,8 +18,6 @@ export function listCfdiUses(regime: TaxRegime): CfdiUse[] {
   return [...uses, 'S01'];
 }
 
-/** Returns the 5 digits of a postal code, or undefined when `text` is not one. */
-export function parsePostalCode(text: string): string | undefined {
-  const digits = text.replace(/\s/g, '');
-  return /^\d{5}$/.test(digits) ? digits : undefined;
+export function isValidPostalCode(text: string): boolean {
+  return /^\d{5}$/.test(text.replace(/\s/g, ''));
 }

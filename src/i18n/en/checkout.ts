@@ -1,6 +1,8 @@
 export const checkout = {
   total: 'Total',
   validity: 'Valid for 90 days at any branch',
+  remaining_one: '{{count}} of {{total}} left',
+  remaining_other: '{{count}} of {{total}} left',
   browseStudies: 'Browse studies',
   cart: {
     title: 'Cart',
@@ -30,6 +32,7 @@ export const checkout = {
     title: 'Confirm your purchase',
     summary: 'Summary',
     pay: 'Pay {{total}}',
+    terms: 'Tax included. Valid for 90 days at any branch.',
     acceptAndPay: 'Accept and pay {{total}}',
     resume: 'Continue the payment',
     retry: 'Try again',
@@ -46,6 +49,7 @@ export const checkout = {
     processingTitle: "We're confirming your payment",
     processingMessage:
       "Your bank hasn't answered yet. Don't pay again: we'll tell you as soon as it confirms.",
+    offline: "We'll check your payment as soon as you're back online.",
     keepBrowsing: 'Keep browsing',
     reopenPage: 'Back to the payment page',
     paidTitle: 'Your payment was confirmed',
@@ -123,15 +127,12 @@ export const checkout = {
     folio: 'Purchase folio',
     validUntil: 'Valid until',
     expiredOn: 'Expired on',
-    boughtOn: 'Purchase date',
-    status: 'Status',
-    itemRemaining_one: '{{count}} of {{total}} left',
-    itemRemaining_other: '{{count}} of {{total}} left',
+    date: 'Date',
+    offline: "You're offline. Booking needs the internet.",
     itemUsed: 'Used',
     invoiceRequested:
       "You asked for an invoice. You'll find it in More › Invoices.",
     book: 'Book appointment',
-    goToCart: 'Go to the cart',
     messages: {
       paid: 'Show this code at the branch',
       pending: "We haven't received confirmation of this payment yet.",
@@ -145,8 +146,8 @@ export const checkout = {
   purchases: {
     title: 'Purchases',
     validUntil: 'Valid until {{date}}',
-    moreStudies_one: '{{name}} and {{count}} more',
-    moreStudies_other: '{{name}} and {{count}} more',
+    offline: 'Your valid vouchers work without the internet.',
+    moreStudies: '{{name}} and {{otherStudyCount}} more',
     emptyTitle: 'No purchases yet',
     emptyMessage: 'Pay for your studies in the app and skip the line to pay.',
     signedOutTitle: 'Your purchases, at hand',

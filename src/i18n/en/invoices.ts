@@ -3,15 +3,10 @@ export const invoices = {
   invoice: 'Invoice {{folio}}',
   fileName: 'Invoice-{{folio}}',
   fiscalFolio: 'Fiscal folio',
-  format: 'Format',
-  download: 'Download {{format}}',
-  share: 'Share {{format}}',
   xml: {
     title: 'XML file',
     message:
       'This is the document that is valid for taxes. Save it or send it to your accountant.',
-    issuedAt: 'Issue date',
-    total: 'Total',
   },
   empty: {
     title: 'No invoices yet',

@@ -1,6 +1,8 @@
 export const checkout = {
   total: 'Total',
   validity: 'Válido 90 días en cualquier sucursal',
+  remaining_one: 'Queda {{count}} de {{total}}',
+  remaining_other: 'Quedan {{count}} de {{total}}',
   browseStudies: 'Ver estudios',
   cart: {
     title: 'Carrito',
@@ -31,6 +33,7 @@ export const checkout = {
     title: 'Confirma tu compra',
     summary: 'Resumen',
     pay: 'Pagar {{total}}',
+    terms: 'IVA incluido. Válido 90 días en cualquier sucursal.',
     acceptAndPay: 'Aceptar y pagar {{total}}',
     resume: 'Continuar con el pago',
     retry: 'Intentar de nuevo',
@@ -47,6 +50,7 @@ export const checkout = {
     processingTitle: 'Estamos confirmando tu pago',
     processingMessage:
       'Tu banco aún no responde. No pagues de nuevo: te avisaremos en cuanto lo confirme.',
+    offline: 'Revisaremos tu pago en cuanto vuelvas a conectarte.',
     keepBrowsing: 'Seguir explorando',
     reopenPage: 'Volver a la página de pago',
     paidTitle: 'Tu pago se confirmó',
@@ -124,14 +128,11 @@ export const checkout = {
     folio: 'Folio de compra',
     validUntil: 'Válido hasta',
     expiredOn: 'Venció el',
-    boughtOn: 'Fecha de compra',
-    status: 'Estado',
-    itemRemaining_one: 'Queda {{count}} de {{total}}',
-    itemRemaining_other: 'Quedan {{count}} de {{total}}',
+    date: 'Fecha',
+    offline: 'Sin conexión. Para agendar necesitas internet.',
     itemUsed: 'Utilizado',
     invoiceRequested: 'Pediste factura. La verás en Más › Facturas.',
     book: 'Agendar cita',
-    goToCart: 'Ir al carrito',
     messages: {
       paid: 'Muestra este código en la sucursal',
       pending: 'Aún no recibimos la confirmación de este pago.',
@@ -145,8 +146,8 @@ export const checkout = {
   purchases: {
     title: 'Compras',
     validUntil: 'Válido hasta el {{date}}',
-    moreStudies_one: '{{name}} y {{count}} más',
-    moreStudies_other: '{{name}} y {{count}} más',
+    offline: 'Tus comprobantes vigentes funcionan sin internet.',
+    moreStudies: '{{name}} y {{otherStudyCount}} más',
     emptyTitle: 'Aún no tienes compras',
     emptyMessage: 'Paga tus estudios en la app y llega directo a la toma.',
     signedOutTitle: 'Tus compras, a la mano',

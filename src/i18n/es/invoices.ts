@@ -3,15 +3,10 @@ export const invoices = {
   invoice: 'Factura {{folio}}',
   fileName: 'Factura-{{folio}}',
   fiscalFolio: 'Folio fiscal',
-  format: 'Formato',
-  download: 'Descargar {{format}}',
-  share: 'Compartir {{format}}',
   xml: {
     title: 'Archivo XML',
     message:
       'Es el comprobante con validez fiscal. Guárdalo o envíaselo a tu contador.',
-    issuedAt: 'Fecha de emisión',
-    total: 'Total',
   },
   empty: {
     title: 'Aún no tienes facturas',

@@ -1,18 +1,22 @@
 import {Stack} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {CartScreen} from './CartScreen';
+import {CheckoutScreen} from './CheckoutScreen';
+import {PurchasesScreen} from './PurchasesScreen';
+import {VoucherScreen} from './VoucherScreen';
 
 export type CheckoutRoutes = {
   Cart: undefined;
   Checkout: undefined;
-  Voucher: {purchaseId: string};
+  /** `isNew` marks the end of a checkout. */
+  Voucher: {purchaseId: string; isNew?: boolean};
   Purchases: undefined;
 };
 
 export const checkoutScreens = (
   <>
-    <Stack.Screen name="Cart" component={PendingScreen} />
-    <Stack.Screen name="Checkout" component={PendingScreen} />
-    <Stack.Screen name="Voucher" component={PendingScreen} />
-    <Stack.Screen name="Purchases" component={PendingScreen} />
+    <Stack.Screen name="Cart" component={CartScreen} />
+    <Stack.Screen name="Checkout" component={CheckoutScreen} />
+    <Stack.Screen name="Voucher" component={VoucherScreen} />
+    <Stack.Screen name="Purchases" component={PurchasesScreen} />
   </>
 );

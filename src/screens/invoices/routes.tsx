@@ -1,6 +1,7 @@
 import type {Invoice} from '../../api/types.generated';
 import {Stack} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {InvoiceDetailScreen} from './InvoiceDetailScreen';
+import {InvoicesScreen} from './InvoicesScreen';
 
 export type InvoicesRoutes = {
   Invoices: undefined;
@@ -9,7 +10,7 @@ export type InvoicesRoutes = {
 
 export const invoicesScreens = (
   <>
-    <Stack.Screen name="Invoices" component={PendingScreen} />
-    <Stack.Screen name="InvoiceDetail" component={PendingScreen} />
+    <Stack.Screen name="Invoices" component={InvoicesScreen} />
+    <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
   </>
 );

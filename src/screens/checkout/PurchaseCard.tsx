@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Purchase} from '../../api/types.generated';
+import {Card, Column, Divider, Icon, Row, Text} from '../../components';
+import {useLanguage} from '../../i18n';
+import {formatMoney} from '../../utils/money';
+import {countUnits, getItemName, getPurchaseState} from '../../utils/purchases';
+import {formatFolio, joinDetails} from '../../utils/text';
+import {useDateFormat} from '../../utils/useDateFormat';
+import {PurchaseBadge} from './PurchaseBadge';
+
+export const PurchaseCard = memo(({purchase}: {purchase: Purchase}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatDate} = useDateFormat();
+  const {id, items, createdAt, expiresAt} = purchase;
+  const name = getItemName(items[0], useLanguage());
+  const otherStudyCount = new Set(items.map(item => item.studyId)).size - 1;
+  const state = getPurchaseState(purchase, Date.now());
+  const {remaining, total} = countUnits(purchase);
+
+  return (
+    <Card onPress={() => navigation.navigate('Voucher', {purchaseId: id})}>
+      <Row align="flex-start" stackOnLargeText>
+        <Column fill gap="xs">
+          <Text variant="bodyStrong">
+            {otherStudyCount > 0
+              ? t('checkout.purchases.moreStudies', {name, otherStudyCount})
+              : name}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {joinDetails(
+              formatDate(createdAt, 'date'),
+              formatFolio(purchase.folio),
+            )}
+          </Text>
+          <Row>
+            <PurchaseBadge state={state} />
+          </Row>
+        </Column>
+        <Text weight="bold">{formatMoney(purchase.totalMXN)}</Text>
+      </Row>
+      {state === 'paid' && expiresAt && (
+        <>
+          <Divider />
+          <Row>
+            <Icon name="qr-code-outline" />
+            <Column fill>
+              <Text variant="label" color="primaryText">
+                {t('checkout.remaining', {count: remaining, total})}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {t('checkout.purchases.validUntil', {
+                  date: formatDate(expiresAt, 'date'),
+                })}
+              </Text>
+            </Column>
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+});

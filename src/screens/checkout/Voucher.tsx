@@ -1,0 +1,125 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import type {Purchase} from '../../api/types.generated';
+import {
+  Button,
+  Header,
+  Icon,
+  Screen,
+  Text,
+  useAnnouncement,
+} from '../../components';
+import {useIsOnline} from '../../store/hooks';
+import {spacing} from '../../theme';
+import {countUnits, getPurchaseState} from '../../utils/purchases';
+import {useRequestPushPermission} from '../notifications/useRequestPushPermission';
+import {BuyAgainButton} from './BuyAgainButton';
+import {VoucherTicket} from './VoucherTicket';
+
+interface VoucherProps {
+  purchase: Purchase;
+  /** Celebrates the payment, in place of the header. */
+  isNew: boolean;
+  onRefresh: () => unknown;
+}
+
+export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {top} = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const requestPushPermission = useRequestPushPermission();
+  const state = getPurchaseState(purchase, Date.now());
+  const isApproval = isNew && state === 'paid';
+  const canBook = state === 'paid' && countUnits(purchase).bookable > 0;
+
+  useAnnouncement(isApproval ? t('checkout.voucher.approved') : undefined);
+  useEffect(() => {
+    if (isApproval) {
+      requestPushPermission();
+    }
+  }, [isApproval, requestPushPermission]);
+
+  const secondaryVariant = canBook ? 'onHeaderText' : 'onHeader';
+  const footer = (
+    <View style={styles.actions}>
+      {canBook && (
+        <Button
+          variant="onHeader"
+          label={t('checkout.voucher.book')}
+          disabled={!isOnline}
+          onPress={() =>
+            navigation.navigate('BookAppointment', {purchaseId: purchase.id})
+          }
+        />
+      )}
+      {isApproval || state === 'pending' || state === 'refund_due' ? (
+        <Button
+          variant={secondaryVariant}
+          label={t('common.done')}
+          onPress={() => navigation.goBack()}
+        />
+      ) : (
+        <BuyAgainButton variant={secondaryVariant} items={purchase.items} />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      background="header"
+      header={
+        isApproval ? (
+          <View style={{height: top}} />
+        ) : (
+          <Header title={t('checkout.voucher.title')} />
+        )
+      }
+      footer={footer}
+      onRefresh={onRefresh}>
+      <View style={styles.heading}>
+        {isApproval && (
+          <>
+            <Icon name="checkmark-circle" size={52} color="onHeader" />
+            <Text
+              role="heading"
+              variant="title"
+              color="onHeader"
+              align="center">
+              {t('checkout.voucher.approved')}
+            </Text>
+          </>
+        )}
+        <Text color="onHeader" align="center">
+          {state === 'failed'
+            ? t(
+                `checkout.failure.${
+                  purchase.failureReason ?? 'timed_out'
+                }.title`,
+              )
+            : t(`checkout.voucher.messages.${state}`)}
+        </Text>
+      </View>
+      <VoucherTicket purchase={purchase} state={state} />
+      {isApproval && purchase.wantsInvoice && (
+        <Text variant="secondary" color="onHeader" align="center">
+          {t('checkout.voucher.invoiceRequested')}
+        </Text>
+      )}
+      {!isOnline && (
+        <Text variant="secondary" color="onHeader" align="center">
+          {t('checkout.voucher.offline')}
+        </Text>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {alignItems: 'center', gap: 2, paddingBottom: spacing.sm},
+  actions: {gap: spacing.xs, paddingHorizontal: spacing.sm},
+});

@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Invoice} from '../../api/types.generated';
+import type {useTemporaryFile} from '../../api/useTemporaryFile';
+import {
+  Card,
+  Column,
+  Divider,
+  ErrorState,
+  IconTile,
+  Row,
+  ScreenContent,
+  Text,
+} from '../../components';
+
+interface InvoiceXmlProps {
+  invoice: Invoice;
+  download: ReturnType<typeof useTemporaryFile>;
+}
+
+/** Describes the XML file, which is meant for an accountant's software rather than for reading. */
+export function InvoiceXml({invoice, download}: InvoiceXmlProps) {
+  const {t} = useTranslation();
+  if (download.error) {
+    return <ErrorState error={download.error} onRetry={download.retry} />;
+  }
+  return (
+    <ScreenContent>
+      <Card>
+        <Row align="flex-start" stackOnLargeText>
+          <IconTile icon="code-slash-outline" />
+          <Column fill gap="xs">
+            <Text role="heading" variant="bodyStrong">
+              {t('invoices.xml.title')}
+            </Text>
+            <Text variant="secondary" color="textSecondary">
+              {t('invoices.xml.message')}
+            </Text>
+          </Column>
+        </Row>
+        <Divider />
+        <Column gap="xs">
+          <Text variant="caption" color="textSecondary">
+            {t('invoices.fiscalFolio')}
+          </Text>
+          <Text selectable variant="label">
+            {invoice.uuidFiscal.toUpperCase()}
+          </Text>
+        </Column>
+      </Card>
+    </ScreenContent>
+  );
+}
