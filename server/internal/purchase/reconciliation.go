@@ -8,6 +8,9 @@ import (
 	"time"
 )
 
+// ReconciliationJob names the periodic job that runs ReconcilePayments.
+const ReconciliationJob = "reconcile-payments"
+
 const (
 	minCheckInterval     = time.Minute
 	reconciliationPeriod = 24 * time.Hour

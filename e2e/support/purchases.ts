@@ -1,0 +1,73 @@
+import {randomInt, randomUUID} from 'node:crypto';
+
+import {TEST_CARDS} from '../../dev/preview/testCards';
+import type {
+  InvoiceInput,
+  Purchase,
+  Study,
+} from '../../src/api/types.generated';
+import {labClient, type Account} from './apiClient';
+import {uploadFile, uploadReport} from './orders';
+
+/** The text of the PDF that `publishInvoice` uploads. */
+export const INVOICE_TEXT = 'Factura de prueba';
+
+export interface PurchaseLine {
+  studyId: string;
+  /** The account holder when absent. */
+  forPersonId?: string;
+  quantity?: number;
+}
+
+/** Starts a checkout at the catalog's prices, and submits no card. */
+export async function createPendingPurchase(
+  {api, patient}: Account,
+  lines: PurchaseLine[],
+): Promise<Purchase> {
+  const studies = await api.request<Study[]>('GET', '/studies');
+  const items = lines.map(line => ({
+    forPersonId: patient.id,
+    quantity: 1,
+    unitPriceMXN: studies.find(({id}) => id === line.studyId)?.priceMXN,
+    ...line,
+  }));
+  return api.request('POST', '/purchases', {items, wantsInvoice: false});
+}
+
+/** Buys `lines` with a test card, and returns the purchase as it then stands. */
+export async function createPurchase(
+  account: Account,
+  lines: PurchaseLine[],
+  card: keyof typeof TEST_CARDS,
+): Promise<Purchase> {
+  const {id, paymentUrl} = await createPendingPurchase(account, lines);
+  await fetch(paymentUrl!, {
+    method: 'POST',
+    body: new URLSearchParams({
+      number: TEST_CARDS[card].number,
+      expiry: '12/99',
+      securityCode: '123',
+    }),
+  });
+  return account.api.request('GET', `/purchases/${id}`);
+}
+
+export function createPaidPurchase(account: Account, lines: PurchaseLine[]) {
+  return createPurchase(account, lines, 'approved');
+}
+
+/** Publishes an invoice. `overrides` names its `patientId`, `purchaseId` or `orderId`. */
+export async function publishInvoice(overrides: Partial<InvoiceInput>) {
+  const xml = Buffer.from('<?xml version="1.0"?><Comprobante Version="4.0"/>');
+  const invoice: InvoiceInput = {
+    folio: `A-${randomInt(10_000, 100_000)}`,
+    uuidFiscal: randomUUID(),
+    totalMXN: '575.00',
+    issuedAt: new Date().toISOString(),
+    pdfKey: await uploadReport(INVOICE_TEXT),
+    xmlKey: await uploadFile('application/xml', xml),
+    ...overrides,
+  };
+  await labClient.request('PUT', `/lab/invoices/${randomUUID()}`, invoice);
+  return invoice;
+}
