@@ -1,25 +1,27 @@
 import {Stack, Tab} from '../../navigation/navigators';
-import {PendingScreen} from '../../navigation/PendingScreen';
+import {AppointmentDetailScreen} from './AppointmentDetailScreen';
+import {AppointmentsScreen} from './AppointmentsScreen';
+import {BookAppointmentScreen} from './booking/BookAppointmentScreen';
+import {RescheduleScreen} from './RescheduleScreen';
+import type {BookingParams} from './rules/bookingFlow';
 
 export type AppointmentsRoutes = {
-  BookAppointment:
-    | {
-        studyIds?: string[];
-        purchaseId?: string;
-        branchId?: string;
-        forPersonId?: string;
-      }
-    | undefined;
+  BookAppointment: BookingParams | undefined;
   AppointmentDetail: {appointmentId: string};
+  RescheduleAppointment: {appointmentId: string};
 };
 
 export const appointmentsTab = (
-  <Tab.Screen name="Appointments" component={PendingScreen} />
+  <Tab.Screen name="Appointments" component={AppointmentsScreen} />
 );
 
 export const appointmentsScreens = (
   <>
-    <Stack.Screen name="BookAppointment" component={PendingScreen} />
-    <Stack.Screen name="AppointmentDetail" component={PendingScreen} />
+    <Stack.Screen name="BookAppointment" component={BookAppointmentScreen} />
+    <Stack.Screen
+      name="AppointmentDetail"
+      component={AppointmentDetailScreen}
+    />
+    <Stack.Screen name="RescheduleAppointment" component={RescheduleScreen} />
   </>
 );

@@ -1,0 +1,83 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Appointment} from '../../api/types.generated';
+import {Button, Card, Column, Notice, Text} from '../../components';
+import {useNow} from '../../utils/useNow';
+import {RouteButtons} from '../branches/RouteButtons';
+import {useExternalLink} from '../branches/useExternalLink';
+import {VoucherCode} from '../checkout/VoucherCode';
+import {FastingNotice} from './FastingNotice';
+import {PreparationCard} from './PreparationCard';
+import {isUpcoming} from './rules/timing';
+import {SlotHeading} from './SlotHeading';
+import {StatusBadge} from './StatusBadge';
+import {useAppointmentText} from './useAppointmentText';
+
+/** The cards of an appointment. They read only `appointment`, so they work offline. */
+export function AppointmentContent({appointment}: {appointment: Appointment}) {
+  const {t} = useTranslation();
+  const openLink = useExternalLink();
+  const isActive = isUpcoming(appointment, useNow());
+  const studies = useAppointmentText().localizeStudies(appointment);
+  const {slotStart, branch, personName} = appointment;
+  return (
+    <>
+      <Card>
+        <SlotHeading
+          slotStart={slotStart}
+          branch={branch}
+          isEmphasized={isActive}
+          badge={<StatusBadge appointment={appointment} />}>
+          <Text weight="medium">
+            {studies.map(study => study.name).join(', ')}
+          </Text>
+          <Text variant="secondary">{personName}</Text>
+        </SlotHeading>
+        {isActive && <FastingNotice appointment={appointment} />}
+      </Card>
+      {isActive && <Payment appointment={appointment} />}
+      {isActive && <PreparationCard studies={studies} />}
+      <Card>
+        <Column>
+          <Text role="heading" variant="heading">
+            {t('appointments.branchName', {name: branch.name})}
+          </Text>
+          <Text variant="secondary">{`${branch.address}, ${branch.city}`}</Text>
+        </Column>
+        <Column gap="sm">
+          {isActive && <RouteButtons branch={branch} />}
+          <Button
+            variant="secondary"
+            icon="call-outline"
+            label={t('appointments.deadline.call')}
+            onPress={() => openLink(browser => browser.dialPhone(branch.phone))}
+          />
+        </Column>
+      </Card>
+    </>
+  );
+}
+
+function Payment({appointment}: {appointment: Appointment}) {
+  const {t} = useTranslation();
+  const {isPaid, purchaseFolio} = appointment;
+  return (
+    <>
+      {purchaseFolio && (
+        <Card>
+          <Text variant="secondary" align="center">
+            {t('appointments.detail.voucher')}
+          </Text>
+          <VoucherCode folio={purchaseFolio} />
+        </Card>
+      )}
+      {!isPaid && (
+        <Notice
+          icon="card-outline"
+          title={t('appointments.confirm.unpaidTitle')}
+          message={t('appointments.detail.unpaidMessage')}
+        />
+      )}
+    </>
+  );
+}

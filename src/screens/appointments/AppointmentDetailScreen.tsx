@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  Card,
+  Header,
+  OfflineBanner,
+  QueryContent,
+  Screen,
+  SignedOutState,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCards,
+} from '../../components';
+import type {ScreenProps} from '../../navigation/types';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsSignedIn} from '../../store/sessionSlice';
+import {AppointmentActions} from './AppointmentActions';
+import {AppointmentContent} from './AppointmentContent';
+import {useAppointment} from './useAppointments';
+
+export function AppointmentDetailScreen({
+  route,
+}: ScreenProps<'AppointmentDetail'>) {
+  const {t} = useTranslation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const query = useAppointment(route.params.appointmentId);
+  const header = <Header title={t('appointments.detail.title')} />;
+
+  if (!isSignedIn) {
+    return (
+      <Screen header={header}>
+        <SignedOutState
+          icon="calendar-outline"
+          title={t('appointments.list.signedOutTitle')}
+          message={t('appointments.list.signedOutMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      onRefresh={query.refetch}
+      footer={query.data && <AppointmentActions appointment={query.data} />}>
+      <QueryContent
+        query={query}
+        skeleton={
+          <Skeleton>
+            <SkeletonCards count={1} hasBadge />
+            <Card>
+              <SkeletonBlock height={200} />
+            </Card>
+            <SkeletonCards count={1} leading="none" />
+          </Skeleton>
+        }>
+        {appointment => (
+          <>
+            <OfflineBanner lastUpdatedAt={query.updatedAt} />
+            <AppointmentContent appointment={appointment} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

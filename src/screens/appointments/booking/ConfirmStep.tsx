@@ -1,0 +1,220 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {isConnectionError} from '../../../api/apiError';
+import {useErrorMessage} from '../../../api/errorMessage';
+import type {Branch} from '../../../api/types.generated';
+import {
+  Button,
+  Card,
+  Divider,
+  Notice,
+  OfflineBanner,
+  Row,
+  Screen,
+  Text,
+} from '../../../components';
+import {useIsOnline} from '../../../store/hooks';
+import {formatCentavos, parseCentavos} from '../../../utils/money';
+import {capitalize} from '../../../utils/text';
+import {useDateFormat} from '../../../utils/useDateFormat';
+import {useNow} from '../../../utils/useNow';
+import {PersonPicker} from '../../account/PersonPicker';
+import {useRequireSignIn} from '../../auth/useRequireSignIn';
+import {PreparationCard} from '../PreparationCard';
+import {findPurchaseValidAt, listStudyIds} from '../rules/prepayment';
+import {
+  getChangeDeadline,
+  getFastingStart,
+  isChangeable,
+} from '../rules/timing';
+import {useAppointmentText} from '../useAppointmentText';
+import {ChoiceRow} from './ChoiceRow';
+import type {BookingFlow} from './useBookingFlow';
+import type {BookingRequest} from './useBookingRequest';
+
+interface ConfirmStepProps {
+  header: ReactNode;
+  flow: BookingFlow;
+  request: BookingRequest;
+  branch: Branch;
+  slotStart: string;
+  fastingSubject: string;
+}
+
+export function ConfirmStep({
+  header,
+  flow,
+  request,
+  branch,
+  slotStart,
+  fastingSubject,
+}: ConfirmStepProps) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const requireSignIn = useRequireSignIn();
+  const getErrorMessage = useErrorMessage();
+  const {formatDate, formatRelativeDay} = useDateFormat();
+  const {formatMoment, getZoneLabel} = useAppointmentText();
+  const {draft, personId, studies} = flow;
+  const {timeZone} = branch;
+  const purchaseId = selectPurchaseId(flow, request, slotStart);
+  const fastingStart = getFastingStart(slotStart, studies);
+  const isUncertain = isConnectionError(request.error);
+
+  const submitButton = personId ? (
+    <Button
+      label={isUncertain ? t('common.retry') : t('appointments.confirm.submit')}
+      disabled={!isOnline}
+      onPress={() =>
+        request.submit({
+          forPersonId: personId,
+          branchId: branch.id,
+          studyIds: draft.studyIds,
+          purchaseId,
+          slotStart,
+        })
+      }
+    />
+  ) : (
+    <Button
+      label={t('appointments.confirm.signIn')}
+      disabled={!isOnline}
+      onPress={() => requireSignIn()}
+    />
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          {request.error && (
+            <Notice
+              tone="error"
+              message={
+                isUncertain
+                  ? t('appointments.confirm.uncertain')
+                  : getErrorMessage(request.error)
+              }
+            />
+          )}
+          {submitButton}
+        </>
+      }>
+      <OfflineBanner message={t('appointments.booking.offline')} />
+      {!isChangeable(slotStart, now) && (
+        <Notice tone="warning" message={t('appointments.deadline.warning')} />
+      )}
+      <Card>
+        <ChoiceRow
+          icon="calendar-outline"
+          title={`${capitalize(
+            formatRelativeDay(slotStart, 'weekdayDayMonth', timeZone),
+          )}, ${formatDate(slotStart, 'time', timeZone)}`}
+          detail={capitalize(getZoneLabel(slotStart, branch) ?? '')}
+          changeLabel={t('appointments.slot.changeSlot')}
+          onChange={() => flow.goToStep('slot')}
+        />
+        <ChoiceRow
+          icon="location-outline"
+          title={branch.name}
+          detail={branch.address}
+          changeLabel={t('appointments.slot.changeBranch')}
+          onChange={() => flow.goToStep('branch')}
+        />
+        <ChoiceRow
+          icon="flask-outline"
+          title={flow.studyNames}
+          changeLabel={t('appointments.branch.changeStudies')}
+          onChange={() => flow.goToStep('studies')}
+        />
+        <Divider />
+        <Row wrap justify="space-between">
+          <Text color="textSecondary">{t('appointments.confirm.person')}</Text>
+          <PersonPicker
+            value={draft.forPersonId}
+            onChange={forPersonId => flow.updateDraft({forPersonId})}
+          />
+        </Row>
+      </Card>
+      {fastingStart !== undefined && (
+        <Notice
+          tone="warning"
+          icon={fastingStart < now ? 'warning-outline' : 'time-outline'}
+          title={t(
+            fastingStart < now
+              ? 'appointments.fasting.shouldHaveStarted'
+              : 'appointments.fasting.starts',
+            {
+              subject: fastingSubject,
+              moment: formatMoment(fastingStart, branch),
+            },
+          )}
+          message={
+            fastingStart < now
+              ? t('appointments.fasting.missedDetail')
+              : undefined
+          }
+        />
+      )}
+      {studies.length > 0 && <PreparationCard studies={studies} />}
+      <PaymentNotice flow={flow} isPaid={purchaseId !== undefined} />
+      {isChangeable(slotStart, now) && (
+        <Text variant="caption" align="center">
+          {t('appointments.deadline.until', {
+            moment: formatMoment(getChangeDeadline(slotStart), branch),
+          })}
+        </Text>
+      )}
+    </Screen>
+  );
+}
+
+/** A lost response may have reserved the units, so a retry names the same purchase. */
+function selectPurchaseId(
+  flow: BookingFlow,
+  {unresolvedInput}: BookingRequest,
+  slotStart: string,
+) {
+  const isRetry =
+    unresolvedInput?.forPersonId === flow.personId &&
+    unresolvedInput?.studyIds === flow.draft.studyIds;
+  return isRetry
+    ? unresolvedInput.purchaseId
+    : findPurchaseValidAt(flow.payingPurchases, slotStart)?.id;
+}
+
+function PaymentNotice({flow, isPaid}: {flow: BookingFlow; isPaid: boolean}) {
+  const {t} = useTranslation();
+  if (isPaid) {
+    return (
+      <Notice
+        tone="success"
+        title={t('appointments.confirm.paidTitle')}
+        message={t('appointments.confirm.paidMessage')}
+      />
+    );
+  }
+  const isPartlyPaid = flow.personVisits
+    .flatMap(listStudyIds)
+    .some(studyId => flow.draft.studyIds.includes(studyId));
+  const totalCentavos = flow.studies.reduce(
+    (sum, study) => sum + parseCentavos(study.priceMXN),
+    0,
+  );
+  return (
+    <Notice
+      icon="card-outline"
+      title={t('appointments.confirm.unpaidTitle')}
+      message={
+        isPartlyPaid
+          ? t('appointments.confirm.partlyPaidMessage')
+          : t('appointments.confirm.unpaidMessage', {
+              total: formatCentavos(totalCentavos),
+            })
+      }
+    />
+  );
+}

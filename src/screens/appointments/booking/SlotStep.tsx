@@ -1,0 +1,191 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useGetAvailabilityQuery} from '../../../api/appointments';
+import type {Branch, Study} from '../../../api/types.generated';
+import {
+  Button,
+  Card,
+  Column,
+  Icon,
+  Notice,
+  OfflineBanner,
+  QueryContent,
+  Row,
+  Screen,
+  Text,
+  useAnnouncement,
+} from '../../../components';
+import {useIsOnline} from '../../../store/hooks';
+import {toCalendarDate} from '../../../utils/dates';
+import {useDateFormat} from '../../../utils/useDateFormat';
+import {useNow} from '../../../utils/useNow';
+import {applySlotLimits, type SlotLimits} from '../rules/availability';
+import type {SlotChoice} from '../rules/bookingFlow';
+import {getFastingStart, isChangeable} from '../rules/timing';
+import {useAppointmentText} from '../useAppointmentText';
+import {ChoiceRow} from './ChoiceRow';
+import {SlotPicker, SlotSkeleton} from './SlotPicker';
+
+interface SlotStepProps {
+  header: ReactNode;
+  branch: Branch;
+  studies: Study[];
+  /** The studies and the person. */
+  summary: string;
+  fastingSubject: string;
+  limits: SlotLimits;
+  choice: SlotChoice;
+  errorMessage?: string;
+  submitLabel: string;
+  onChange: (choice: SlotChoice) => void;
+  onChangeBranch: () => void;
+  onSubmit: (slotStart: string) => unknown;
+}
+
+export function SlotStep({
+  header,
+  branch,
+  studies,
+  summary,
+  fastingSubject,
+  limits,
+  choice,
+  errorMessage,
+  submitLabel,
+  onChange,
+  onChangeBranch,
+  onSubmit,
+}: SlotStepProps) {
+  const {t} = useTranslation();
+  const {formatDate} = useDateFormat();
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const query = useGetAvailabilityQuery(
+    {branchId: branch.id},
+    {refetchOnMountOrArgChange: true},
+  );
+  const days =
+    query.currentData && applySlotLimits(query.currentData.days, limits, now);
+  // A refresh can take the chosen slot away.
+  const slotStart = days
+    ?.flatMap(day => day.slots)
+    .find(slot => slot.isFree && slot.start === choice.slotStart)?.start;
+  const expiryDate =
+    limits.latestStart && toCalendarDate(limits.latestStart, branch.timeZone);
+
+  return (
+    <Screen
+      header={header}
+      onRefresh={query.refetch}
+      footer={
+        <>
+          {errorMessage && <Notice tone="error" message={errorMessage} />}
+          {slotStart && (
+            <SlotHints
+              slotStart={slotStart}
+              branch={branch}
+              studies={studies}
+              fastingSubject={fastingSubject}
+            />
+          )}
+          <Button
+            label={submitLabel}
+            disabled={!slotStart || !isOnline}
+            onPress={() => slotStart && onSubmit(slotStart)}
+          />
+        </>
+      }>
+      <Card>
+        <ChoiceRow
+          icon="location-outline"
+          title={branch.name}
+          detail={summary}
+          changeLabel={t('appointments.slot.changeBranch')}
+          onChange={onChangeBranch}
+        />
+      </Card>
+      <QueryContent query={{...query, data: days}} skeleton={<SlotSkeleton />}>
+        {loadedDays => (
+          <>
+            <OfflineBanner message={t('appointments.booking.offline')} />
+            {loadedDays.some(day => day.date === expiryDate) && expiryDate && (
+              <Notice
+                message={t('appointments.slot.purchaseExpires', {
+                  date: formatDate(expiryDate, 'longDayMonth'),
+                })}
+              />
+            )}
+            <SlotPicker
+              days={loadedDays}
+              branch={branch}
+              studies={studies}
+              choice={{date: choice.date, slotStart}}
+              onChange={onChange}
+            />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+type SlotHintsProps = {slotStart: string} & Pick<
+  SlotStepProps,
+  'branch' | 'studies' | 'fastingSubject'
+>;
+
+function SlotHints({
+  slotStart,
+  branch,
+  studies,
+  fastingSubject,
+}: SlotHintsProps) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const {formatMoment} = useAppointmentText();
+  const fastingStart = getFastingStart(slotStart, studies);
+  const isFastLate = fastingStart !== undefined && fastingStart < now;
+  return (
+    <>
+      {fastingStart !== undefined && (
+        <Hint
+          isWarning={isFastLate}
+          text={t(
+            isFastLate
+              ? 'appointments.fasting.shouldHaveStarted'
+              : 'appointments.fasting.wouldStart',
+            {
+              subject: fastingSubject,
+              moment: formatMoment(fastingStart, branch),
+            },
+          )}
+        />
+      )}
+      {!isChangeable(slotStart, now) && (
+        <Hint isWarning text={t('appointments.deadline.warning')} />
+      )}
+    </>
+  );
+}
+
+function Hint({text, isWarning}: {text: string; isWarning: boolean}) {
+  useAnnouncement(text);
+  return (
+    <Row gap="sm">
+      <Icon
+        name={isWarning ? 'warning-outline' : 'time-outline'}
+        size={18}
+        color="warning"
+      />
+      <Column fill>
+        <Text
+          variant="secondary"
+          color={isWarning ? 'warning' : 'textSecondary'}
+          maxFontSizeMultiplier={1.3}>
+          {text}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
