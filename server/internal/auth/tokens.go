@@ -13,16 +13,18 @@ import (
 )
 
 const (
-	accessTokenLifetime  = 15 * time.Minute
-	guestTokenLifetime   = 30 * time.Minute
-	refreshTokenLifetime = 90 * 24 * time.Hour
+	accessTokenLifetime   = 15 * time.Minute
+	guestTokenLifetime    = 30 * time.Minute
+	deletionTokenLifetime = 10 * time.Minute
+	refreshTokenLifetime  = 90 * 24 * time.Hour
 )
 
 // The audience keeps a token of one kind from being accepted as another.
 const (
-	accessAudience  = "access"
-	refreshAudience = "refresh"
-	guestAudience   = "guest"
+	accessAudience   = "access"
+	refreshAudience  = "refresh"
+	guestAudience    = "guest"
+	deletionAudience = "deletion"
 )
 
 var errInvalidToken = problem.Unauthorized("the token is missing, invalid or expired")
@@ -69,6 +71,18 @@ func (t *Tokens) IssueGuestToken(guest principal.Guest) (token string, expiresAt
 func (t *Tokens) VerifyGuestToken(token string) (principal.Guest, error) {
 	content, err := t.parseToken(guestAudience, token)
 	return principal.Guest{OrderID: content.OrderID, AccessCodeVersion: content.AccessCodeVersion}, err
+}
+
+// IssueDeletionToken returns a 10-minute token that authorizes only the deletion of one account.
+func (t *Tokens) IssueDeletionToken(patientID uuid.UUID) (string, error) {
+	token, _, err := t.signToken(deletionAudience, deletionTokenLifetime, claims{PatientID: patientID})
+	return token, err
+}
+
+// VerifyDeletionToken returns the account of a token, or a 401 problem.
+func (t *Tokens) VerifyDeletionToken(token string) (patientID uuid.UUID, err error) {
+	content, err := t.parseToken(deletionAudience, token)
+	return content.PatientID, err
 }
 
 func (t *Tokens) signToken(audience string, lifetime time.Duration, content claims) (string, time.Time, error) {

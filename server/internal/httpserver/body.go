@@ -16,7 +16,6 @@ import (
 const (
 	bodyField       = "body"
 	maxNestingDepth = 16
-	maxExactInteger = 1 << 53
 )
 
 var byteOrderMark = []byte("\xEF\xBB\xBF")
@@ -64,9 +63,12 @@ func cleanValue(value any, path []string) (any, error) {
 			return nil, problem.Invalid(formatField(path), "%s", reason)
 		}
 	case json.Number:
+		if _, err := typed.Int64(); err == nil {
+			return typed, nil
+		}
 		number, err := typed.Float64()
-		if err != nil || math.Abs(number) >= maxExactInteger {
-			return nil, problem.Invalid(formatField(path), "must be below 2^53 in magnitude")
+		if err != nil || math.Abs(number) >= math.MaxInt64 {
+			return nil, problem.Invalid(formatField(path), "must fit in 64 bits")
 		}
 		return json.Number(strconv.FormatFloat(number, 'f', -1, 64)), nil
 	}

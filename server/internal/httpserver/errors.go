@@ -14,9 +14,18 @@ import (
 
 const problemContentType = "application/problem+json"
 
-// writeProblem is the only place where an error becomes a response.
+type recordedErrorKey struct{}
+
+// RecordError adds err to the request's log line and returns its public form. A web page calls it for
+// an error that it explains in HTML instead of returning.
+func RecordError(c fiber.Ctx, err error) *problem.Error {
+	c.Locals(recordedErrorKey{}, err)
+	return toProblem(err)
+}
+
+// writeProblem is the only place where an error becomes a problem document.
 func writeProblem(c fiber.Ctx, err error) error {
-	document := toProblem(err).Document()
+	document := RecordError(c, err).Document()
 	if document.RetryAfterSeconds != nil {
 		c.Set(fiber.HeaderRetryAfter, strconv.Itoa(*document.RetryAfterSeconds))
 	}

@@ -34,17 +34,9 @@ func observeRequests(logger *slog.Logger, metrics prometheus.Registerer) fiber.H
 		requestID := rand.Text()
 		c.Set(fiber.HeaderXRequestID, requestID)
 
-		attributes := make([]slog.Attr, 0, 7)
-		level := slog.LevelInfo
 		var writeError error
 		if err := c.Next(); err != nil {
-			failure := toProblem(err)
-			writeError = writeProblem(c, failure)
-			attributes = append(attributes, slog.String("error_code", string(failure.Code)))
-			if failure.Status >= http.StatusInternalServerError {
-				level = slog.LevelError
-				attributes = append(attributes, slog.String("error", err.Error()))
-			}
+			writeError = writeProblem(c, err)
 		}
 
 		route := unmatchedRoute
@@ -53,15 +45,30 @@ func observeRequests(logger *slog.Logger, metrics prometheus.Registerer) fiber.H
 		}
 		status, duration := c.Response().StatusCode(), time.Since(start)
 		durations.WithLabelValues(c.Route().Method, route, strconv.Itoa(status)).Observe(duration.Seconds())
-		logger.LogAttrs(context.Background(), level, "request", append(attributes,
+		level, errorAttributes := describeRecordedError(c)
+		logger.LogAttrs(context.Background(), level, "request", append([]slog.Attr{
 			slog.String("request_id", requestID),
 			slog.String("method", c.Route().Method),
 			slog.String("route", route),
 			slog.Int("status", status),
 			slog.Float64("duration_ms", float64(duration.Microseconds())/1000),
-		)...)
+		}, errorAttributes...)...)
 		return writeError
 	}
+}
+
+// describeRecordedError logs only the code of a client's error, whose detail can echo the request.
+func describeRecordedError(c fiber.Ctx) (slog.Level, []slog.Attr) {
+	err, hasError := c.Locals(recordedErrorKey{}).(error)
+	if !hasError {
+		return slog.LevelInfo, nil
+	}
+	failure := toProblem(err)
+	code := slog.String("error_code", string(failure.Code))
+	if failure.Status < http.StatusInternalServerError {
+		return slog.LevelInfo, []slog.Attr{code}
+	}
+	return slog.LevelError, []slog.Attr{code, slog.String("error", err.Error())}
 }
 
 // prepareRequest sets the deadline, the client's address and the default response headers.

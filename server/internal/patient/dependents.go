@@ -94,6 +94,15 @@ func (s *Service) UpdateDependent(ctx context.Context, patientID, dependentID uu
 	return row.toAPI(), nil
 }
 
+// DeleteDependent removes only the dependent's row, as one step of the account package's deletion.
+func DeleteDependent(tx *gorm.DB, patientID, dependentID uuid.UUID) error {
+	result := tx.Where("id = ? AND patient_id = ?", dependentID, patientID).Delete(&dependentRow{})
+	if result.Error == nil && result.RowsAffected == 0 {
+		return problem.NotFound("dependent")
+	}
+	return result.Error
+}
+
 // CountDependents returns how many dependents the account has.
 func CountDependents(tx *gorm.DB, patientID uuid.UUID) (int, error) {
 	var dependentCount int64

@@ -68,6 +68,21 @@ func FindOrCreate(tx *gorm.DB, email string, locale api.Locale, now time.Time) (
 	return row.toAPI(), nil
 }
 
+// FindIDByEmail returns the ID of the account of a normalized email, or a 404 problem.
+func FindIDByEmail(tx *gorm.DB, email string) (uuid.UUID, error) {
+	var row patientRow
+	err := tx.Select("id").Where("email = ?", email).Take(&row).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return uuid.Nil, problem.NotFound("account")
+	}
+	return row.ID, err
+}
+
+// Delete removes the account. Its dependents, sessions and notifications follow through their foreign keys.
+func Delete(tx *gorm.DB, patientID uuid.UUID) error {
+	return tx.Where("id = ?", patientID).Delete(&patientRow{}).Error
+}
+
 // LockAccount returns the account after waiting for the transactions that called LockPerson on it,
 // and blocks new ones until tx ends.
 func LockAccount(tx *gorm.DB, patientID uuid.UUID) (api.Patient, error) {
