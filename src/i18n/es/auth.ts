@@ -17,7 +17,7 @@ export const auth = {
   signIn: {
     title: 'Inicia sesión',
     heading: 'Entra sin contraseña',
-    message: 'Te enviamos un código a tu correo.',
+    message: 'Te enviaremos un código a tu correo.',
     emailLabel: 'Correo electrónico',
     emailPlaceholder: 'nombre@correo.com',
     emailHint: '¿Primera vez? Con este correo creamos tu cuenta.',
