@@ -1,0 +1,23 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {navigationRef} from '../../src/navigation/navigationRef';
+import {advanceTime} from './renderApp';
+
+/** Presses the control with `role` and `name`, and renders what follows. */
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await advanceTime();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
+
+export function getCurrentScreenName() {
+  return navigationRef.getCurrentRoute()?.name;
+}

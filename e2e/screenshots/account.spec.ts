@@ -1,0 +1,124 @@
+import type {Dependent} from '../../src/api/types.generated';
+import {
+  captureScreen,
+  createEmailAddress,
+  expect,
+  signInByApi,
+  test,
+  type Account,
+} from '../support';
+
+function addDependent(account: Account, fullName: string) {
+  return account.api.request<Dependent>('POST', '/dependents', {
+    fullName,
+    birthDate: '2016-04-12',
+    sex: 'F',
+    relation: 'child',
+  });
+}
+
+test('More and settings', async ({app, page, sampleAccount}) => {
+  await app.launchAs(sampleAccount);
+  await app.openTab('More');
+  await expect(app.getByText('2 de 5')).toBeVisible();
+  await captureScreen(page, 'account-more');
+  await app.getButton('Cerrar sesión').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'account-sign-out');
+  await app.getButton('Cancelar').click();
+
+  for (const [screen, name] of [
+    ['Profile', 'account-profile'],
+    ['Language', 'account-language'],
+    ['Privacy', 'account-privacy'],
+    ['PrivacyNotice', 'account-privacy-notice'],
+  ] as const) {
+    await app.openScreen(screen);
+    await captureScreen(page, name);
+  }
+});
+
+test('signed out', async ({app, page}) => {
+  await app.launchAsVisitor();
+  await app.openTab('More');
+  await captureScreen(page, 'account-more-signed-out');
+  await app.openScreen('Dependents');
+  await captureScreen(page, 'account-dependents-signed-out');
+});
+
+test('profile setup', async ({app, page}) => {
+  await app.launchAs(await signInByApi(createEmailAddress()));
+  await captureScreen(page, 'account-setup');
+  await app.getButton('Continuar').click();
+  await app.getByText(/Necesitamos tu autorización/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'account-setup-errors');
+});
+
+test('dependents', async ({app, page, sampleAccount}) => {
+  await app.launchAs(sampleAccount);
+  await app.openScreen('Dependents');
+  await expect(app.getButton(/^Mateo/)).toBeVisible();
+  await captureScreen(page, 'account-dependents');
+  await app.getButton(/^Mateo/).click();
+  await captureScreen(page, 'account-dependent-form');
+  await app.getButton(/^Parentesco/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'account-dependent-relation');
+});
+
+test('dependents without data', async ({app, page, account}) => {
+  await app.holdRequests('/dependents');
+  await app.launchAs(account);
+  await app.openScreen('Dependents');
+  await captureScreen(page, 'account-dependents-loading');
+
+  await app.restoreRequests();
+  await app.failRequests('/dependents');
+  await app.launch();
+  await app.openScreen('Dependents');
+  await expect(app.getButton('Reintentar')).toBeVisible();
+  await captureScreen(page, 'account-dependents-error');
+  await app.setOffline(true);
+  await captureScreen(page, 'account-dependents-offline');
+
+  await app.restoreRequests();
+  await app.setOffline(false);
+  await expect(app.getByText('Aún no agregas familiares')).toBeVisible();
+  await captureScreen(page, 'account-dependents-empty');
+});
+
+test('dependents at the limit', async ({app, page, account}) => {
+  for (const fullName of [
+    'María de los Ángeles Guadalupe Hernández de la Concepción',
+    'Sofía Torres Vega',
+    'Regina Torres Vega',
+    'Ximena Torres Vega',
+    'Camila Torres Vega',
+  ]) {
+    await addDependent(account, fullName);
+  }
+  await app.launchAs(account);
+  await app.openScreen('Dependents');
+  await app.getButton(/^Sofía/).waitFor();
+  await captureScreen(page, 'account-dependents-limit');
+
+  await page.route('**/dependents/*', route =>
+    route.fulfill({
+      status: 409,
+      json: {errorCode: 'dependent_has_appointments'},
+    }),
+  );
+  await app.getButton(/^Sofía/).click();
+  await app.getButton('Eliminar familiar').click();
+  await app.getButton('Eliminar').click();
+  await app.getButton('Ver citas').scrollIntoViewIfNeeded();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'account-dependent-refused');
+});
+
+test('account deletion', async ({app, page, sampleAccount}) => {
+  await app.launchAs(sampleAccount);
+  await app.openScreen('DeleteAccount');
+  await expect(app.getByText('Lo que perderás')).toBeVisible();
+  await captureScreen(page, 'account-deletion');
+});
