@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 
 import type {FakeServices} from '../fakes';
 import type {FakeFile} from '../fakes/files';
+import {NotificationBanner} from './NotificationBanner';
 import {SystemSheet} from './SystemSheet';
 import {useObservable} from './useObservable';
 
@@ -13,6 +14,7 @@ export function SystemOverlays({services}: PreviewProps) {
   return (
     <>
       <StatusBar services={services} />
+      <NotificationBanner services={services} />
       <InAppBrowser services={services} />
       <ShareSheet services={services} />
       <BiometricPrompt services={services} />

@@ -60,6 +60,7 @@ export function Button({
 }: ButtonProps) {
   const {colors} = useTheme();
   const {isPending, handlePress} = usePendingPress(onPress);
+  const hasRoomForIcon = !useIsLargeText();
   const isBusy = loading || isPending;
   const isSmall = size === 'small';
   const palette: Palette = PALETTES[variant];
@@ -82,7 +83,10 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />
+        icon &&
+        hasRoomForIcon && (
+          <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />
+        )
       )}
       <Text
         variant={isSmall ? 'label' : 'body'}

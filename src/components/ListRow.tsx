@@ -17,7 +17,7 @@ export interface ListRowProps
   /** The current setting, shown before the chevron. */
   value?: string;
   icon?: IconName;
-  /** Replaces `icon`, for example with an `Avatar` or an `IconTile`. */
+  /** An `Avatar` or an `IconTile`. Like `icon`, it gives way to large text. */
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; `null` removes it. */
   trailing?: ReactNode;
@@ -44,7 +44,7 @@ export function ListRow({
   const valueText = value ? <Text variant="secondary">{value}</Text> : null;
   const content = (
     <>
-      {leading}
+      {!isStacked && leading}
       {icon && !isStacked && (
         <Icon
           name={icon}

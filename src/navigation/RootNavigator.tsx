@@ -8,6 +8,7 @@ import {useMemo} from 'react';
 
 import {ConfirmProvider} from '../components';
 import {useServices} from '../context/ServicesContext';
+import {PressedNotificationOpener} from '../screens/notifications/PressedNotificationOpener';
 import {useAppSelector} from '../store/hooks';
 import {selectHasSeenWelcome} from '../store/preferencesSlice';
 import type {RootState} from '../store/rootReducer';
@@ -51,6 +52,7 @@ export function RootNavigator({initialState}: {initialState?: InitialState}) {
         initialState={(signOutCount === 0 && initialState) || sessionState}
         onReady={() => splash.hide()}>
         <RootStack />
+        <PressedNotificationOpener />
       </NavigationContainer>
     </ConfirmProvider>
   );

@@ -5,6 +5,8 @@ describe('formatDate', () => {
     ['2027-03-13T15:00:00Z', 'America/Tijuana', '7:00'],
     ['2027-03-15T14:00:00Z', 'America/Tijuana', '7:00'],
     ['2027-03-15T14:00:00Z', 'America/Mexico_City', '8:00'],
+    ['2027-03-14T09:59:00Z', 'America/Tijuana', '1:59'],
+    ['2027-03-14T10:00:00Z', 'America/Tijuana', '3:00'],
     // 2:30 does not exist that day in the device's zone, Tijuana.
     ['2027-03-14T08:30:00Z', 'America/Mexico_City', '2:30'],
   ])('shows %s in %s as %s', (instant, timeZone, expected) => {

@@ -1,4 +1,4 @@
-import {formatInTimeZone} from 'date-fns-tz';
+import {formatInTimeZone, getTimezoneOffset} from 'date-fns-tz';
 import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {es} from 'date-fns/locale/es';
@@ -42,13 +42,22 @@ const PATTERNS = {
   longDate: {es: "d 'de' MMMM 'de' yyyy", en: 'MMMM d, yyyy'},
   /** 11/01/2027 */
   numericDate: {es: 'dd/MM/yyyy', en: 'MM/dd/yyyy'},
-  /** 11 ene 2027, 7:30 */
-  dateTime: {es: 'd MMM yyyy, H:mm', en: 'MMM d, yyyy, h:mm a'},
   /** 2027-01-11 */
   iso: {es: 'yyyy-MM-dd', en: 'yyyy-MM-dd'},
 } satisfies Record<string, Record<Language, string>>;
 
-export type DateStyle = keyof typeof PATTERNS;
+/** `dateTime` is `date` followed by `time`. */
+export type DateStyle = keyof typeof PATTERNS | 'dateTime';
+
+/**
+ * Returns the time of day in `timeZone`, on a day with no clock change.
+ * `formatInTimeZone` alone adds an hour to a time that the device's zone skips.
+ */
+function getTimeOfDay(instant: Date | number, timeZone: string): Date {
+  const offset = getTimezoneOffset(formatInTimeZone(instant, timeZone, 'xxx'));
+  const shifted = new Date(Number(instant) + offset);
+  return new Date(2000, 0, 1, shifted.getUTCHours(), shifted.getUTCMinutes());
+}
 
 /** Formats `value` in the IANA zone `timeZone`, or in the device's zone. */
 export function formatDate(
@@ -57,13 +66,21 @@ export function formatDate(
   language: Language,
   timeZone?: string,
 ): string {
+  if (style === 'dateTime') {
+    return (['date', 'time'] as const)
+      .map(part => formatDate(value, part, language, timeZone))
+      .join(', ');
+  }
   const date = typeof value === 'string' ? parseISO(value) : value;
   const isCalendarDate = typeof value === 'string' && CALENDAR_DATE.test(value);
   const pattern = PATTERNS[style][language];
   const options = {locale: LOCALES[language]};
-  return timeZone && !isCalendarDate
-    ? formatInTimeZone(date, timeZone, pattern, options)
-    : format(date, pattern, options);
+  if (!timeZone || isCalendarDate) {
+    return format(date, pattern, options);
+  }
+  return style === 'time'
+    ? format(getTimeOfDay(date, timeZone), pattern, options)
+    : formatInTimeZone(date, timeZone, pattern, options);
 }
 
 /** Returns the calendar date (`YYYY-MM-DD`) of `value` in `timeZone`. */

@@ -1,7 +1,7 @@
 export const account = {
   more: {
     editProfile: 'View and edit my profile',
-    signInMessage: 'Keep your results, appointments and purchases',
+    signInMessage: 'Keep your results and appointments',
     purchases: 'Purchases',
     invoices: 'Invoices',
     guide: 'Health guide',

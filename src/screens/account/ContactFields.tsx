@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import {fieldLimits} from '../../api/constraints.generated';
 import {FormTextField} from '../../components';
+import {isValidRfc} from '../../utils/rfc';
 import type {ProfileValues} from './useProfileForm';
 
-/** The server owns the formats of both fields, and its refusal shows beside them. */
+/** The server decides which phone formats are valid, and its refusal shows beside the field. */
 export function ContactFields() {
   const {t} = useTranslation();
   const {control} = useFormContext<ProfileValues>();
@@ -24,6 +25,12 @@ export function ContactFields() {
       <FormTextField
         control={control}
         name="rfc"
+        rules={{
+          validate: value =>
+            value.trim() === '' ||
+            isValidRfc(value) ||
+            t('account.fields.rfcInvalid'),
+        }}
         label={t('account.fields.rfc')}
         hint={t('account.fields.rfcHint')}
         maxLength={fieldLimits.ProfileInput.rfc.maxLength}

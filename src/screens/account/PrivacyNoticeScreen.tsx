@@ -4,6 +4,7 @@ import {Card, Column, Header, Notice, Screen, Text} from '../../components';
 import {selectGuide} from '../../store/catalogSelectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectPatient} from '../../store/sessionSlice';
+import {formatPhone} from '../../utils/phone';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {PRIVACY_NOTICE_VERSION} from './privacyNotice';
 
@@ -38,7 +39,9 @@ export function PrivacyNoticeScreen() {
           <Column gap="xs">
             <Text variant="bodyStrong">{lab.name}</Text>
             <Text selectable variant="secondary">
-              {[lab.address, lab.email, lab.phone].filter(Boolean).join('\n')}
+              {[lab.address, lab.email, formatPhone(lab.phone)]
+                .filter(Boolean)
+                .join('\n')}
             </Text>
           </Column>
         )}

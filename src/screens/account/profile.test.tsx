@@ -131,6 +131,15 @@ describe('Profile', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/10 dígitos/);
   });
 
+  it('refuses an RFC whose date does not exist', async () => {
+    await renderProfile();
+    await fillField('RFC (opcional)', 'RASA781301AB1');
+
+    await pressButton('Guardar');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Revisa tu RFC/);
+  });
+
   it('reports a failed save and keeps what was typed', async () => {
     const {server} = await renderProfile();
     server.failNext('saveProfile', 'internal_error');

@@ -5,7 +5,7 @@ import {useSaveProfileMutation} from '../../api/account';
 import {applyFieldError, getErrorMessage} from '../../api/errorMessage';
 import type {Patient, ProfileInput} from '../../api/types.generated';
 import {showToast} from '../../components';
-import {formatPhone} from './phone';
+import {formatPhone} from '../../utils/phone';
 import {PRIVACY_NOTICE_VERSION} from './privacyNotice';
 
 export interface ProfileValues
