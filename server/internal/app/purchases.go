@@ -3,7 +3,6 @@ package app
 import (
 	"time"
 
-	"aclara.mx/server/internal/file"
 	"aclara.mx/server/internal/invoice"
 	"aclara.mx/server/internal/payment"
 	"aclara.mx/server/internal/purchase"
@@ -29,8 +28,7 @@ func (a *areas) wirePurchases(d *Dependencies) {
 		Logger:    d.Logger,
 		Now:       d.Now,
 	}
-	files := &file.Service{DB: d.DB, Bucket: d.Bucket, Logger: d.Logger, Now: d.Now}
-	invoices := &invoice.Service{DB: d.DB, Files: files, Publisher: d.Live, Now: d.Now}
+	invoices := &invoice.Service{DB: d.DB, Files: a.files, Publisher: d.Live, Now: d.Now}
 	a.purchaseArea = purchaseArea{
 		purchaseHandler: purchase.NewHandler(purchases),
 		invoiceHandler:  invoice.NewHandler(invoices),

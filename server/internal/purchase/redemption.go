@@ -96,8 +96,6 @@ func checkRedeemable(units []unitRecord, unitIDs []uuid.UUID) error {
 		switch {
 		case unitIndex < 0:
 			return problem.Invalid(field, "must be a unit of this voucher")
-		case slices.Contains(unitIDs[:index], unitID):
-			return problem.Invalid(field, "repeats an earlier unit")
 		case !slices.Contains(remainingStatuses, units[unitIndex].Status):
 			return problem.Conflict(api.ErrorCodeUnitUnavailable, "the unit's status is %s", units[unitIndex].Status).WithField(field)
 		}

@@ -102,7 +102,7 @@ func TestRedeemUnits_NamesTheInvalidField(t *testing.T) {
 	for field, input := range map[string]api.RedemptionInput{
 		"branchId":  {BranchID: "unknown", UnitIds: []uuid.UUID{uuid.New()}},
 		"unitIds.0": f.newRedemption(other.Folio, 0),
-		"unitIds.1": f.newRedemption(paid.Folio, 0, 0),
+		"unitIds":   f.newRedemption(paid.Folio, 0, 0),
 	} {
 		f.postRedemption(paid.Folio, input).RequireInvalid(field)
 	}
