@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Branch} from '../../api/types.generated';
 import {useConfirm} from '../../components';
-import {formatPhone} from '../account/phone';
+import {formatPhone} from '../../utils/phone';
 import {useExternalLink} from '../branches/useExternalLink';
 
 /** Returns a function that explains the 2-hour limit and offers to call `branch`. */
