@@ -27,10 +27,8 @@ func CountFuture(tx *gorm.DB, patientID uuid.UUID, now time.Time) (int, error) {
 }
 
 // UnlinkAccount cancels the account's future appointments and leaves all of them anonymous.
+// tx must hold the lock on the account, which makes bookings wait.
 func UnlinkAccount(tx *gorm.DB, patientID uuid.UUID, now time.Time) error {
-	if err := lockAccount(tx, patientID); err != nil {
-		return err
-	}
 	columns := map[string]any{"status": api.AppointmentStatusCancelled, "next_reminder_at": nil}
 	if err := selectFuture(tx, patientID, now).Updates(columns).Error; err != nil {
 		return fmt.Errorf("cancel future appointments: %w", err)
@@ -39,11 +37,8 @@ func UnlinkAccount(tx *gorm.DB, patientID uuid.UUID, now time.Time) error {
 }
 
 // UnlinkDependent leaves the dependent's appointments anonymous, or returns
-// dependent_has_appointments while one is in the future. Bookings wait until tx ends.
+// dependent_has_appointments while one is in the future. tx must hold the lock on the account.
 func UnlinkDependent(tx *gorm.DB, patientID, dependentID uuid.UUID, now time.Time) error {
-	if err := lockAccount(tx, patientID); err != nil {
-		return err
-	}
 	count, err := CountFuture(tx.Where("for_person_id = ?", dependentID), patientID, now)
 	if err != nil {
 		return err
