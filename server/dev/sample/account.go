@@ -26,7 +26,7 @@ func (l *loader) loadAccount(ctx context.Context) (err error) {
 			Sex:                  api.SexF,
 			Phone:                "55 1234 5678",
 			Rfc:                  new("RASA780301AB1"),
-			PrivacyNoticeVersion: new("2027-01"),
+			PrivacyNoticeVersion: new("2027-01-01"),
 		}
 		if err := l.ana.Call(ctx, http.MethodPut, "/me", profile, &l.anaProfile); err != nil {
 			return err

@@ -52,7 +52,7 @@ func (c *Client) Call(ctx context.Context, method, path string, body, result any
 		}
 	}
 	response, err := sendRequest(ctx, method, c.baseURL+path, c.header, content)
-	if err != nil || result == nil {
+	if err != nil || result == nil || len(response) == 0 {
 		return err
 	}
 	return json.Unmarshal(response, result)

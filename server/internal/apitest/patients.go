@@ -39,7 +39,7 @@ func NewProfileInput() api.ProfileInput {
 		BirthDate:            PatientBirthDate,
 		Sex:                  api.SexF,
 		Phone:                "5512345678",
-		PrivacyNoticeVersion: new("2027-01"),
+		PrivacyNoticeVersion: new("2027-01-01"),
 	}
 }
 
