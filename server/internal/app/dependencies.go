@@ -82,10 +82,6 @@ func newDependencies(ctx context.Context, options Options) (*Dependencies, error
 		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
 		collectors.NewDBStatsCollector(pool, "aclara"),
 	)
-	d.Router = httpserver.New(d.Logger, d.Metrics, settings.TrustedProxies)
-	for _, middleware := range options.Middleware {
-		d.Router.Use(middleware)
-	}
 	d.Jobs = jobs.NewScheduler(*redisOptions, d.Logger, d.Metrics)
 	d.Redis = redis.NewClient(redisOptions)
 	d.Live = live.NewPublisher(d.Redis, d.Logger)
@@ -94,6 +90,12 @@ func newDependencies(ctx context.Context, options Options) (*Dependencies, error
 	d.Limiter = ratelimit.New(d.DB, settings.CodeSecrets[0], settings.RateLimitExemptNetworks, d.Now)
 	d.Tokens = auth.NewTokens(settings.TokenSecrets, d.Now)
 	d.Sessions = auth.NewSessions(d.DB, d.Tokens, d.Live, d.Now)
+
+	d.Router = httpserver.New(d.Logger, d.Metrics, settings.TrustedProxies)
+	d.Router.Use(d.Sessions.ReportLateRevocation)
+	for _, middleware := range options.Middleware {
+		d.Router.Use(middleware)
+	}
 
 	d.addWorker(d.Live.Run)
 	d.addWorker(func(ctx context.Context) { d.Catalog.PollChanges(ctx, d.Logger) })

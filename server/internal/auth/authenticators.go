@@ -1,8 +1,12 @@
 package auth
 
 import (
-	"github.com/gofiber/fiber/v3"
+	"cmp"
 
+	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+
+	"aclara.mx/server/internal/database"
 	"aclara.mx/server/internal/httpserver"
 	"aclara.mx/server/internal/principal"
 )
@@ -15,6 +19,19 @@ func (s *Sessions) AuthenticatePatient(c fiber.Ctx) error {
 	}
 	c.SetContext(principal.WithPatient(c.Context(), caller))
 	return nil
+}
+
+// ReportLateRevocation is middleware for a write whose session or account is deleted while it runs.
+// The write violates a foreign key, which this turns into the 401 that a later request would get.
+func (s *Sessions) ReportLateRevocation(c fiber.Ctx) error {
+	err := c.Next()
+	if !database.IsAnyForeignKeyViolation(err) {
+		return err
+	}
+	if caller := principal.GetPatient(c.Context()); caller.SessionID != uuid.Nil {
+		return cmp.Or(s.checkSession(c.Context(), caller.SessionID), err)
+	}
+	return err
 }
 
 // AuthenticateGuest implements the guestToken security scheme.

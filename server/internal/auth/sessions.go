@@ -56,13 +56,8 @@ func (s *Sessions) VerifyAccessToken(ctx context.Context, token string) (caller 
 	if err != nil {
 		return principal.Patient{}, time.Time{}, err
 	}
-	var exists bool
-	err = s.db.WithContext(ctx).Raw(`SELECT EXISTS (SELECT FROM sessions WHERE id = ?)`, content.SessionID).Row().Scan(&exists)
-	if err != nil {
-		return principal.Patient{}, time.Time{}, fmt.Errorf("check session: %w", err)
-	}
-	if !exists {
-		return principal.Patient{}, time.Time{}, errSessionRevoked
+	if err := s.checkSession(ctx, content.SessionID); err != nil {
+		return principal.Patient{}, time.Time{}, err
 	}
 	return principal.Patient{ID: content.PatientID, SessionID: content.SessionID}, content.ExpiresAt.Time, nil
 }
@@ -118,6 +113,17 @@ func (s *Sessions) RevokeAll(ctx context.Context, patientID uuid.UUID) error {
 // DeleteExpired removes the sessions whose last refresh token has expired.
 func (s *Sessions) DeleteExpired(ctx context.Context) error {
 	return s.db.WithContext(ctx).Exec(`DELETE FROM sessions WHERE expires_at <= ?`, s.now()).Error
+}
+
+func (s *Sessions) checkSession(ctx context.Context, sessionID uuid.UUID) error {
+	var exists bool
+	if err := s.db.WithContext(ctx).Raw(`SELECT EXISTS (SELECT FROM sessions WHERE id = ?)`, sessionID).Row().Scan(&exists); err != nil {
+		return fmt.Errorf("check session: %w", err)
+	}
+	if !exists {
+		return errSessionRevoked
+	}
+	return nil
 }
 
 func (s *Sessions) issueTokenPair(caller principal.Patient, parentID *uuid.UUID) (api.TokenPair, error) {

@@ -32,6 +32,12 @@ func IsForeignKeyViolation(err error, constraint string) bool {
 	return isViolation(err, foreignKeyViolation, constraint)
 }
 
+// IsAnyForeignKeyViolation reports whether err violates some foreign key.
+func IsAnyForeignKeyViolation(err error) bool {
+	serverError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && serverError.Code == foreignKeyViolation
+}
+
 // IsCheckViolation reports whether err violates the named check constraint.
 func IsCheckViolation(err error, constraint string) bool {
 	return isViolation(err, checkViolation, constraint)
