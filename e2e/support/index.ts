@@ -24,7 +24,6 @@ interface WorkerFixtures {
   sampleAccount: Account;
 }
 
-/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   extraHTTPHeaders: ({}, provide) => provide(createClientAddressHeader()),
 
