@@ -32,9 +32,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
 function CrashScreen({onRestart}: {onRestart: () => void}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {top, bottom} = useSafeAreaInsets();
+  const {top} = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, {paddingBottom: bottom}]}>
+    <View style={styles.screen}>
       <View style={[styles.statusBar, {height: top}]} />
       <EmptyState
         icon="construct-outline"

@@ -53,7 +53,7 @@ export function List<Item>({
           <View style={[styles.footer, {paddingBottom}]}>
             {isLoadingMore && (
               <ActivityIndicator
-                aria-label={t('common.loading')}
+                accessibilityLabel={t('common.loading')}
                 color={colors.primary}
               />
             )}

@@ -3,9 +3,11 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {spacing} from '../theme';
 import {IsScrollingScreenContext} from './Screen';
+import {useBottomInset} from './useBottomInset';
 
 /** Scrolls and pads `children`, unless an enclosing `Screen` or `List` does. */
 export function ScreenContent({children}: PropsWithChildren) {
+  const paddingBottom = useBottomInset() + spacing.lg;
   if (useContext(IsScrollingScreenContext)) {
     return <View style={styles.content}>{children}</View>;
   }
@@ -13,7 +15,11 @@ export function ScreenContent({children}: PropsWithChildren) {
     <IsScrollingScreenContext value={true}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, styles.padded]}>
+        contentContainerStyle={[
+          styles.content,
+          styles.padded,
+          {paddingBottom},
+        ]}>
         {children}
       </ScrollView>
     </IsScrollingScreenContext>

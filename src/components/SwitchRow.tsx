@@ -21,8 +21,8 @@ export function SwitchRow({
       {...props}
       trailing={
         <Switch
-          aria-label={props.title}
-          hitSlop={12}
+          // Unlike `View`, `Switch` does not translate `aria-label`.
+          accessibilityLabel={props.title}
           disabled={disabled}
           value={value}
           onValueChange={onChange}

@@ -37,7 +37,6 @@ export const common = {
     emptyMessage: 'We will load it as soon as you reconnect.',
   },
   loadFailed: 'We could not load this',
-  refreshFailed: 'We could not refresh',
   discardChanges: {
     title: 'Leave without saving?',
     message: 'What you typed will be lost.',

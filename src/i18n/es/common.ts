@@ -37,7 +37,6 @@ export const common = {
     emptyMessage: 'Lo cargaremos en cuanto vuelvas a conectarte.',
   },
   loadFailed: 'No pudimos cargar esto',
-  refreshFailed: 'No pudimos actualizar',
   discardChanges: {
     title: '¿Salir sin guardar?',
     message: 'Se perderá lo que escribiste.',

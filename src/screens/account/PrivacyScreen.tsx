@@ -107,7 +107,7 @@ function SignOutAllDevicesRow() {
       trailing={
         isLoading && (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessibilityLabel={t('common.loading')}
             color={colors.primary}
           />
         )
