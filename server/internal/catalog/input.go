@@ -2,6 +2,7 @@ package catalog
 
 import (
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 	"time"
@@ -13,6 +14,9 @@ import (
 	"aclara.mx/server/internal/normalize"
 	"aclara.mx/server/internal/problem"
 )
+
+// time.LoadLocation also accepts "", "Local" and paths of this host's zoneinfo, which a phone rejects.
+var timeZonePattern = regexp.MustCompile(`^[A-Z][a-z]+(/[A-Z][\w+-]*)+$`)
 
 func normalizeStudy(study *api.StudyInput) error {
 	priceCentavos, err := money.ParseAmount(study.PriceMXN)
@@ -46,8 +50,7 @@ func validateIncludedStudies(snapshot *Snapshot, studyID string, includedStudyID
 }
 
 func normalizeBranch(branch *api.BranchInput) (err error) {
-	// LoadLocation also accepts "" and "Local", which mean nothing to a phone.
-	if _, err := time.LoadLocation(branch.TimeZone); err != nil || !strings.Contains(branch.TimeZone, "/") {
+	if _, err := time.LoadLocation(branch.TimeZone); err != nil || !timeZonePattern.MatchString(branch.TimeZone) {
 		return problem.Invalid("timeZone", "must be an IANA name such as America/Mexico_City")
 	}
 	for weekday, hours := range listDayHours(branch.Hours) {
