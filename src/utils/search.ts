@@ -1,6 +1,6 @@
 /** Words that a query may add or omit, as in "prueba de azúcar" for "azúcar". */
 const STOP_WORDS = new Set(
-  `a al de del el en la las los mi para por un una y and for in my of the
+  `al de del el en la las los mi para por un una y and for in my of the
    analisis estudio estudios examen examenes prueba pruebas test tests`.split(
     /\s+/,
   ),

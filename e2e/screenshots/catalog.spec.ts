@@ -1,0 +1,120 @@
+import {captureScreen, expect, test, type PreviewApp} from '../support';
+
+const LISTS = [
+  {
+    name: 'studies',
+    path: '/studies',
+    emptyBody: [],
+    open: (app: PreviewApp) => app.openTab('Studies'),
+  },
+  {
+    name: 'branches',
+    path: '/branches',
+    emptyBody: [],
+    open: (app: PreviewApp) => app.openTab('Branches'),
+  },
+  {
+    name: 'guide',
+    path: '/guide',
+    emptyBody: {articles: []},
+    open: (app: PreviewApp) => app.openScreen('Guide'),
+  },
+];
+
+test('studies', async ({app, page}) => {
+  await app.launchAsVisitor();
+  await expect(app.getByText('Glucosa en sangre')).toBeVisible();
+  await captureScreen(page, 'studies-list');
+
+  await page.getByRole('searchbox').fill('zzz');
+  await expect(app.getByText('No encontramos ese estudio')).toBeVisible();
+  await captureScreen(page, 'studies-no-matches');
+
+  await page.getByRole('searchbox').fill('tiroides');
+  await app.setOffline(true);
+  await captureScreen(page, 'studies-offline');
+});
+
+test('study detail', async ({app, page}) => {
+  await app.launchAsVisitor();
+  await expect(app.getByText('Glucosa en sangre')).toBeVisible();
+  for (const studyId of [
+    'perfil-lipidos',
+    'ultrasonido-abdominal',
+    'unknown',
+    'chequeo-general',
+  ]) {
+    await app.openScreen('StudyDetail', {studyId});
+    await captureScreen(page, `study-${studyId}`);
+  }
+  await app.getButton('Examen general de orina').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'study-package-contents');
+});
+
+test('branches', async ({app, page}) => {
+  await app.launchAsVisitor();
+  await app.openTab('Branches');
+  await expect(app.getByText('Cancún Centro')).toBeVisible();
+  await captureScreen(page, 'branches-by-name');
+
+  await app.getButton('Usar mi ubicación').click();
+  await app.getButton('Marcador de Del Valle').waitFor();
+  await captureScreen(page, 'branches-nearest');
+
+  await app.getButton('Ver Del Valle en el mapa').click();
+  await app.setOffline(true);
+  await captureScreen(page, 'branches-selected-offline');
+});
+
+test('branch detail', async ({app, page}) => {
+  await app.launchAsVisitor();
+  for (const branchId of ['tijuana', 'del-valle']) {
+    await app.openScreen('BranchDetail', {branchId});
+    await expect(app.getButton('Ruta con Waze')).toBeVisible();
+    await captureScreen(page, `branch-${branchId}`);
+  }
+  await app.getByText('Paquetes').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'branch-hours');
+});
+
+test('guide', async ({app, page}) => {
+  await app.launchAsVisitor();
+  await app.openScreen('Guide');
+  await expect(app.getByText('Cómo hacer bien el ayuno')).toBeVisible();
+  await captureScreen(page, 'guide-list');
+
+  await app.openScreen('Article', {articleId: 'ayuno'});
+  await captureScreen(page, 'guide-article');
+  await app.getButton('Perfil de lípidos').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guide-article-source');
+
+  await app.openScreen('Certifications');
+  await captureScreen(page, 'guide-certifications');
+});
+
+for (const {name, path, emptyBody, open} of LISTS) {
+  test(`${name} while loading`, async ({app, page}) => {
+    await app.holdRequests(path);
+    await app.launchAsVisitor();
+    await open(app);
+    await captureScreen(page, `${name}-loading`);
+  });
+
+  test(`${name} after an error`, async ({app, page}) => {
+    await app.failRequests(path);
+    await app.launchAsVisitor();
+    await open(app);
+    await expect(app.getByText('No pudimos cargar esto')).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+  });
+
+  test(`${name} when empty`, async ({app, page}) => {
+    await page.route(`**/server${path}`, route =>
+      route.fulfill({json: emptyBody}),
+    );
+    await app.launchAsVisitor();
+    await open(app);
+    await expect(app.getByText(/^Aún no hay/)).toBeVisible();
+    await captureScreen(page, `${name}-empty`);
+  });
+}
