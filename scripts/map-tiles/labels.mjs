@@ -1,7 +1,8 @@
 import {createProjection} from './coverage.mjs';
 
 const MIN_POPULATION_BY_ZOOM = {
-  3: 1_000_000,
+  // At zoom 3 the pins would cover every label.
+  3: Infinity,
   4: 500_000,
   5: 250_000,
   6: 100_000,

@@ -6,14 +6,19 @@ const STOP_WORDS = new Set(
   ),
 );
 
-interface SearchEntry<Item> {
-  item: Item;
-  /** Cumulative text per relevance tier, with a space before every word. */
-  tiers: string[];
-  phoneticText: string;
+const NO_MATCH = 255;
+
+interface IndexedWord {
+  literal: string;
+  phonetic: string;
+  occurrences: {itemIndex: number; tier: number}[];
 }
 
-export type SearchIndex<Item> = SearchEntry<Item>[];
+/** An inverted index: a keystroke scans the distinct words instead of every item's text. */
+export interface SearchIndex<Item> {
+  items: readonly Item[];
+  words: IndexedWord[];
+}
 
 /** Returns lowercase words without accents or punctuation, separated by single spaces. */
 export function normalizeText(text: string): string {
@@ -37,8 +42,8 @@ export function sortByText<Item>(
 }
 
 /** Merges the letters that sound alike in Mexican Spanish, so "glucoza" equals "glucosa". */
-function encodePhonetically(normalizedText: string): string {
-  return normalizedText
+function encodePhonetically(word: string): string {
+  return word
     .replace(/z|c(?=[ei])/g, 's')
     .replace(/g(?=[ei])/g, 'j')
     .replace(/qu|k/g, 'c')
@@ -47,53 +52,86 @@ function encodePhonetically(normalizedText: string): string {
     .replace(/([a-z])\1/g, '$1');
 }
 
+const splitWords = (text: string) =>
+  normalizeText(text).split(' ').filter(Boolean);
+
 /** `getTiers` returns an item's searchable texts, the most relevant first. */
 export function createSearchIndex<Item>(
   items: readonly Item[],
   getTiers: (item: Item) => string[],
 ): SearchIndex<Item> {
-  return items.map(item => {
-    let text = '';
-    const tiers = getTiers(item).map(
-      tier => (text += ` ${normalizeText(tier)}`),
-    );
-    return {item, tiers, phoneticText: encodePhonetically(text)};
-  });
+  const words = new Map<string, IndexedWord>();
+  items.forEach((item, itemIndex) =>
+    getTiers(item).forEach((text, tier) => {
+      for (const literal of splitWords(text)) {
+        let word = words.get(literal);
+        if (!word) {
+          word = {
+            literal,
+            phonetic: encodePhonetically(literal),
+            occurrences: [],
+          };
+          words.set(literal, word);
+        }
+        word.occurrences.push({itemIndex, tier});
+      }
+    }),
+  );
+  return {items, words: [...words.values()]};
 }
 
-/** Returns word prefixes, each with its leading space and without a plural ending. */
+/** Returns the word prefixes to look for, without their plural endings. */
 function parseQuery(query: string): string[] {
-  const words = normalizeText(query).split(' ').filter(Boolean);
+  const words = splitWords(query);
   const keywords = words.filter(word => !STOP_WORDS.has(word));
-  return (keywords.length > 0 ? keywords : words).map(
-    word => ` ${word.length > 4 ? word.replace(/e?s$/, '') : word}`,
+  return (keywords.length > 0 ? keywords : words).map(word =>
+    word.length > 4 ? word.replace(/e?s$/, '') : word,
   );
 }
 
-/** Returns the items in which every query word starts a word, by tier and then in index order. */
+/** An item's tier is that of the prefix which it matches least relevantly. */
+function findMatches<Item>(
+  {items, words}: SearchIndex<Item>,
+  prefixes: string[],
+  spelling: 'literal' | 'phonetic',
+): Item[] {
+  let itemTiers = new Uint8Array(items.length);
+  for (const prefix of prefixes) {
+    const nextTiers = new Uint8Array(items.length).fill(NO_MATCH);
+    for (const word of words) {
+      if (word[spelling].startsWith(prefix)) {
+        for (const {itemIndex, tier} of word.occurrences) {
+          nextTiers[itemIndex] = Math.min(
+            nextTiers[itemIndex],
+            Math.max(tier, itemTiers[itemIndex]),
+          );
+        }
+      }
+    }
+    itemTiers = nextTiers;
+  }
+  const matchesByTier: Item[][] = [];
+  itemTiers.forEach((tier, itemIndex) => {
+    if (tier !== NO_MATCH) {
+      (matchesByTier[tier] ??= []).push(items[itemIndex]);
+    }
+  });
+  return matchesByTier.flat();
+}
+
+/**
+ * Returns the items in which every query word starts a word, by tier and then in index order.
+ * When there are none, it accepts words that sound the same.
+ */
 export function searchItems<Item>(
   index: SearchIndex<Item>,
   query: string,
 ): Item[] {
   const prefixes = parseQuery(query);
-  const matchesByTier: Item[][] = [];
-  for (const {item, tiers} of index) {
-    const tierIndex = tiers.findIndex(text =>
-      prefixes.every(prefix => text.includes(prefix)),
-    );
-    if (tierIndex >= 0) {
-      (matchesByTier[tierIndex] ??= []).push(item);
-    }
-  }
-  if (matchesByTier.length > 0) {
-    return matchesByTier.flat();
-  }
+  const matches = findMatches(index, prefixes, 'literal');
   const phoneticPrefixes = prefixes.map(encodePhonetically);
-  return index
-    .filter(({phoneticText}) =>
-      phoneticPrefixes.every(
-        prefix => prefix.length > 1 && phoneticText.includes(prefix),
-      ),
-    )
-    .map(({item}) => item);
+  // A silent "h" encodes to nothing, which would match every word.
+  return matches.length > 0 || phoneticPrefixes.includes('')
+    ? matches
+    : findMatches(index, phoneticPrefixes, 'phonetic');
 }

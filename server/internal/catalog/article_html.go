@@ -31,8 +31,8 @@ func newArticlePolicy() *bluemonday.Policy {
 	return policy
 }
 
-// sanitizeArticleBody returns allowed elements only, all closed, with every named character
-// reference decoded except those for & < > and quotes. The app's small parser relies on that form.
+// sanitizeArticleBody returns allowed elements only. It parses body first because the sanitizer
+// leaves unclosed elements open, and the parser also bounds their depth.
 func sanitizeArticleBody(field, body string) (string, error) {
 	container := &html.Node{Type: html.ElementNode, Data: "div", DataAtom: atom.Div}
 	nodes, err := html.ParseFragment(strings.NewReader(body), container)

@@ -35,9 +35,9 @@ export const BranchCard = memo(function BranchCardContent({
         </Text>
         <Text variant="caption" color="primaryText" style={styles.services}>
           {joinDetails(
-            ...branch.services.map(service =>
-              t(`studies.categories.${service}`),
-            ),
+            ...branch.services
+              .filter(service => service !== 'packages')
+              .map(service => t(`studies.categories.${service}`)),
           )}
         </Text>
       </Touchable>

@@ -6,7 +6,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {Branch} from '../../api/types.generated';
 import {EmptyState, List, OfflineBanner} from '../../components';
 import {useScrollToTopOnChange} from '../../components/useScrollToTopOnChange';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 import {createSearchIndex, searchItems} from '../../utils/search';
 import {BranchCard} from './BranchCard';
 import type {WithDistance} from './distance';
@@ -42,6 +42,8 @@ export function BranchFinder({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {height} = useWindowDimensions();
+  // A pinned map would leave large text too little room for the list.
+  const isMapPinned = !useIsLargeText();
   const listRef = useScrollToTopOnChange<Branch>(query);
   // An object, so that choosing the same branch again centers the map again.
   const [selection, setSelection] = useState<{
@@ -70,13 +72,18 @@ export function BranchFinder({
     (branchId: string) => navigation.navigate('BranchDetail', {branchId}),
     [navigation],
   );
-  const selectBranch = useCallback(
-    (branchId: string) => setSelection({branchId, query}),
-    [query],
+  const showOnMap = useCallback(
+    (branchId: string) => {
+      setSelection({branchId, query});
+      if (!isMapPinned) {
+        listRef.current?.scrollToTop({animated: true});
+      }
+    },
+    [isMapPinned, listRef, query],
   );
 
   function selectPin(branchId: string) {
-    selectBranch(branchId);
+    setSelection({branchId, query});
     listRef.current?.scrollToIndex({
       index: matches.findIndex(branch => branch.id === branchId),
       animated: true,
@@ -94,16 +101,22 @@ export function BranchFinder({
       />
     );
   }
+  const map = (
+    <MapPanel
+      branches={matches}
+      focus={focus}
+      selectedId={selectedId}
+      position={location.position}
+      onSelect={selectPin}
+      style={[
+        isMapPinned && styles.pinnedMap,
+        {height: height * MAP_HEIGHT_RATIO},
+      ]}
+    />
+  );
   return (
     <>
-      <MapPanel
-        branches={matches}
-        focus={focus}
-        selectedId={selectedId}
-        position={location.position}
-        onSelect={selectPin}
-        style={[styles.map, {height: height * MAP_HEIGHT_RATIO}]}
-      />
+      {isMapPinned && map}
       <List
         ref={listRef}
         data={matches}
@@ -113,14 +126,15 @@ export function BranchFinder({
             branch={item}
             isSelected={item.id === selectedId}
             onOpen={openBranch}
-            onShowOnMap={selectBranch}
+            onShowOnMap={showOnMap}
           />
         )}
         onRefresh={onRefresh}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={isMapPinned ? styles.listBelowMap : styles.list}
         header={
           <>
             <OfflineBanner lastUpdatedAt={updatedAt} />
+            {!isMapPinned && map}
             <LocationNotice location={location} />
           </>
         }
@@ -130,6 +144,7 @@ export function BranchFinder({
 }
 
 const styles = StyleSheet.create({
-  map: {margin: spacing.lg, marginBottom: spacing.md},
-  list: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  pinnedMap: {margin: spacing.lg, marginBottom: spacing.md},
+  list: {padding: spacing.lg},
+  listBelowMap: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
 });

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {ListRow} from '../../components';
+import {formatPhone} from '../account/phone';
 import {useExternalLink} from './useExternalLink';
 
 export function CallRow({phone}: {phone: string}) {
@@ -10,7 +11,7 @@ export function CallRow({phone}: {phone: string}) {
     <ListRow
       icon="call-outline"
       title={t('branches.detail.call')}
-      subtitle={phone}
+      subtitle={formatPhone(phone)}
       onPress={() => openLink(browser => browser.dialPhone(phone))}
     />
   );

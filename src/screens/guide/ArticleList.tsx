@@ -4,7 +4,12 @@ import {useTranslation} from 'react-i18next';
 
 import {ChipRow, EmptyState, List, OfflineBanner} from '../../components';
 import {useScrollToTopOnChange} from '../../components/useScrollToTopOnChange';
-import {createSearchIndex, searchItems, sortByText} from '../../utils/search';
+import {
+  createSearchIndex,
+  normalizeText,
+  searchItems,
+  sortByText,
+} from '../../utils/search';
 import {ArticleCard} from './ArticleCard';
 import type {Article} from './useGuide';
 
@@ -28,7 +33,11 @@ export function ArticleList({
   const listRef = useScrollToTopOnChange<Article>(query);
   const [topic, setTopic] = useState<string>();
   const topics = sortByText(
-    [...new Set(articles.map(article => article.topic))],
+    [
+      ...new Map(
+        articles.map(article => [normalizeText(article.topic), article.topic]),
+      ).values(),
+    ],
     name => name,
   );
   const index = useMemo(
@@ -49,7 +58,8 @@ export function ArticleList({
     <List
       ref={listRef}
       data={searchItems(index, query).filter(
-        article => !topic || article.topic === topic,
+        article =>
+          !topic || normalizeText(article.topic) === normalizeText(topic),
       )}
       keyExtractor={article => article.id}
       renderItem={({item}) => (

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {
   EmptyState,
@@ -8,6 +9,7 @@ import {
   Screen,
   SearchField,
 } from '../../components';
+import {spacing} from '../../theme';
 import {FilteredListSkeleton} from '../studies/FilteredListSkeleton';
 import {ArticleList} from './ArticleList';
 import {useGuide} from './useGuide';
@@ -22,12 +24,14 @@ export function GuideScreen() {
       scroll={false}
       header={
         <LargeHeader hasBackButton title={t('guide.title')}>
-          <SearchField
-            label={t('guide.searchLabel')}
-            placeholder={t('guide.searchPlaceholder')}
-            value={query}
-            onChangeText={setQuery}
-          />
+          <View style={styles.search}>
+            <SearchField
+              label={t('guide.searchLabel')}
+              placeholder={t('guide.searchPlaceholder')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
         </LargeHeader>
       }>
       <QueryContent query={guide} skeleton={<FilteredListSkeleton />}>
@@ -54,3 +58,5 @@ export function GuideScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({search: {marginTop: spacing.sm}});

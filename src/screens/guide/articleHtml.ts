@@ -1,5 +1,4 @@
-// Converts an article's HTML to blocks of styled text. The server has already reduced it to a few
-// closed elements and decoded its named character references, so a full HTML parser is not needed.
+import {DomUtils, ElementType, parseDocument} from 'htmlparser2';
 
 export interface TextSpan {
   text: string;
@@ -17,27 +16,16 @@ export interface TextBlock {
   marker?: string;
 }
 
-interface OpenElement {
-  name: string;
-  href?: string;
-  childCount: number;
-}
+type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
+type HtmlElement = Extract<HtmlNode, {attribs: unknown}>;
 
-const TOKEN = /<(\/?)([a-z][a-z0-9]*)([^<>]*)>|([^<]+)/gi;
-const SAFE_HREF = /\bhref="((?:https:\/\/|mailto:|tel:)[^"]+)"/i;
+/** What an element passes on to the text inside it. */
+type TextStyle = Omit<TextSpan, 'text'> &
+  Pick<TextBlock, 'kind' | 'depth'> & {isSuperscript?: boolean};
+
+const SAFE_HREF = /^(https:\/\/|mailto:|tel:)/i;
 const BLOCK_ELEMENT = /^(p|div|h[1-6]|ul|ol|li|blockquote|table|tr)$/;
-const ENTITIES: Record<string, string> = {
-  '&amp;': '&',
-  '&lt;': '<',
-  '&gt;': '>',
-  '&#34;': '"',
-  '&#39;': "'",
-  '&#13;': ' ',
-};
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-
-const decodeEntities = (text: string) =>
-  text.replace(/&#?\w+;/g, entity => ENTITIES[entity] ?? entity);
 
 /** Plain digits would turn 10³ into 103. */
 const convertToSuperscript = (text: string) =>
@@ -45,107 +33,105 @@ const convertToSuperscript = (text: string) =>
     .replace(/\d/g, digit => SUPERSCRIPT_DIGITS[Number(digit)])
     .replace(/[-−]/g, '⁻');
 
-class ArticleBuilder {
-  readonly blocks: TextBlock[] = [];
-  private readonly openElements: OpenElement[] = [];
-  private block?: TextBlock;
-  private pendingMarker?: string;
-
-  openElement(name: string, attributes: string) {
-    if (name === 'br') {
-      this.appendSpan('\n');
-      return;
-    }
-    const parent = this.openElements[this.openElements.length - 1];
-    const ordinal = parent ? ++parent.childCount : 1;
-    if (BLOCK_ELEMENT.test(name)) {
-      this.block = undefined;
-    }
-    if (name === 'li') {
-      this.pendingMarker = parent?.name === 'ol' ? `${ordinal}.` : '•';
-    } else if ((name === 'td' || name === 'th') && ordinal > 1) {
-      this.appendSpan(' · ');
-    }
-    const href = name === 'a' ? SAFE_HREF.exec(attributes)?.[1] : undefined;
-    this.openElements.push({
-      name,
-      href: href && decodeEntities(href),
-      childCount: 0,
-    });
-  }
-
-  closeElement(name: string) {
-    const index = this.openElements
-      .map(element => element.name)
-      .lastIndexOf(name);
-    if (index >= 0) {
-      this.openElements.length = index;
-    }
-    if (BLOCK_ELEMENT.test(name)) {
-      this.block = undefined;
-    }
-  }
-
-  appendText(html: string) {
-    if (!this.isInside(/^(script|style)$/)) {
-      const text = decodeEntities(html).replace(/[ \t\r\n]+/g, ' ');
-      this.appendSpan(
-        this.isInside(/^sup$/) ? convertToSuperscript(text) : text,
-      );
-    }
-  }
-
-  private appendSpan(spanText: string) {
-    const previousText = this.block?.spans[this.block.spans.length - 1].text;
-    const text =
-      previousText === undefined
-        ? spanText.trimStart()
-        : /\s$/.test(previousText)
-        ? spanText.replace(/^ /, '')
-        : spanText;
-    if (text === '') {
-      return;
-    }
-    this.block ??= this.startBlock();
-    this.block.spans.push({
-      text,
-      isBold: this.isInside(/^(strong|b|th)$/),
-      isItalic: this.isInside(/^(em|i)$/),
-      href: this.openElements.find(element => element.href)?.href,
-    });
-  }
-
-  private startBlock(): TextBlock {
-    const bodyKind = this.isInside(/^blockquote$/) ? 'quote' : 'paragraph';
-    const block: TextBlock = {
-      kind: this.isInside(/^h[1-6]$/) ? 'heading' : bodyKind,
-      spans: [],
-      depth: this.openElements.filter(({name}) => name === 'li').length,
-      marker: this.pendingMarker,
-    };
-    this.pendingMarker = undefined;
-    this.blocks.push(block);
-    return block;
-  }
-
-  private isInside(namePattern: RegExp): boolean {
-    return this.openElements.some(({name}) => namePattern.test(name));
+function inheritStyle(
+  {name, attribs}: HtmlElement,
+  style: TextStyle,
+): TextStyle {
+  switch (name) {
+    case 'a':
+      return SAFE_HREF.test(attribs.href)
+        ? {...style, href: attribs.href}
+        : style;
+    case 'b':
+    case 'strong':
+    case 'th':
+      return {...style, isBold: true};
+    case 'em':
+    case 'i':
+      return {...style, isItalic: true};
+    case 'sup':
+      return {...style, isSuperscript: true};
+    case 'li':
+      return {...style, depth: style.depth + 1};
+    case 'blockquote':
+      return {...style, kind: 'quote'};
+    default:
+      return /^h[1-6]$/.test(name) ? {...style, kind: 'heading'} : style;
   }
 }
 
-/** Only `https`, `mailto` and `tel` links keep their `href`. */
+/** Converts an article's HTML to blocks of styled text. Only HTTPS, mail and phone links survive. */
 export function parseArticle(html: string): TextBlock[] {
-  const builder = new ArticleBuilder();
-  for (const [, slash, name, attributes, text] of html.matchAll(TOKEN)) {
-    if (text !== undefined) {
-      builder.appendText(text);
-    } else if (slash) {
-      builder.closeElement(name.toLowerCase());
-    } else {
-      builder.openElement(name.toLowerCase(), attributes);
+  const blocks: TextBlock[] = [];
+  let block: TextBlock | undefined;
+  let pendingMarker: string | undefined;
+
+  function appendText(rawText: string, style: TextStyle) {
+    const {kind, depth, isSuperscript, ...spanStyle} = style;
+    const followsSpace = /\s$/.test(
+      block?.spans[block.spans.length - 1].text ?? '',
+    );
+    const text = block
+      ? rawText.replace(/^ /, followsSpace ? '' : ' ')
+      : rawText.trimStart();
+    if (text === '') {
+      return;
+    }
+    if (!block) {
+      block = {kind, depth, marker: pendingMarker, spans: []};
+      blocks.push(block);
+      pendingMarker = undefined;
+    }
+    block.spans.push({
+      ...spanStyle,
+      text: isSuperscript ? convertToSuperscript(text) : text,
+    });
+  }
+
+  function appendElement(
+    element: HtmlElement,
+    style: TextStyle,
+    ordinal: number,
+  ) {
+    const {name, parent} = element;
+    if (name === 'br') {
+      appendText('\n', style);
+    } else if (name === 'li') {
+      const isOrdered =
+        parent && DomUtils.isTag(parent) && parent.name === 'ol';
+      pendingMarker = isOrdered ? `${ordinal}.` : '•';
+    } else if ((name === 'td' || name === 'th') && ordinal > 1) {
+      appendText(' · ', style);
+    }
+    const isBlock = BLOCK_ELEMENT.test(name);
+    if (isBlock) {
+      block = undefined;
+    }
+    appendNodes(element.children, inheritStyle(element, style));
+    if (isBlock) {
+      block = undefined;
     }
   }
-  return builder.blocks;
+
+  // Scripts, styles and comments have other node types, so they are skipped.
+  function appendNodes(nodes: HtmlNode[], style: TextStyle) {
+    let elementCount = 0;
+    for (const node of nodes) {
+      if (node.type === ElementType.Text) {
+        appendText(node.data.replace(/[ \t\r\n]+/g, ' '), style);
+      } else if (node.type === ElementType.Tag) {
+        appendElement(node, style, ++elementCount);
+      }
+    }
+  }
+
+  appendNodes(parseDocument(html).children, {
+    kind: 'paragraph',
+    depth: 0,
+    isBold: false,
+    isItalic: false,
+  });
+  return blocks;
 }
 
 export function getPlainText(blocks: TextBlock[]): string {

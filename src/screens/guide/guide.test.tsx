@@ -20,6 +20,17 @@ describe('Health Guide', () => {
     expect(screen.queryByText('Qué es el colesterol')).toBeNull();
   });
 
+  it('lists a topic once however the lab spells it', async () => {
+    await renderApp({
+      screen: 'Guide',
+      arrange({server}) {
+        server.catalog.guide.articles[1].topic = 'PREPARACION';
+      },
+    });
+
+    expect(screen.getAllByRole('radio', {name: /preparaci/i})).toHaveLength(1);
+  });
+
   it('shows an article without a translation in Spanish', async () => {
     await renderApp({screen: 'Guide', device: createTestDevice(['en-US'])});
 

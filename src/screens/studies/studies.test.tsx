@@ -60,7 +60,11 @@ describe('Studies', () => {
   it('loads the catalog on retry after an error', async () => {
     await renderApp({
       screen: 'Studies',
-      arrange: ({server}) => server.failNext('listStudies', 'internal_error'),
+      arrange({server}) {
+        // The app requests the catalog at launch, and again when the screen opens.
+        server.failNext('listStudies', 'internal_error');
+        server.failNext('listStudies', 'internal_error');
+      },
     });
     fireEvent.press(screen.getByRole('button', {name: 'Reintentar'}));
 
