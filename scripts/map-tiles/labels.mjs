@@ -32,7 +32,7 @@ function listCandidates({places, boroughs}, zoom) {
   const showsBoroughs = zoom >= MIN_BOROUGH_ZOOM;
   const isBorough = ({name}) =>
     boroughs.some(borough => getFirstWord(borough.name) === getFirstWord(name));
-  const placeLabels = places
+  const townLabels = places
     .filter(place => place.population >= (MIN_POPULATION_BY_ZOOM[zoom] ?? 0))
     .filter(place => place.name.length <= MAX_NAME_LENGTH)
     .filter(place => !showsBoroughs || !isBorough(place))
@@ -46,7 +46,7 @@ function listCandidates({places, boroughs}, zoom) {
     center,
     kind: 'borough',
   }));
-  return showsBoroughs ? [...boroughLabels, ...placeLabels] : placeLabels;
+  return showsBoroughs ? [...boroughLabels, ...townLabels] : townLabels;
 }
 
 /** Places labels for a whole zoom level at once, so that none is cut at the edge of a tile. */

@@ -7,19 +7,16 @@ import type {Branch} from '../../api/types.generated';
 import {EmptyState, List, OfflineBanner} from '../../components';
 import {useScrollToTopOnChange} from '../../components/useScrollToTopOnChange';
 import {spacing, useIsLargeText} from '../../theme';
-import {createSearchIndex, searchItems} from '../../utils/search';
 import {BranchCard} from './BranchCard';
 import type {WithDistance} from './distance';
 import {LocationNotice} from './LocationNotice';
 import {chooseMapFocus} from './mapFocus';
 import {MapPanel} from './MapPanel';
+import {useBranchSearch} from './useBranchSearch';
 import type {useDeviceLocation} from './useDeviceLocation';
 
 /** The map's height as a fraction of the window's. */
 const MAP_HEIGHT_RATIO = 0.26;
-const CITY_ALIASES: Record<string, string> = {
-  'Ciudad de México': 'CDMX DF Mexico City',
-};
 
 interface BranchFinderProps {
   branches: WithDistance<Branch>[];
@@ -51,12 +48,7 @@ export function BranchFinder({
     query: string;
   }>();
 
-  const matches = useMemo(() => {
-    const index = createSearchIndex(branches, ({name, city, address}) => [
-      [name, city, CITY_ALIASES[city], address].join(' '),
-    ]);
-    return searchItems(index, query);
-  }, [branches, query]);
+  const matches = useBranchSearch(branches, query);
   const selectedId =
     selection?.query === query ? selection.branchId : undefined;
   const focus = useMemo(() => {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {ListRow} from '../../components';
-import {formatPhone} from '../account/phone';
+import {formatPhone} from '../../utils/phone';
 import {useExternalLink} from './useExternalLink';
 
 export function CallRow({phone}: {phone: string}) {

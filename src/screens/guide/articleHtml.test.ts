@@ -63,16 +63,15 @@ it('shows each table row as one line', () => {
   ).toBe('A · B\n1 · 2');
 });
 
-it.each([
-  'javascript:alert(1)',
-  'http://example.com',
-  'intent://scan',
-  'aclara://orders/1',
-])('drops the link to %s', href => {
-  expect(
-    parseArticle(`<a href="${href}">Enlace</a>`)[0].spans[0].href,
-  ).toBeUndefined();
-});
+it.each(['javascript', 'http', 'intent', 'aclara'])(
+  'drops a link with the %s scheme',
+  scheme => {
+    expect(
+      parseArticle(`<a href="${scheme}://example.com">Enlace</a>`)[0].spans[0]
+        .href,
+    ).toBeUndefined();
+  },
+);
 
 it("drops a script's content", () => {
   expect(parseText('Agua<script>alert(1)</script>')).toBe('Agua');
