@@ -6,9 +6,10 @@ import type {
   PurchaseItem,
   PurchaseItemInput,
 } from '../../src/api/types.generated';
-import {getTotalCentavos} from '../../src/utils/cart';
+import {createCartItem, getTotalCentavos} from '../../src/utils/cart';
 import {toDecimalAmount} from '../../src/utils/money';
 import {ANA} from './auth';
+import {createStudies} from './catalogData';
 import {ProblemError} from './problem';
 import type {FakeApiServer} from './server';
 
@@ -17,6 +18,15 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const getTimeIn = (delayMs: number) =>
   new Date(Date.now() + delayMs).toISOString();
+
+export function buildCartItem(
+  studyId: string,
+  quantity = 1,
+  forPersonId: string | null = null,
+) {
+  const study = createStudies().find(({id}) => id === studyId)!;
+  return createCartItem(study, forPersonId, quantity);
+}
 
 /** Returns one unused glucose test for Ana, with `overrides`. */
 export function buildPurchaseItem(

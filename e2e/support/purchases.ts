@@ -1,13 +1,18 @@
 import {randomInt, randomUUID} from 'node:crypto';
 
+import type {Page} from '@playwright/test';
+
 import {TEST_CARDS} from '../../dev/preview/testCards';
 import type {
   InvoiceInput,
   Purchase,
   Study,
+  StudyInput,
+  Voucher,
 } from '../../src/api/types.generated';
 import {labClient, type Account} from './apiClient';
 import {uploadFile, uploadReport} from './orders';
+import type {PreviewApp} from './previewApp';
 
 /** The text of the PDF that `publishInvoice` uploads. */
 export const INVOICE_TEXT = 'Factura de prueba';
@@ -70,4 +75,50 @@ export async function publishInvoice(overrides: Partial<InvoiceInput>) {
   };
   await labClient.request('PUT', `/lab/invoices/${randomUUID()}`, invoice);
   return invoice;
+}
+
+/** Publishes a study that no other test uses. Inactive, it leaves the shared catalog. */
+export function publishTestStudy(id: string, priceMXN: string, active = true) {
+  const study: StudyInput = {
+    name: 'Zinc de prueba',
+    category: 'blood',
+    description: '',
+    sampleType: 'Sangre',
+    turnaroundDays: 1,
+    requiresAppointment: false,
+    priceMXN,
+    active,
+  };
+  return labClient.request('PUT', `/lab/studies/${id}`, study);
+}
+
+export async function redeemUnits(folio: string, unitCount: number) {
+  const path = `/lab/vouchers/${folio}`;
+  const {units} = await labClient.request<Voucher>('GET', path);
+  await labClient.request('POST', `${path}/redemptions`, {
+    branchId: 'del-valle',
+    unitIds: units.slice(-unitCount).map(unit => unit.id),
+  });
+}
+
+/** Adds each study from its own screen, then opens the cart. */
+export async function fillCart(app: PreviewApp, ...studyIds: string[]) {
+  for (const studyId of studyIds) {
+    await app.openScreen('StudyDetail', {studyId});
+    await app.getButton('Agregar al carrito').click();
+    await app.openTab('Studies');
+  }
+  await app.getButton(/^Carrito/).click();
+}
+
+export function getCardPage(page: Page) {
+  return page.frameLocator('[data-testid=in-app-browser]');
+}
+
+export async function submitCard(page: Page, card: keyof typeof TEST_CARDS) {
+  const cardPage = getCardPage(page);
+  await cardPage.getByLabel('Número de tarjeta').fill(TEST_CARDS[card].number);
+  await cardPage.getByLabel('Vencimiento').fill('12/99');
+  await cardPage.getByLabel('CVV').fill('123');
+  await cardPage.getByRole('button', {name: /^Pagar/}).click();
 }
