@@ -21,7 +21,7 @@ interface OrderCardProps {
   onPress: (orderId: string) => void;
 }
 
-export const OrderCard = memo(function OrderCard({
+export const OrderCard = memo(function OrderCardContent({
   order,
   onPress,
 }: OrderCardProps) {
