@@ -3,9 +3,10 @@ export const results = {
   personFilter: 'Filter by person',
   addWithFolio: 'Add a study with its folio',
   viewWithFolio: 'Consult results with folio',
-  moreStudies: '{{name}} +{{count}}',
+  moreStudies: '{{name}}\u00a0+{{count}}',
   moreStudiesLabel_one: '{{name}} and {{count}} more study',
   moreStudiesLabel_other: '{{name}} and {{count}} more studies',
+  nextPageFailed: 'We couldn’t load earlier studies',
   empty: {
     title: 'No studies yet',
     personTitle: 'No studies for {{name}} yet',
@@ -65,7 +66,7 @@ export const results = {
   interruption: {
     sample_rejected: {
       title: 'We need a new sample',
-      message: 'We couldn’t analyze the last one. Call us to arrange another.',
+      message: 'Call us to arrange it.',
     },
     cancelled: {
       title: 'This study was cancelled',

@@ -3,9 +3,10 @@ export const results = {
   personFilter: 'Filtrar por persona',
   addWithFolio: 'Agregar un estudio con folio',
   viewWithFolio: 'Consultar resultados con folio',
-  moreStudies: '{{name}} +{{count}}',
+  moreStudies: '{{name}}\u00a0+{{count}}',
   moreStudiesLabel_one: '{{name}} y {{count}} estudio más',
   moreStudiesLabel_other: '{{name}} y {{count}} estudios más',
+  nextPageFailed: 'No pudimos cargar los estudios anteriores',
   empty: {
     title: 'Aún no tienes estudios',
     personTitle: 'Aún no hay estudios de {{name}}',
@@ -65,8 +66,7 @@ export const results = {
   interruption: {
     sample_rejected: {
       title: 'Necesitamos una nueva muestra',
-      message:
-        'No pudimos analizar la anterior. Llámanos para acordar la nueva toma.',
+      message: 'Llámanos para acordar la nueva toma.',
     },
     cancelled: {
       title: 'Este estudio se canceló',

@@ -1,3 +1,4 @@
+import type {PropsWithChildren} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -6,14 +7,24 @@ import {getErrorCode} from '../../api/apiError';
 import {useErrorMessage} from '../../api/errorMessage';
 import {CodeField, FormTextField, Notice} from '../../components';
 import {CODE_LENGTH} from '../../components/CodeField';
-import {fonts} from '../../theme';
+import {fonts, useIsLargeText} from '../../theme';
+import {formatCountdown} from '../../utils/useRemainingSeconds';
+import {ReceiptHint} from './ReceiptHint';
 import {normalizeFolio, type FolioForm} from './useFolioForm';
-import {formatCountdown} from './useRemainingSeconds';
 
 const FOLIO_LENGTH = 10;
 
-/** The folio and access code, followed by the lock's countdown or the last refusal. */
-export function FolioFields({form}: {form: FolioForm}) {
+interface FolioFieldsProps extends PropsWithChildren {
+  form: FolioForm;
+  receiptMessage: string;
+}
+
+/** `children`, the folio and the access code, followed by the lock's countdown or the last refusal. */
+export function FolioFields({
+  form,
+  receiptMessage,
+  children,
+}: FolioFieldsProps) {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
   const {control, error, lockSeconds, clearError} = form;
@@ -27,9 +38,14 @@ export function FolioFields({form}: {form: FolioForm}) {
     },
   });
   const isRefused = getErrorCode(error) === 'invalid_folio_or_code';
+  // With large text the hint goes last, or it would push the refusal off the screen.
+  const isLargeText = useIsLargeText();
+  const hint = <ReceiptHint message={receiptMessage} />;
 
   return (
     <>
+      {!isLargeText && hint}
+      {children}
       <FormTextField
         control={control}
         name="folio"
@@ -73,6 +89,7 @@ export function FolioFields({form}: {form: FolioForm}) {
           <Notice tone="error" message={getErrorMessage(error)} />
         )
       )}
+      {isLargeText && hint}
     </>
   );
 }

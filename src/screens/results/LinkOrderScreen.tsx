@@ -16,7 +16,6 @@ import {
 import type {ScreenProps} from '../../navigation/types';
 import {MAX_DEPENDENT_COUNT, usePeople} from '../account/usePeople';
 import {FolioFields} from './FolioFields';
-import {ReceiptHint} from './ReceiptHint';
 import {useFolioForm} from './useFolioForm';
 
 export function LinkOrderScreen({navigation}: ScreenProps<'LinkOrder'>) {
@@ -51,25 +50,27 @@ export function LinkOrderScreen({navigation}: ScreenProps<'LinkOrder'>) {
         />
       }>
       <OfflineBanner />
-      <ReceiptHint message={t('results.link.receiptMessage')} />
-      {people.length > 1 && (
-        <Column gap="xs">
-          <Text variant="bodyStrong">{t('results.link.person')}</Text>
-          <ChipRow
-            label={t('results.link.person')}
-            options={people.map(({id, firstName}) => ({
-              value: id,
-              label: firstName,
-            }))}
-            value={forPersonId}
-            onChange={personId => {
-              setSelectedPersonId(personId);
-              form.clearError();
-            }}
-          />
-        </Column>
-      )}
-      <FolioFields form={form} />
+      <FolioFields
+        form={form}
+        receiptMessage={t('results.link.receiptMessage')}>
+        {people.length > 1 && (
+          <Column gap="xs">
+            <Text variant="bodyStrong">{t('results.link.person')}</Text>
+            <ChipRow
+              label={t('results.link.person')}
+              options={people.map(({id, firstName}) => ({
+                value: id,
+                label: firstName,
+              }))}
+              value={forPersonId}
+              onChange={personId => {
+                setSelectedPersonId(personId);
+                form.clearError();
+              }}
+            />
+          </Column>
+        )}
+      </FolioFields>
       {isWrongPerson && canAddDependent && (
         <Button
           variant="text"

@@ -4,7 +4,13 @@ import {useTranslation} from 'react-i18next';
 
 import {usePrefetch} from '../../api/orders';
 import type {OrderSummary} from '../../api/types.generated';
-import {Button, List, OfflineBanner, SectionTitle} from '../../components';
+import {
+  Button,
+  List,
+  Notice,
+  OfflineBanner,
+  SectionTitle,
+} from '../../components';
 import {useIsOnline} from '../../store/hooks';
 import {OrderCard} from './OrderCard';
 import {insertYearHeadings, type OrderListItem} from './orderListItems';
@@ -15,6 +21,8 @@ interface OrderListProps {
   fetchedAt: number | undefined;
   hasNextPage: boolean;
   isLoadingMore: boolean;
+  /** What failed last, while earlier data is still on screen. */
+  failedRequest: 'refresh' | 'nextPage' | undefined;
   onLoadMore: () => void;
   onRefresh: () => unknown;
 }
@@ -28,6 +36,7 @@ export function OrderList({
   fetchedAt,
   hasNextPage,
   isLoadingMore,
+  failedRequest,
   onLoadMore,
   onRefresh,
 }: OrderListProps) {
@@ -66,14 +75,35 @@ export function OrderList({
       onEndReached={hasNextPage ? onLoadMore : undefined}
       isLoadingMore={isLoadingMore}
       onRefresh={onRefresh}
-      header={!isOnline && <OfflineBanner lastUpdatedAt={fetchedAt} />}
+      header={
+        isOnline ? (
+          failedRequest === 'refresh' && (
+            <Notice
+              tone="warning"
+              title={t('common.refreshFailed')}
+              action={{label: t('common.retry'), onPress: onRefresh}}
+            />
+          )
+        ) : (
+          <OfflineBanner lastUpdatedAt={fetchedAt} />
+        )
+      }
       footer={
-        <Button
-          variant="text"
-          icon="add"
-          label={t('results.addWithFolio')}
-          onPress={() => navigation.navigate('LinkOrder')}
-        />
+        <>
+          {failedRequest === 'nextPage' && (
+            <Notice
+              tone="warning"
+              title={t('results.nextPageFailed')}
+              action={{label: t('common.retry'), onPress: onLoadMore}}
+            />
+          )}
+          <Button
+            variant="text"
+            icon="add"
+            label={t('results.addWithFolio')}
+            onPress={() => navigation.navigate('LinkOrder')}
+          />
+        </>
       }
     />
   );

@@ -8,7 +8,6 @@ import type {ScreenProps} from '../../navigation/types';
 import {guestSessionEnded} from '../../store/guestSlice';
 import {useAppDispatch} from '../../store/hooks';
 import {FolioFields} from './FolioFields';
-import {ReceiptHint} from './ReceiptHint';
 import {isStudyReady} from './studyStatus';
 import {useFolioForm} from './useFolioForm';
 
@@ -59,8 +58,10 @@ export function QuickResultsScreen({navigation}: ScreenProps<'QuickResults'>) {
         />
       }>
       <OfflineBanner />
-      <ReceiptHint message={t('results.quick.receiptMessage')} />
-      <FolioFields form={form} />
+      <FolioFields
+        form={form}
+        receiptMessage={t('results.quick.receiptMessage')}
+      />
     </Screen>
   );
 }

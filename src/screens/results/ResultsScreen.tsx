@@ -93,6 +93,13 @@ function AccountOrders() {
               orders={orders}
               fetchedAt={query.fulfilledTimeStamp}
               hasNextPage={query.hasNextPage}
+              failedRequest={
+                query.isFetchNextPageError
+                  ? 'nextPage'
+                  : query.isError
+                  ? 'refresh'
+                  : undefined
+              }
               isLoadingMore={query.isFetchingNextPage}
               onLoadMore={query.fetchNextPage}
               onRefresh={query.refetch}

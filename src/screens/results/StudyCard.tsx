@@ -58,7 +58,7 @@ export function StudyCard({order, study, isExpandedByDefault}: StudyCardProps) {
         aria-label={`${name}, ${statusTime}`}
         aria-expanded={isExpanded}
         onPress={() => setIsExpandedByPatient(!isExpanded)}
-        style={styles.heading}>
+        style={[styles.heading, isExpanded && styles.compact]}>
         <Row gap="sm" stackOnLargeText style={styles.titles}>
           <Column fill>
             <Text variant="heading">{name}</Text>
@@ -93,5 +93,7 @@ export function StudyCard({order, study, isExpandedByDefault}: StudyCardProps) {
 
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  // One line of text is shorter than the touch target around it.
+  compact: {marginVertical: -spacing.xs},
   titles: {flex: 1},
 });

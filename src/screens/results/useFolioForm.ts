@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 
 import {isApiError, type ApiErrorCode} from '../../api/apiError';
 import type {QuickResultsInput} from '../../api/types.generated';
@@ -9,7 +10,7 @@ import {
   selectFolioLockEnd,
 } from '../../store/folioLockSlice';
 import {useAppDispatch, useAppSelector, useIsOnline} from '../../store/hooks';
-import {useRemainingSeconds} from './useRemainingSeconds';
+import {useRemainingSeconds} from '../../utils/useRemainingSeconds';
 
 /** The refusals that the server counts against a folio. */
 const COUNTED_ERROR_CODES: ApiErrorCode[] = [
@@ -64,6 +65,8 @@ export function useFolioForm(
   }
 
   const validateAndSend = handleSubmit(async ({accessCode}) => {
+    // The keyboard would cover the refusal, which appears below the fields.
+    Keyboard.dismiss();
     setError(undefined);
     await sendAttempt({folio, accessCode}).catch(recordFailure);
   });
