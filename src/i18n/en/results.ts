@@ -6,6 +6,7 @@ export const results = {
   moreStudies: '{{name}}\u00a0+{{count}}',
   moreStudiesLabel_one: '{{name}} and {{count}} more study',
   moreStudiesLabel_other: '{{name}} and {{count}} more studies',
+  refreshFailed: 'We couldn’t refresh',
   nextPageFailed: 'We couldn’t load earlier studies',
   empty: {
     title: 'No studies yet',

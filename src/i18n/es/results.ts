@@ -6,6 +6,7 @@ export const results = {
   moreStudies: '{{name}}\u00a0+{{count}}',
   moreStudiesLabel_one: '{{name}} y {{count}} estudio más',
   moreStudiesLabel_other: '{{name}} y {{count}} estudios más',
+  refreshFailed: 'No pudimos actualizar',
   nextPageFailed: 'No pudimos cargar los estudios anteriores',
   empty: {
     title: 'Aún no tienes estudios',

@@ -80,7 +80,7 @@ export function OrderList({
           failedRequest === 'refresh' && (
             <Notice
               tone="warning"
-              title={t('common.refreshFailed')}
+              title={t('results.refreshFailed')}
               action={{label: t('common.retry'), onPress: onRefresh}}
             />
           )
