@@ -129,7 +129,7 @@ export function SeriesViewer({
 
 const styles = StyleSheet.create({
   banner: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
-  images: {flex: 4},
-  details: {flex: 3},
+  images: {flexGrow: 4, flexBasis: 0},
+  details: {flexGrow: 3, flexBasis: 0},
   detailsContent: {flexGrow: 1},
 });
