@@ -17,7 +17,7 @@ export function ImageSlide({
   const {data, retry, reportFailure} = useImageData(props.image.key);
 
   return (
-    <View aria-hidden={!isCurrent} style={[styles.slide, props.viewport]}>
+    <View style={[styles.slide, props.viewport]}>
       {data.status === 'loaded' && (
         <ZoomableImage
           {...props}

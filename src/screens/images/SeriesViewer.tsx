@@ -43,7 +43,8 @@ export function SeriesViewer({
   const images = study.imageSeries;
   const image = images[index];
   const subtitle = joinDetails(
-    t('images.position', {number: index + 1, total: images.length}),
+    images.length > 1 &&
+      t('images.position', {number: index + 1, total: images.length}),
     image.label,
   );
   useAnnouncement(subtitle);
@@ -82,7 +83,7 @@ export function SeriesViewer({
           transparent
           leading="close"
           title={name}
-          subtitle={subtitle}
+          subtitle={subtitle || undefined}
           actions={
             <>
               <HeaderAction

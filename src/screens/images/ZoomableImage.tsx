@@ -78,6 +78,7 @@ export function ZoomableImage({
           <Image
             accessibilityIgnoresInvertColors
             source={{uri}}
+            resizeMode="contain"
             resizeMethod="resize"
             onError={onDecodeError}
             style={limits.frame}
@@ -126,6 +127,7 @@ function FullSizeImage({
       accessibilityIgnoresInvertColors
       source={{uri}}
       fadeDuration={0}
+      resizeMode="contain"
       // With any other method, Android decodes at most 2,048 pixels a side.
       resizeMethod={
         image.width * image.height > MAX_ANDROID_PIXEL_COUNT ? 'resize' : 'none'

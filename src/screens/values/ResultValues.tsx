@@ -12,6 +12,7 @@ import {
   Text,
 } from '../../components';
 import {useServices} from '../../context/ServicesContext';
+import {formatPhone} from '../../utils/phone';
 import {getFirstName, joinDetails} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {ValueRow} from './ValueRow';
@@ -108,7 +109,10 @@ function CriticalNotice({order, count}: {order: Order; count: number}) {
           browser
             .dialPhone(phone)
             .catch(() =>
-              showToast(t('values.critical.callFailed', {phone}), 'error'),
+              showToast(
+                t('values.critical.callFailed', {phone: formatPhone(phone)}),
+                'error',
+              ),
             )
         }
       />
