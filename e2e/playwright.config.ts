@@ -12,7 +12,7 @@ import {
 } from './support/environment';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const VITE_OPTIONS = '--config dev/vite.config.mjs --logLevel error';
+const VITE = 'npx vite --config dev/vite.config.mjs';
 
 /** Without a result, Playwright uses the browser of `npx playwright install`. */
 function findChromiumOnPath(): string | undefined {
@@ -72,7 +72,8 @@ export default defineConfig({
     {
       ...serverOptions,
       name: 'preview',
-      command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+      // The proxy would log an error for the socket of every page that closes.
+      command: `${VITE} build --logLevel error && ${VITE} preview --logLevel silent`,
       url: PREVIEW_URL,
     },
   ],

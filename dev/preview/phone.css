@@ -55,6 +55,31 @@ body > :not(#preview) input {
   outline: none;
 }
 
+/* Gives a switch (a track, a thumb and an input) the size and shape of the one on iOS. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']) > :first-child {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
+div:has(> input[role='switch']) > :nth-child(2) {
+  top: 2px;
+  left: 2px;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
+  background: #fff !important;
+  box-shadow: none;
+}
+
+div:has(> input[role='switch']:checked) > :nth-child(2) {
+  left: 22px;
+}
+
 /* react-native-safe-area-context reads the window's insets from this padding. */
 body > div[style*='safe-area-inset'] {
   padding: calc(var(--frame-margin) + var(--inset-top)) 0

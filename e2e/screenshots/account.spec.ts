@@ -38,6 +38,25 @@ test('More and settings', async ({app, page, sampleAccount}) => {
   }
 });
 
+test('biometric lock setting', async ({app, page, account}) => {
+  await app.launchAs(account);
+  await app.openScreen('Privacy');
+  await page.getByRole('switch').click();
+  await app.getButton('Authenticate').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await captureScreen(page, 'account-privacy-lock-enabled');
+});
+
+test('person picker', async ({app, page, sampleAccount}) => {
+  await app.launchAs(sampleAccount);
+  await app.openScreen('StudyDetail', {studyId: 'glucosa'});
+  await app.getButton('Agregar al carrito').click();
+  await app.openScreen('Cart');
+  await app.getButton(/Para quién es/).click();
+  await expect(page.getByRole('radio', {name: /^Mateo/})).toBeVisible();
+  await captureScreen(page, 'account-person-picker');
+});
+
 test('signed out', async ({app, page}) => {
   await app.launchAsVisitor();
   await app.openTab('More');

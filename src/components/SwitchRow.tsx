@@ -21,6 +21,8 @@ export function SwitchRow({
       {...props}
       trailing={
         <Switch
+          accessible
+          accessibilityState={{checked: value}}
           // Unlike `View`, `Switch` does not translate `aria-label`.
           accessibilityLabel={props.title}
           disabled={disabled}
@@ -28,6 +30,7 @@ export function SwitchRow({
           onValueChange={onChange}
           thumbColor={colors.white}
           trackColor={{false: colors.textSecondary, true: colors.accent}}
+          ios_backgroundColor={colors.textSecondary}
         />
       }
     />

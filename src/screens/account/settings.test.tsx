@@ -8,6 +8,7 @@ import {
 } from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import {createTestDevice} from '../../../dev/testing/testDevice';
+import {selectIsBiometricLockEnabled} from '../../store/preferencesSlice';
 
 describe('More', () => {
   it.each([
@@ -96,13 +97,18 @@ describe('Privacy', () => {
   it.each([true, false])(
     'sets the biometric lock to %p, as the check was answered',
     async isAuthenticated => {
-      const {services} = await renderApp({isSignedIn: true, screen: 'Privacy'});
+      const {services, store} = await renderApp({
+        isSignedIn: true,
+        screen: 'Privacy',
+      });
 
       fireEvent(screen.getByRole('switch'), 'valueChange', true);
       act(() => services.biometrics.prompt.getValue()?.answer(isAuthenticated));
       await advanceTime();
 
-      expect(screen.getByRole('switch')).toHaveProp('value', isAuthenticated);
+      expect(selectIsBiometricLockEnabled(store.getState())).toBe(
+        isAuthenticated,
+      );
     },
   );
 
