@@ -21,6 +21,7 @@ async function openPickerInCart(isSignedIn: boolean) {
         studyId: 'glucosa',
         forPersonId: null,
         quantity: 1,
+        name: 'Glucosa en sangre',
         unitPriceMXN: '95.00',
       }),
     );
