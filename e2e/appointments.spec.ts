@@ -86,7 +86,7 @@ test('acceptance 6: cancelling one hour before is refused with the 2-hour limit'
   await app.getButton(/Perfil de lípidos/).click();
   await app.getButton('Cancelar cita').click();
 
-  await expect(app.getByText(/hasta 2 horas antes.*al 55 /)).toBeVisible();
+  await expect(app.getByText(/hasta 2 horas antes.*55 5550/s)).toBeVisible();
   await expect(
     account.api.request('DELETE', `/appointments/${id}`),
   ).rejects.toThrow('change_deadline_passed');

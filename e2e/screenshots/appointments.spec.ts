@@ -102,10 +102,10 @@ test('booking', async ({app, page, account}) => {
   await createPaidPurchase(account, [{studyId: 'perfil-lipidos'}]);
   await app.launchAs(account);
   await app.openScreen('BookAppointment');
-  await page.getByRole('checkbox', {name: /Perfil de lípidos/}).click();
   await expect(app.getByText('Ya pagados')).toBeVisible();
   await captureScreen(page, 'booking-studies');
 
+  await page.getByRole('checkbox', {name: /Perfil de lípidos/}).click();
   await app.getButton('Continuar').click();
   await expect(app.getButton(/^Coyoacán/)).toBeVisible();
   await captureScreen(page, 'booking-branch');

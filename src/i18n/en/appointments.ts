@@ -96,18 +96,16 @@ export const appointments = {
     passed: 'It’s less than 2 hours away. Call the branch for any change.',
     title: 'Less than 2 hours to go',
     message:
-      'You can cancel or change an appointment up to 2 hours before it. If you can’t make it, call {{branch}} at {{phone}}.',
+      'You can cancel or change an appointment up to 2 hours before it. If you can’t make it, call {{branch}}:\n{{phone}}',
     call: 'Call the branch',
     dismiss: 'Got it',
   },
   confirm: {
     person: 'Who is it for?',
-    paidTitle: 'Already paid',
-    paidMessage: 'We’ll use your purchase. Just show your code on arrival.',
-    unpaidTitle: 'Pay at the branch',
-    unpaidMessage: 'Total: {{total}} MXN',
-    partlyPaidMessage:
-      'You already bought some of these studies. Show your voucher and pay only for the rest.',
+    paid: 'Already paid: we’ll use your purchase.',
+    unpaid: 'Pay at the branch: {{total}} MXN',
+    partlyPaid:
+      'Bring the vouchers for what you already bought. Pay for the rest at the branch.',
     submit: 'Confirm appointment',
     signIn: 'Sign in to confirm',
     uncertain:
@@ -118,6 +116,7 @@ export const appointments = {
   detail: {
     title: 'Your appointment',
     voucher: 'Show this code at the branch',
+    unpaidTitle: 'Pay at the branch',
     unpaidMessage: 'If you already bought these studies, show your voucher.',
     reschedule: 'Reschedule',
     cancel: 'Cancel appointment',

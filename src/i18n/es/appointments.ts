@@ -98,18 +98,16 @@ export const appointments = {
     passed: 'Faltan menos de 2 horas. Para un cambio, llama a la sucursal.',
     title: 'Faltan menos de 2 horas',
     message:
-      'Solo puedes cancelar o cambiar tu cita hasta 2 horas antes. Si no puedes llegar, llama a {{branch}} al {{phone}}.',
+      'Solo puedes cancelar o cambiar tu cita hasta 2 horas antes. Si no puedes llegar, llama a {{branch}}:\n{{phone}}',
     call: 'Llamar a la sucursal',
     dismiss: 'Entendido',
   },
   confirm: {
     person: '¿Para quién?',
-    paidTitle: 'Ya está pagada',
-    paidMessage: 'Usaremos tu compra. Solo muestra tu código al llegar.',
-    unpaidTitle: 'Pagas en la sucursal',
-    unpaidMessage: 'Total: {{total}} MXN',
-    partlyPaidMessage:
-      'Ya compraste parte de estos estudios. Muestra tu comprobante y paga solo el resto.',
+    paid: 'Ya está pagada: usaremos tu compra.',
+    unpaid: 'Pagas en la sucursal: {{total}} MXN',
+    partlyPaid:
+      'Lleva los comprobantes de lo que ya compraste. Lo demás se paga en la sucursal.',
     submit: 'Confirmar cita',
     signIn: 'Inicia sesión para confirmar',
     uncertain:
@@ -120,6 +118,7 @@ export const appointments = {
   detail: {
     title: 'Tu cita',
     voucher: 'Muestra este código en la sucursal',
+    unpaidTitle: 'Pagas en la sucursal',
     unpaidMessage: 'Si ya compraste estos estudios, muestra tu comprobante.',
     reschedule: 'Cambiar cita',
     cancel: 'Cancelar cita',

@@ -74,7 +74,7 @@ function Payment({appointment}: {appointment: Appointment}) {
       {!isPaid && (
         <Notice
           icon="card-outline"
-          title={t('appointments.confirm.unpaidTitle')}
+          title={t('appointments.detail.unpaidTitle')}
           message={t('appointments.detail.unpaidMessage')}
         />
       )}

@@ -20,7 +20,7 @@ import {
   SkeletonCards,
   type QueryState,
 } from '../../components';
-import {useAppSelector} from '../../store/hooks';
+import {useAppSelector, useIsOnline} from '../../store/hooks';
 import {selectIsSignedIn} from '../../store/sessionSlice';
 import {spacing} from '../../theme';
 import {useNow} from '../../utils/useNow';
@@ -122,6 +122,7 @@ function AppointmentList({
 }: AppointmentListProps) {
   const {t} = useTranslation();
   const bookAction = useBookAction();
+  const isOnline = useIsOnline();
   const days = useMemo(() => groupByDay(query.data ?? []), [query.data]);
   return (
     <QueryContent
@@ -139,7 +140,7 @@ function AppointmentList({
             hasFloatingButton={days.length > 0}
             keyExtractor={([first]) => first.id}
             onRefresh={query.refetch}
-            header={<OfflineBanner lastUpdatedAt={updatedAt} />}
+            header={!isOnline && <OfflineBanner lastUpdatedAt={updatedAt} />}
             renderItem={({item, index}) => (
               <DayCard
                 appointments={item}

@@ -8,6 +8,7 @@ import {useErrorMessage} from '../../api/errorMessage';
 import type {Appointment} from '../../api/types.generated';
 import {Header, QueryContent, Screen, showToast} from '../../components';
 import type {ScreenProps} from '../../navigation/types';
+import {toCalendarDate} from '../../utils/dates';
 import {BranchStep} from './booking/BranchStep';
 import {SlotSkeleton} from './booking/SlotPicker';
 import {SlotStep} from './booking/SlotStep';
@@ -42,7 +43,9 @@ function RescheduleSteps({appointment}: {appointment: Appointment}) {
   const heldStarts = useHeldStarts(appointment.forPersonId);
   const [reschedule, {error, reset}] = useRescheduleAppointmentMutation();
   const [branch, setBranch] = useState(appointment.branch);
-  const [choice, setChoice] = useState<SlotChoice>({});
+  const [choice, setChoice] = useState<SlotChoice>({
+    date: toCalendarDate(appointment.slotStart, appointment.branch.timeZone),
+  });
   const [isChoosingBranch, setIsChoosingBranch] = useState(false);
   useStepBack(isChoosingBranch, () => setIsChoosingBranch(false));
 

@@ -15,14 +15,14 @@ import {
   Text,
 } from '../../../components';
 import {useIsOnline} from '../../../store/hooks';
-import {formatCentavos, parseCentavos} from '../../../utils/money';
 import {capitalize} from '../../../utils/text';
 import {useDateFormat} from '../../../utils/useDateFormat';
 import {useNow} from '../../../utils/useNow';
 import {PersonPicker} from '../../account/PersonPicker';
 import {useRequireSignIn} from '../../auth/useRequireSignIn';
 import {PreparationCard} from '../PreparationCard';
-import {findPurchaseValidAt, listStudyIds} from '../rules/prepayment';
+import type {BookingStep} from '../rules/bookingFlow';
+import {findPurchaseValidAt} from '../rules/prepayment';
 import {
   getChangeDeadline,
   getFastingStart,
@@ -30,6 +30,7 @@ import {
 } from '../rules/timing';
 import {useAppointmentText} from '../useAppointmentText';
 import {ChoiceRow} from './ChoiceRow';
+import {PaymentHint} from './PaymentHint';
 import type {BookingFlow} from './useBookingFlow';
 import type {BookingRequest} from './useBookingRequest';
 
@@ -62,6 +63,11 @@ export function ConfirmStep({
   const purchaseId = selectPurchaseId(flow, request, slotStart);
   const fastingStart = getFastingStart(slotStart, studies);
   const isUncertain = isConnectionError(request.error);
+
+  function editStep(step: BookingStep) {
+    request.clearError();
+    flow.goToStep(step);
+  }
 
   const submitButton = personId ? (
     <Button
@@ -100,6 +106,7 @@ export function ConfirmStep({
               }
             />
           )}
+          <PaymentHint flow={flow} isPaid={purchaseId !== undefined} />
           {submitButton}
         </>
       }>
@@ -115,20 +122,20 @@ export function ConfirmStep({
           )}, ${formatDate(slotStart, 'time', timeZone)}`}
           detail={capitalize(getZoneLabel(slotStart, branch) ?? '')}
           changeLabel={t('appointments.slot.changeSlot')}
-          onChange={() => flow.goToStep('slot')}
+          onChange={() => editStep('slot')}
         />
         <ChoiceRow
           icon="location-outline"
           title={branch.name}
           detail={branch.address}
           changeLabel={t('appointments.slot.changeBranch')}
-          onChange={() => flow.goToStep('branch')}
+          onChange={() => editStep('branch')}
         />
         <ChoiceRow
           icon="flask-outline"
           title={flow.studyNames}
           changeLabel={t('appointments.branch.changeStudies')}
-          onChange={() => flow.goToStep('studies')}
+          onChange={() => editStep('studies')}
         />
         <Divider />
         <Row wrap justify="space-between">
@@ -160,7 +167,6 @@ export function ConfirmStep({
         />
       )}
       {studies.length > 0 && <PreparationCard studies={studies} />}
-      <PaymentNotice flow={flow} isPaid={purchaseId !== undefined} />
       {isChangeable(slotStart, now) && (
         <Text variant="caption" align="center">
           {t('appointments.deadline.until', {
@@ -184,37 +190,4 @@ function selectPurchaseId(
   return isRetry
     ? unresolvedInput.purchaseId
     : findPurchaseValidAt(flow.payingPurchases, slotStart)?.id;
-}
-
-function PaymentNotice({flow, isPaid}: {flow: BookingFlow; isPaid: boolean}) {
-  const {t} = useTranslation();
-  if (isPaid) {
-    return (
-      <Notice
-        tone="success"
-        title={t('appointments.confirm.paidTitle')}
-        message={t('appointments.confirm.paidMessage')}
-      />
-    );
-  }
-  const isPartlyPaid = flow.personVisits
-    .flatMap(listStudyIds)
-    .some(studyId => flow.draft.studyIds.includes(studyId));
-  const totalCentavos = flow.studies.reduce(
-    (sum, study) => sum + parseCentavos(study.priceMXN),
-    0,
-  );
-  return (
-    <Notice
-      icon="card-outline"
-      title={t('appointments.confirm.unpaidTitle')}
-      message={
-        isPartlyPaid
-          ? t('appointments.confirm.partlyPaidMessage')
-          : t('appointments.confirm.unpaidMessage', {
-              total: formatCentavos(totalCentavos),
-            })
-      }
-    />
-  );
 }

@@ -9,7 +9,7 @@ import {capitalize} from '../../../utils/text';
 import {useDateFormat} from '../../../utils/useDateFormat';
 import {listFreeSlots} from '../rules/availability';
 
-const TILE_WIDTH = 66;
+const TILE_WIDTH = 61;
 
 interface DayStripProps {
   /** The first day is today at the branch. */

@@ -6,15 +6,10 @@ import type {Branch, Study} from '../../../api/types.generated';
 import {
   Button,
   Card,
-  Column,
-  Icon,
   Notice,
   OfflineBanner,
   QueryContent,
-  Row,
   Screen,
-  Text,
-  useAnnouncement,
 } from '../../../components';
 import {useIsOnline} from '../../../store/hooks';
 import {toCalendarDate} from '../../../utils/dates';
@@ -25,6 +20,7 @@ import type {SlotChoice} from '../rules/bookingFlow';
 import {getFastingStart, isChangeable} from '../rules/timing';
 import {useAppointmentText} from '../useAppointmentText';
 import {ChoiceRow} from './ChoiceRow';
+import {FooterHint} from './FooterHint';
 import {SlotPicker, SlotSkeleton} from './SlotPicker';
 
 interface SlotStepProps {
@@ -109,7 +105,7 @@ export function SlotStep({
         {loadedDays => (
           <>
             <OfflineBanner message={t('appointments.booking.offline')} />
-            {loadedDays.some(day => day.date === expiryDate) && expiryDate && (
+            {expiryDate && loadedDays.some(day => day.date === expiryDate) && (
               <Notice
                 message={t('appointments.slot.purchaseExpires', {
                   date: formatDate(expiryDate, 'longDayMonth'),
@@ -149,7 +145,9 @@ function SlotHints({
   return (
     <>
       {fastingStart !== undefined && (
-        <Hint
+        <FooterHint
+          icon="time-outline"
+          iconColor="warning"
           isWarning={isFastLate}
           text={t(
             isFastLate
@@ -163,29 +161,12 @@ function SlotHints({
         />
       )}
       {!isChangeable(slotStart, now) && (
-        <Hint isWarning text={t('appointments.deadline.warning')} />
+        <FooterHint
+          icon="time-outline"
+          isWarning
+          text={t('appointments.deadline.warning')}
+        />
       )}
     </>
-  );
-}
-
-function Hint({text, isWarning}: {text: string; isWarning: boolean}) {
-  useAnnouncement(text);
-  return (
-    <Row gap="sm">
-      <Icon
-        name={isWarning ? 'warning-outline' : 'time-outline'}
-        size={18}
-        color="warning"
-      />
-      <Column fill>
-        <Text
-          variant="secondary"
-          color={isWarning ? 'warning' : 'textSecondary'}
-          maxFontSizeMultiplier={1.3}>
-          {text}
-        </Text>
-      </Column>
-    </Row>
   );
 }

@@ -214,7 +214,9 @@ describe('payment', () => {
 
     await chooseSlot();
 
-    expect(screen.getByText('Total: $95.00 MXN')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Pagas en la sucursal: $95.00 MXN'),
+    ).toBeOnTheScreen();
   });
 
   it('asks whose studies to book when a purchase has two people', async () => {
