@@ -48,10 +48,11 @@ const recordColumns = `
 	payment.purchase_id, payment.folio AS purchase_folio, payment.expires_at AS purchase_expires_at,
 	coalesce(payment.unit_count, 0) = jsonb_array_length(a.study_ids) AS is_paid`
 
+// Without LIMIT, the planner flattens the lateral join and aggregates every unit in the database.
 const recordJoins = `
 	LEFT JOIN patients ON patients.id = a.patient_id
 	LEFT JOIN dependents ON dependents.id = a.for_person_id
-	LEFT JOIN LATERAL (SELECT * FROM appointment_payments WHERE appointment_id = a.id) payment ON true`
+	LEFT JOIN LATERAL (SELECT * FROM appointment_payments WHERE appointment_id = a.id LIMIT 1) payment ON true`
 
 func (row record) getPosition() (time.Time, uuid.UUID) {
 	return row.SlotStart, row.ID

@@ -70,7 +70,10 @@ export function StudiesStep({header, flow}: StudiesStepProps) {
       scroll={false}
       footer={
         <>
-          <Text variant="secondary" numberOfLines={isOverLimit ? 0 : 1}>
+          <Text
+            variant="secondary"
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={2}>
             {isOverLimit
               ? t('appointments.studies.limit', {count: MAX_STUDY_COUNT})
               : joinDetails(
