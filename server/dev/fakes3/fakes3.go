@@ -34,13 +34,15 @@ func New(directory string, now func() time.Time) (http.Handler, error) {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		// The browser preview fetches links from another origin; a phone needs no such header.
 		writer.Header().Set("Access-Control-Allow-Origin", "*")
-		if request.Method != http.MethodOptions {
-			if err := verifySignature(request, now()); err != nil {
-				writer.Header().Set("Content-Type", "application/xml")
-				writer.WriteHeader(http.StatusForbidden)
-				_, _ = fmt.Fprintf(writer, "<Error><Code>AccessDenied</Code><Message>%s</Message></Error>", err)
-				return
-			}
+		if request.Method == http.MethodOptions {
+			writer.Header().Set("Access-Control-Allow-Headers", "*")
+			return
+		}
+		if err := verifySignature(request, now()); err != nil {
+			writer.Header().Set("Content-Type", "application/xml")
+			writer.WriteHeader(http.StatusForbidden)
+			_, _ = fmt.Fprintf(writer, "<Error><Code>AccessDenied</Code><Message>%s</Message></Error>", err)
+			return
 		}
 		if cacheControl := request.URL.Query().Get("response-cache-control"); cacheControl != "" {
 			writer.Header().Set("Cache-Control", cacheControl)
