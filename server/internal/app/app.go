@@ -31,7 +31,6 @@ type areas struct {
 	purchaseArea
 	appointmentArea
 	accountArea
-	unimplemented
 }
 
 // New builds the services and registers their routes and jobs. Nothing runs before Run.

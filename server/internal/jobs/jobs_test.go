@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -16,12 +17,13 @@ import (
 )
 
 func TestRun_RepeatsAJobThatFailed(t *testing.T) {
+	t.Parallel()
 	scheduler := jobs.NewScheduler(redis.Options{Addr: miniredis.RunT(t).Addr()}, slog.New(slog.DiscardHandler), prometheus.NewRegistry())
 	ctx, stop := context.WithTimeout(t.Context(), time.Minute)
 	defer stop()
-	runs := make(chan struct{}, 100)
+	var runCount atomic.Int64
 	scheduler.Register("failing", time.Second, func(context.Context) error {
-		if runs <- struct{}{}; len(runs) >= 2 {
+		if runCount.Add(1) > 1 {
 			stop()
 		}
 		return errors.New("failure")
@@ -29,5 +31,27 @@ func TestRun_RepeatsAJobThatFailed(t *testing.T) {
 
 	assert.NoError(t, scheduler.Run(ctx))
 
-	assert.GreaterOrEqual(t, len(runs), 2)
+	assert.Greater(t, runCount.Load(), int64(1))
+}
+
+func TestRun_ResumesAfterRedisRestartsEmpty(t *testing.T) {
+	t.Parallel()
+	server := miniredis.RunT(t)
+	scheduler := jobs.NewScheduler(redis.Options{Addr: server.Addr()}, slog.New(slog.DiscardHandler), prometheus.NewRegistry())
+	ctx, stop := context.WithTimeout(t.Context(), time.Minute)
+	defer stop()
+	var runCount atomic.Int64
+	scheduler.Register("counted", time.Second, func(context.Context) error {
+		if runCount.Add(1) > 1 {
+			stop()
+			return nil
+		}
+		server.Close()
+		server.FlushAll()
+		return server.Restart()
+	})
+
+	assert.NoError(t, scheduler.Run(ctx))
+
+	assert.Greater(t, runCount.Load(), int64(1))
 }
