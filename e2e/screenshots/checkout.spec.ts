@@ -98,6 +98,19 @@ test('a payment that is not confirmed', async ({app, account, page}) => {
   await app.restoreRequests();
 });
 
+test('the card page in English, with errors', async ({app, account, page}) => {
+  await app.launchAs(account);
+  await fillCart(app, 'chequeo-general');
+  await app.getButton('Pagar').click();
+  await page.evaluate(async () => {
+    await window.aclara.i18n.changeLanguage('en');
+  });
+  await app.getButton('Pay $1,290.00').click();
+  await getCardPage(page).getByRole('button', {name: /^Pay/}).click();
+  await expect(getCardPage(page).getByRole('alert')).toHaveCount(3);
+  await captureScreen(page, 'checkout-card-page-errors');
+});
+
 test('a price change', async ({app, account, page}) => {
   const studyId = randomUUID();
   await publishTestStudy(studyId, '90.00');

@@ -15,6 +15,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {selectCartItems, selectCartTotalCentavos} from '../../store/cartSlice';
 import {outcomeDismissed} from '../../store/checkoutSlice';
 import {useAppDispatch, useAppSelector, useIsOnline} from '../../store/hooks';
+import {useIsLargeText} from '../../theme';
 import {formatCentavos} from '../../utils/money';
 import {useRequireSignIn} from '../auth/useRequireSignIn';
 import {CartItemCard} from './CartItemCard';
@@ -28,6 +29,7 @@ export function CartScreen({navigation}: ScreenProps<'Cart'>) {
   const items = useAppSelector(selectCartItems);
   const totalCentavos = useAppSelector(selectCartTotalCentavos);
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const requireSignIn = useRequireSignIn();
   useCatalogRefresh('studies');
   const isEmpty = items.length === 0;
@@ -42,12 +44,11 @@ export function CartScreen({navigation}: ScreenProps<'Cart'>) {
       <Row justify="space-between" wrap>
         <Column>
           <Text variant="bodyStrong">{t('checkout.total')}</Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.3}>
-            {t('checkout.validity')}
-          </Text>
+          {!isLargeText && (
+            <Text variant="caption" color="textSecondary">
+              {t('checkout.validity')}
+            </Text>
+          )}
         </Column>
         <Text variant="figure" testID="cart-total">
           {formatCentavos(totalCentavos)}

@@ -1,23 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Purchase} from '../../api/types.generated';
-import {
-  Button,
-  Header,
-  Icon,
-  Screen,
-  Text,
-  useAnnouncement,
-} from '../../components';
+import {Header, Icon, Screen, Text, useAnnouncement} from '../../components';
 import {useIsOnline} from '../../store/hooks';
 import {spacing} from '../../theme';
-import {countUnits, getPurchaseState} from '../../utils/purchases';
+import {getPurchaseState} from '../../utils/purchases';
 import {useRequestPushPermission} from '../notifications/useRequestPushPermission';
-import {BuyAgainButton} from './BuyAgainButton';
+import {VoucherActions} from './VoucherActions';
 import {VoucherTicket} from './VoucherTicket';
 
 interface VoucherProps {
@@ -29,13 +21,11 @@ interface VoucherProps {
 
 export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const requestPushPermission = useRequestPushPermission();
   const state = getPurchaseState(purchase, Date.now());
   const isApproval = isNew && state === 'paid';
-  const canBook = state === 'paid' && countUnits(purchase).bookable > 0;
 
   useAnnouncement(isApproval ? t('checkout.voucher.approved') : undefined);
   useEffect(() => {
@@ -43,31 +33,6 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
       requestPushPermission();
     }
   }, [isApproval, requestPushPermission]);
-
-  const secondaryVariant = canBook ? 'onHeaderText' : 'onHeader';
-  const footer = (
-    <View style={styles.actions}>
-      {canBook && (
-        <Button
-          variant="onHeader"
-          label={t('checkout.voucher.book')}
-          disabled={!isOnline}
-          onPress={() =>
-            navigation.navigate('BookAppointment', {purchaseId: purchase.id})
-          }
-        />
-      )}
-      {isApproval || state === 'pending' || state === 'refund_due' ? (
-        <Button
-          variant={secondaryVariant}
-          label={t('common.done')}
-          onPress={() => navigation.goBack()}
-        />
-      ) : (
-        <BuyAgainButton variant={secondaryVariant} items={purchase.items} />
-      )}
-    </View>
-  );
 
   return (
     <Screen
@@ -79,7 +44,13 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
           <Header title={t('checkout.voucher.title')} />
         )
       }
-      footer={footer}
+      footer={
+        <VoucherActions
+          purchase={purchase}
+          state={state}
+          isApproval={isApproval}
+        />
+      }
       onRefresh={onRefresh}>
       <View style={styles.heading}>
         {isApproval && (
@@ -121,5 +92,4 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
 
 const styles = StyleSheet.create({
   heading: {alignItems: 'center', gap: 2, paddingBottom: spacing.sm},
-  actions: {gap: spacing.xs, paddingHorizontal: spacing.sm},
 });

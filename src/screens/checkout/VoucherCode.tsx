@@ -6,7 +6,7 @@ import {Text} from '../../components';
 import {radii, spacing, useTheme} from '../../theme';
 import {formatFolio} from '../../utils/text';
 
-const CODE_SIZE = 176;
+const CODE_SIZE = 168;
 
 /** A purchase's QR code and folio. The code stays black on white, which every scanner reads. */
 export function VoucherCode({folio}: {folio: string}) {
@@ -38,6 +38,10 @@ export function VoucherCode({folio}: {folio: string}) {
 
 const styles = StyleSheet.create({
   container: {alignItems: 'center'},
-  quietZone: {padding: spacing.lg, borderRadius: radii.control},
+  quietZone: {
+    marginVertical: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.control,
+  },
   folio: {letterSpacing: 1.5},
 });

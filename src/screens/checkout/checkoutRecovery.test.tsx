@@ -89,6 +89,17 @@ describe('a restart on the card page', () => {
     expect(server.purchases.purchases).toHaveLength(1);
   });
 
+  it('lets the patient resume it from their purchases', async () => {
+    const {device} = await quitOnCardPage();
+    await renderApp({device, screen: 'Purchases'});
+    await pressButton(/Pago pendiente/);
+    await advanceTime();
+
+    await pressButton('Continuar con el pago');
+
+    expect(screen.getByText('No terminaste el pago')).toBeVisible();
+  });
+
   it('empties the cart and offers the voucher if the card was charged', async () => {
     const {device, server} = await quitOnCardPage();
     server.purchases.approvePayment();
