@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
-import {expect, test, type PreviewApp} from './support';
+import type {Order} from '../src/api/types.generated';
+import {expect, labClient, test, type PreviewApp} from './support';
 import {
   ACCESS_CODE,
   buildPdf,
@@ -123,6 +124,30 @@ test('a patient adds an order to the account with its folio', async ({
 
   await app.getButton('Regresar').click();
   await expect(app.getButton(/^Química sanguínea.*Listo/)).toBeVisible();
+});
+
+test('the development route validates a study and leaves the ready one unchanged', async ({
+  account,
+}) => {
+  const glucose = {
+    analyteCode: '2345-7',
+    name: 'Glucosa',
+    valueText: '108',
+    referenceRange: '70-99',
+  };
+  const {id} = await publishOrder(account.patient, {
+    studies: [
+      {studyId: 'glucosa', status: 'validated', values: [glucose]},
+      {studyId: 'perfil-lipidos', status: 'in_process'},
+    ],
+  });
+  const previous = await account.api.request<Order>('GET', `/orders/${id}`);
+
+  await labClient.request('POST', `/dev/orders/${id}/advance`);
+
+  const {studies} = await account.api.request<Order>('GET', `/orders/${id}`);
+  expect(studies[0]).toEqual(previous.studies[0]);
+  expect(studies[1].status).toBe('validated');
 });
 
 test('acceptance 8: five wrong codes lock the form for 15 minutes', async ({

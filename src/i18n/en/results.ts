@@ -91,7 +91,6 @@ export const results = {
     correctedTitle: 'Corrected on {{date}}',
     correctedMessage: 'This version replaces the earlier one.',
     criticalTitle: 'There is a critical value',
-    viewValues: 'View values',
   },
   document: {
     page: '{{pageNumber}} of {{pageCount}}',

@@ -91,7 +91,6 @@ export const results = {
     correctedTitle: 'Corregido el {{date}}',
     correctedMessage: 'Esta versión reemplaza a la anterior.',
     criticalTitle: 'Hay un valor crítico',
-    viewValues: 'Ver valores',
   },
   document: {
     page: '{{pageNumber}} de {{pageCount}}',

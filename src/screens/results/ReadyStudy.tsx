@@ -15,6 +15,7 @@ import {
 import {PdfViewer} from '../../components/PdfViewer';
 import {useLanguage} from '../../i18n';
 import {spacing} from '../../theme';
+import {useExternalLink} from '../branches/useExternalLink';
 import {ResultValues} from '../values/ResultValues';
 import {countBySeverity} from '../values/valueRules';
 import {getOrderStudyName} from './studyName';
@@ -32,6 +33,7 @@ interface ReadyStudyProps {
 export function ReadyStudy({order, study, download}: ReadyStudyProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const openExternalLink = useExternalLink();
   const name = getOrderStudyName(study, useLanguage());
   const [selectedTab, setSelectedTab] =
     useState<(typeof TABS)[number]>('report');
@@ -64,8 +66,11 @@ export function ReadyStudy({order, study, download}: ReadyStudyProps) {
             icon="warning"
             title={t('results.result.criticalTitle')}
             action={{
-              label: t('results.result.viewValues'),
-              onPress: () => setSelectedTab('values'),
+              label: t('results.order.callBranch'),
+              onPress: () =>
+                openExternalLink(browser =>
+                  browser.dialPhone(order.branchPhone),
+                ),
             }}
           />
         )}

@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import {FileActions} from '../../components/FileActions';
 import {PdfSkeleton} from '../../components/PdfViewer';
-import {useLanguage, type Language} from '../../i18n';
+import {useLanguage} from '../../i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {toCalendarDate} from '../../utils/dates';
 import {getFirstName} from '../../utils/text';
@@ -35,11 +35,11 @@ function selectStudy({studies}: Order, studyId: string | undefined) {
   );
 }
 
-function buildBaseName(order: Order, study: OrderStudy, language: Language) {
+function buildBaseName(order: Order, study: OrderStudy) {
   return [
     getFirstName(order.personName),
     toCalendarDate(order.date, order.timeZone),
-    getOrderStudyName(study, language),
+    study.name,
   ].join(' ');
 }
 
@@ -56,7 +56,7 @@ export function ResultDetailScreen({
   const study = order && selectStudy(order, studyId);
   const download = useTemporaryFile(
     study?.resultFileKey,
-    order && study ? buildBaseName(order, study, language) : '',
+    order && study ? buildBaseName(order, study) : '',
   );
   const isReady = study !== undefined && isStudyReady(study);
 
