@@ -3,6 +3,7 @@ package doctorlink
 import (
 	"fmt"
 	"slices"
+	"strings"
 	"time"
 
 	"aclara.mx/server/internal/api"
@@ -52,7 +53,7 @@ func buildResultsView(shared sharedOrder, snapshot *catalog.Snapshot, locale api
 		OrderDate:        text.formatDate(shared.OrderedAt.In(branch.Location)),
 		ExpiresOn:        text.formatDate(shared.LinkExpiresAt.In(branch.Location)),
 		BranchName:       branch.Name,
-		BranchPhone:      branch.Phone,
+		BranchPhone:      strings.TrimPrefix(branch.Phone, "+52"),
 		FilePathPrefix:   filePathPrefix,
 		HasWithheldStudy: len(shared.Studies) < len(shared.LinkStudyIDs),
 	}

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type LayoutChangeEvent} from 'react-native';
 import {
   Carousel,
   type CarouselPanGesture,
@@ -51,14 +51,19 @@ export function ImageCarousel({
   const [viewport, setViewport] = useState<Size>();
   const isZoomed = scale > 1;
 
+  function measureViewport({nativeEvent: {layout}}: LayoutChangeEvent) {
+    // A hidden or squeezed screen has no area, and the carousel throws on an `itemSize` of 0.
+    if (layout.width > 0 && layout.height > 0) {
+      setViewport({width: layout.width, height: layout.height});
+    }
+  }
+
   return (
     <View style={styles.fill}>
       <View
         testID="image-viewport"
         style={styles.fill}
-        onLayout={({nativeEvent: {layout}}) =>
-          setViewport({width: layout.width, height: layout.height})
-        }>
+        onLayout={measureViewport}>
         {viewport && (
           <View style={styles.overlay}>
             <Carousel

@@ -36,6 +36,7 @@ export function ToneControls({
           </Row>
           <Slider
             aria-label={t(`images.${name}`)}
+            aria-valuenow={toPosition(tone[name])}
             maximumValue={100}
             step={1}
             tapToSeek

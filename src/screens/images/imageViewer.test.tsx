@@ -158,6 +158,16 @@ describe('ImageViewer', () => {
     expect(await screen.findByRole('img', {name: /Vista 1/})).toBeOnTheScreen();
   });
 
+  it('keeps the image when its screen is measured with no area', async () => {
+    await openViewer();
+
+    fireEvent(screen.getByTestId('image-viewport'), 'layout', {
+      nativeEvent: {layout: {width: 0, height: 0}},
+    });
+
+    expect(getImage()).toBeOnTheScreen();
+  });
+
   it('shares the current image', async () => {
     const {services} = await openViewer();
 

@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../components';
 import {useLanguage} from '../../i18n';
+import {useIsLargeText} from '../../theme';
 import {getFirstName} from '../../utils/text';
 import {getOrderStudyName} from '../results/studyName';
 import {isStudyReady} from '../results/studyStatus';
@@ -31,6 +32,7 @@ interface NewLinkCardProps {
 export function NewLinkCard({order, validDays, onChange}: NewLinkCardProps) {
   const {t} = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const readyStudies = order.studies.filter(isStudyReady);
   if (readyStudies.length === 0) {
     return <Notice icon="time-outline" message={t('sharing.links.notReady')} />;
@@ -41,8 +43,8 @@ export function NewLinkCard({order, validDays, onChange}: NewLinkCardProps) {
 
   return (
     <Card>
-      <Row align="flex-start" stackOnLargeText>
-        <IconTile icon="medkit-outline" />
+      <Row align="flex-start">
+        {!isLargeText && <IconTile icon="medkit-outline" />}
         <Column fill>
           <Text role="heading" variant="bodyStrong">
             {t('sharing.links.heading', {name: getFirstName(order.personName)})}

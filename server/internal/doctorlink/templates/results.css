@@ -81,6 +81,39 @@ img {
   border-radius: 12px;
   background: #000000;
 }
+/* Three columns would break words, so each name takes a line of its own. */
+@media (max-width: 479px) {
+  table,
+  thead,
+  tbody {
+    display: block;
+  }
+  tr {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr) fit-content(40%);
+    align-items: baseline;
+    gap: 2px 8px;
+    padding: 10px 0;
+    border-bottom: 1px solid var(--border);
+  }
+  tbody tr:last-child {
+    border-bottom: 0;
+  }
+  th,
+  td {
+    padding: 0;
+    border-bottom: 0;
+  }
+  tr > :first-child {
+    grid-column: 1 / -1;
+  }
+  thead th:first-child {
+    display: none;
+  }
+  thead th:last-child {
+    width: auto;
+  }
+}
 @media (min-width: 720px) {
   .card {
     padding: 24px;
