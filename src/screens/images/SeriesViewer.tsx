@@ -96,11 +96,6 @@ export function SeriesViewer({
           }
         />
       }>
-      {!isOnline && (
-        <View style={styles.banner}>
-          <OfflineBanner />
-        </View>
-      )}
       <View style={styles.images}>
         <ImageCarousel
           images={images}
@@ -120,6 +115,11 @@ export function SeriesViewer({
           alwaysBounceVertical={false}
           style={styles.details}
           contentContainerStyle={styles.detailsContent}>
+          {!isOnline && (
+            <View style={styles.banner}>
+              <OfflineBanner />
+            </View>
+          )}
           {toneControls}
           <ImageReport order={order} study={study} image={image} />
         </ScrollView>
