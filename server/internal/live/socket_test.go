@@ -85,3 +85,14 @@ func TestSocket_RefusesAnEleventhSocketOfOnePatient(t *testing.T) {
 
 	server.DialSocket(ana.AccessToken).RequireClose(websocket.CloseTryAgainLater)
 }
+
+func TestSocket_ReceivesAResultPublishedOnAnotherReplica(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	ana := server.NewPatient()
+	socket := startSubscribedReplica(t, server).ConnectSocket(ana)
+
+	server.PublishOrder(ana)
+
+	socket.RequireMessage("data_changed")
+}
