@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildOrderStudy} from '../../../dev/api/orders';
+import {pressButton} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../dev/testing/testDevice';
 import type {OrderStudy, ResultValue} from '../../api/types.generated';
@@ -16,11 +17,6 @@ const LIPIDS = buildOrderStudy({
   studyId: 'perfil-lipidos',
   name: 'Perfil de lípidos',
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await advanceTime();
-}
 
 interface ResultOptions {
   studies?: OrderStudy[];
