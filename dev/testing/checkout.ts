@@ -1,19 +1,15 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import type {PaymentPageResult} from '../../src/services/browser';
 import {itemAdded} from '../../src/store/cartSlice';
 import type {AppStore} from '../../src/store/createStore';
 import {buildCartItem} from '../api/purchases';
+import {pressButton} from './interactions';
 import {advanceTime, renderApp, type RenderOptions} from './renderApp';
 import type {TestDevice} from './testDevice';
 
 export const getButton = (name: string | RegExp) =>
   screen.getByRole('button', {name});
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(getButton(name));
-  await advanceTime();
-}
 
 export async function addToCart(store: AppStore, studyId: string) {
   act(() => {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -16,6 +17,9 @@ const (
 	invoicedOrderCount = 4
 	newestInvoiceFolio = 10482
 )
+
+// issuerTimeZone is Mexico City's, which has no daylight saving time.
+var issuerTimeZone = time.FixedZone("CST", -6*60*60)
 
 // loadInvoices invoices the purchase and Ana's newest orders.
 func (l *loader) loadInvoices(ctx context.Context, studies studiesByID, purchase api.Voucher) error {
@@ -48,7 +52,7 @@ func (l *loader) loadInvoices(ctx context.Context, studies studiesByID, purchase
 // publishInvoice completes input, which holds the invoice's subject and date.
 func (l *loader) publishInvoice(ctx context.Context, folioNumber int, input api.InvoiceInput, studies []api.Study) error {
 	input.Folio, input.UUIDFiscal = fmt.Sprintf("A-%d", folioNumber), uuid.New()
-	invoice := cfdi.Invoice{Folio: input.Folio, UUIDFiscal: input.UUIDFiscal, IssuedAt: input.IssuedAt.Local(), Recipient: anaBillingDetails}
+	invoice := cfdi.Invoice{Folio: input.Folio, UUIDFiscal: input.UUIDFiscal, IssuedAt: input.IssuedAt.In(issuerTimeZone), Recipient: anaBillingDetails}
 	for _, study := range studies {
 		price, err := money.ParseAmount(study.PriceMXN)
 		if err != nil {

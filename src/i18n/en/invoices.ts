@@ -1,7 +1,6 @@
 export const invoices = {
   title: 'Invoices',
   invoice: 'Invoice {{folio}}',
-  fileName: 'Invoice-{{folio}}',
   fiscalFolio: 'Fiscal folio',
   xml: {
     title: 'XML file',

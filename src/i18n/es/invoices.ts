@@ -1,7 +1,6 @@
 export const invoices = {
   title: 'Facturas',
   invoice: 'Factura {{folio}}',
-  fileName: 'Factura-{{folio}}',
   fiscalFolio: 'Folio fiscal',
   xml: {
     title: 'Archivo XML',

@@ -1,10 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {
-  getButton,
-  pressButton,
-  renderCheckout,
-} from '../../../dev/testing/checkout';
+import {getButton, renderCheckout} from '../../../dev/testing/checkout';
+import {pressButton} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {BillingDetails} from '../../api/types.generated';
 

@@ -6,10 +6,10 @@ import {buildCartItem} from '../../../dev/api/purchases';
 import {
   getButton,
   getCartQuantities,
-  pressButton,
   renderCart,
   setIsConnected,
 } from '../../../dev/testing/checkout';
+import {pressButton} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import {baseApi} from '../../api/baseApi';
 import {itemAdded} from '../../store/cartSlice';

@@ -5,9 +5,9 @@ import {
   closeCardPage,
   getButton,
   getCartQuantities,
-  pressButton,
   renderCheckout,
 } from '../../../dev/testing/checkout';
+import {pressButton} from '../../../dev/testing/interactions';
 import {advanceTime} from '../../../dev/testing/renderApp';
 import {navigationRef} from '../../navigation/navigationRef';
 

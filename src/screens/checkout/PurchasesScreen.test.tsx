@@ -6,7 +6,8 @@ import {
   buildPurchase,
   buildPurchaseItem,
 } from '../../../dev/api/purchases';
-import {getButton, pressButton} from '../../../dev/testing/checkout';
+import {getButton} from '../../../dev/testing/checkout';
+import {pressButton} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {Purchase} from '../../api/types.generated';
 import {navigationRef} from '../../navigation/navigationRef';

@@ -4,10 +4,10 @@ import {
   addToCart,
   closeCardPage,
   getCartQuantities,
-  pressButton,
   renderCheckout,
   setIsConnected,
 } from '../../../dev/testing/checkout';
+import {pressButton} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../dev/testing/testDevice';
 import {REQUEST_TIMEOUT_MS} from '../../api/apiClient';

@@ -24,7 +24,8 @@ export function InvoiceDetailScreen({route}: ScreenProps<'InvoiceDetail'>) {
   const {invoice} = route.params;
   const [format, setFormat] = useState<'pdf' | 'xml'>('pdf');
   const title = t('invoices.invoice', {folio: invoice.folio});
-  const fileName = t('invoices.fileName', {folio: invoice.folio});
+  // The files are Spanish tax documents in any language.
+  const fileName = `Factura-${invoice.folio}`;
   const downloads = {
     pdf: useTemporaryFile(invoice.pdfKey, fileName),
     xml: useTemporaryFile(invoice.xmlKey, fileName),
@@ -60,5 +61,5 @@ export function InvoiceDetailScreen({route}: ScreenProps<'InvoiceDetail'>) {
 }
 
 const styles = StyleSheet.create({
-  formats: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
+  formats: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
 });
