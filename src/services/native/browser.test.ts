@@ -1,4 +1,4 @@
-import {Linking} from 'react-native';
+import {AppState, Linking, Platform} from 'react-native';
 import InAppBrowser from 'react-native-inappbrowser-reborn';
 import {browserService} from './browser';
 
@@ -8,32 +8,58 @@ jest.mock('react-native-inappbrowser-reborn', () => ({
 }));
 
 const CARD_PAGE_URL = 'https://pay.example.com/session';
-const openAuth = jest.mocked(InAppBrowser.openAuth);
+const RETURN_URL = 'aclara://payment-return';
 
-it.each([
-  [{type: 'success', url: 'aclara://payment-return'}, 'returned'],
-  [{type: 'cancel'}, 'dismissed'],
-  [{type: 'dismiss'}, 'dismissed'],
-] as const)(
-  'reports the card page result %p as %s',
-  async (result, expected) => {
-    openAuth.mockResolvedValue(result);
+/** Runs the listener that was added last through `addEventListener`. */
+const emitEvent = (addEventListener: unknown, event: unknown) =>
+  (addEventListener as jest.Mock).mock.lastCall[1](event);
 
-    expect(await browserService.openPaymentPage(CARD_PAGE_URL)).toBe(expected);
-  },
-);
+if (Platform.OS === 'ios') {
+  const openAuth = jest.mocked(InAppBrowser.openAuth);
 
-it('opens the card page in a private session that ends at the return link', async () => {
-  openAuth.mockResolvedValue({type: 'cancel'});
+  it.each([
+    [{type: 'success', url: RETURN_URL}, 'returned'],
+    [{type: 'cancel'}, 'dismissed'],
+  ] as const)(
+    'reports the card page result %p as %s',
+    async (result, expected) => {
+      openAuth.mockResolvedValue(result);
 
-  await browserService.openPaymentPage(CARD_PAGE_URL);
-
-  expect(openAuth).toHaveBeenLastCalledWith(
-    CARD_PAGE_URL,
-    'aclara://payment-return',
-    expect.objectContaining({ephemeralWebSession: true}),
+      expect(await browserService.openPaymentPage(CARD_PAGE_URL)).toBe(
+        expected,
+      );
+    },
   );
-});
+
+  it('opens the card page in a private session that ends at the return link', async () => {
+    openAuth.mockResolvedValue({type: 'cancel'});
+
+    await browserService.openPaymentPage(CARD_PAGE_URL);
+
+    expect(openAuth).toHaveBeenLastCalledWith(CARD_PAGE_URL, RETURN_URL, {
+      ephemeralWebSession: true,
+    });
+  });
+} else {
+  it('ends when the tab closes after the app is active again', async () => {
+    AppState.currentState = 'active';
+
+    expect(await browserService.openPaymentPage(CARD_PAGE_URL)).toBe(
+      'dismissed',
+    );
+  });
+
+  it('reports a return link that arrives after the tab has closed', async () => {
+    AppState.currentState = 'background';
+    const result = browserService.openPaymentPage(CARD_PAGE_URL);
+    await jest.advanceTimersByTimeAsync(0);
+
+    emitEvent(Linking.addEventListener, {url: `${RETURN_URL}?session=1`});
+    emitEvent(AppState.addEventListener, 'active');
+
+    expect(await result).toBe('returned');
+  });
+}
 
 it('opens a web page inside the app', async () => {
   await browserService.openWebPage('https://waze.com/ul');
