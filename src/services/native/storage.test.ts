@@ -41,10 +41,62 @@ beforeEach(() => {
   ]);
 });
 
-it('keeps public data in one named database', () => {
-  createKeyValueStorage();
+describe('public storage', () => {
+  const MAX_ROW_BYTES = 2 * 1024 * 1024;
+  const rows = new Map<string, Buffer>();
 
-  expect(createAsyncStorage).toHaveBeenCalledWith('aclara');
+  /** Like Android's SQLite, it stores UTF-8 and fails to read a row above 2 MB. */
+  function readRow(key: string) {
+    const row = rows.get(key);
+    if (row && row.length > MAX_ROW_BYTES) {
+      throw new Error('Row too big to fit into CursorWindow');
+    }
+    return row?.toString() ?? null;
+  }
+
+  beforeEach(() => {
+    rows.clear();
+    jest.mocked(createAsyncStorage).mockReturnValue({
+      getItem: async key => readRow(key),
+      getMany: async keys =>
+        Object.fromEntries(keys.map(key => [key, readRow(key)])),
+      setMany: async entries =>
+        Object.entries(entries).forEach(([key, value]) =>
+          rows.set(key, Buffer.from(value)),
+        ),
+      removeMany: async keys => keys.forEach(key => rows.delete(key)),
+    } as ReturnType<typeof createAsyncStorage>);
+  });
+
+  it.each([
+    ['that is empty', ''],
+    ['above the size of a row', '€'.repeat(1_200_000)],
+    ['with a surrogate pair at every boundary', `a${'🩸'.repeat(600_000)}`],
+  ])('reads back a value %s', async (_description, value) => {
+    const storage = createKeyValueStorage();
+
+    await storage.setItem('catalog', value);
+
+    expect((await storage.getItem('catalog')) === value).toBe(true);
+  });
+
+  it('replaces a long value with a short one', async () => {
+    const storage = createKeyValueStorage();
+    await storage.setItem('catalog', 'a'.repeat(1_200_000));
+
+    await storage.setItem('catalog', 'b');
+
+    expect(await storage.getItem('catalog')).toBe('b');
+  });
+
+  it('returns null for a removed key', async () => {
+    const storage = createKeyValueStorage();
+    await storage.setItem('catalog', 'a');
+
+    await storage.removeItem('catalog');
+
+    expect(await storage.getItem('catalog')).toBeNull();
+  });
 });
 
 it('stores each key apart, and returns null for an absent one', async () => {
