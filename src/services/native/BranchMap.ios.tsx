@@ -1,13 +1,14 @@
 import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import MapView, {LocalTile, Marker} from 'react-native-maps';
+import MapView, {Marker, UrlTile} from 'react-native-maps';
 
 import {
   convertToCamera,
   convertToRegion,
   type Region,
 } from '../../components/map/region';
+import {findMaxZoom} from '../../components/map/tiles';
 import {useTheme} from '../../theme';
 import {MARKER_SIZE, type BranchMapProps} from '../branchMap';
 
@@ -24,7 +25,10 @@ export function BranchMap({
   const mapRef = useRef<MapView>(null);
   const isTouched = useRef(false);
   const isInteractive = onCameraChange !== undefined;
-  const tilesPath = `${ReactNativeBlobUtil.fs.dirs.MainBundleDir}/map-tiles/${scheme}`;
+  const tilesUrl = encodeURI(
+    `file://${ReactNativeBlobUtil.fs.dirs.MainBundleDir}/map-tiles/${scheme}`,
+  );
+  const maxTileZoom = findMaxZoom(camera);
 
   useEffect(() => {
     mapRef.current?.animateToRegion(
@@ -53,10 +57,13 @@ export function BranchMap({
       rotateEnabled={false}
       onTouchStart={() => (isTouched.current = true)}
       onRegionChangeComplete={reportGesture}>
-      <LocalTile
-        key={scheme}
-        pathTemplate={`${tilesPath}/{z}/{x}/{y}.png`}
+      {/* On a 3x screen MapKit asks for tiles above the camera's zoom, and `LocalTile` leaves those blank. */}
+      <UrlTile
+        key={`${scheme}/${maxTileZoom}`}
+        urlTemplate={`${tilesUrl}/{z}/{x}/{y}.png`}
         tileSize={TILE_PIXELS}
+        maximumNativeZ={maxTileZoom}
+        shouldReplaceMapContent
       />
       {markers.map((marker, index) => (
         <Marker

@@ -11,7 +11,7 @@ jest.mock('react-native-blob-util', () => ({
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',
-  LocalTile: 'LocalTile',
+  UrlTile: 'UrlTile',
   Marker: 'Marker',
 }));
 
@@ -31,11 +31,13 @@ it("reads the tiles from the platform's bundle", () => {
     Platform.OS === 'ios'
       ? screen
           .UNSAFE_getAllByProps({tileSize: 512})
-          .map(tile => tile.props.pathTemplate)
+          .map(
+            tile => `${tile.props.urlTemplate} to ${tile.props.maximumNativeZ}`,
+          )
       : screen.UNSAFE_getAllByType(Image).map(image => image.props.source.uri);
   expect(sources).toContain(
     Platform.OS === 'ios'
-      ? '/Aclara.app/map-tiles/light/{z}/{x}/{y}.png'
+      ? 'file:///Aclara.app/map-tiles/light/{z}/{x}/{y}.png to 13'
       : 'asset:/map-tiles/light/12/919/1823.png',
   );
 });
