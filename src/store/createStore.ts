@@ -4,14 +4,17 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import {persistStore} from 'redux-persist';
 import createSagaMiddleware, {END} from 'redux-saga';
 import {ApiClient} from '../api/apiClient';
 import {baseApi} from '../api/baseApi';
 import type {Services} from '../services';
 import type {StoreContext} from './context';
 import {subscribeToDeviceEvents} from './lifecycle';
-import {clearSecretsOnFirstLaunch} from './persistence';
+import {
+  clearSecretsOnFirstLaunch,
+  restoreState,
+  watchStorageReads,
+} from './persistence';
 import {createRootReducer, type RootState} from './rootReducer';
 import {rootSaga} from './rootSaga';
 import {signedOut} from './sessionActions';
@@ -31,8 +34,18 @@ export interface AppStore {
   subscribe(listener: () => void): () => void;
 }
 
-/** Builds the store, restores what earlier launches stored, and starts the sagas. */
-export async function createStore(services: Services) {
+/**
+ * Builds the store, restores what earlier launches stored, and starts the sagas. If the device
+ * fails to read stored data it rejects and overwrites nothing, unless `canDiscardUnreadableData`.
+ */
+export async function createStore(
+  deviceServices: Services,
+  {canDiscardUnreadableData = false} = {},
+) {
+  let readError: unknown;
+  const services = watchStorageReads(deviceServices, error => {
+    readError = error;
+  });
   const apiClient = new ApiClient(services, {
     onSessionExpired: () => store.dispatch(signedOut('expired')),
   });
@@ -50,24 +63,32 @@ export async function createStore(services: Services) {
       }).concat(baseApi.middleware, sagaMiddleware),
   });
 
-  // A storage failure must not keep the app from opening.
+  // A failed cleanup is repeated at the next launch.
   await Promise.allSettled([
     clearSecretsOnFirstLaunch(services),
     services.files.clearTemporaryFiles(),
   ]);
-  await Promise.all([
+  const [persistor] = await Promise.all([
+    restoreState(store),
     apiClient.restoreSession(),
-    new Promise<void>(resolve => persistStore(store, null, resolve)),
   ]);
+  if (readError) {
+    if (!canDiscardUnreadableData) {
+      throw readError;
+    }
+    await Promise.allSettled([persistor.purge()]);
+  }
+  persistor.persist();
   // The tokens and the patient are stored apart, and neither is usable alone.
   const hasTokens = apiClient.getAccessToken() !== undefined;
   const isSessionCorrupt = hasTokens !== selectIsSignedIn(store.getState());
-  if (isSessionCorrupt) {
+  // Unreadable preferences may have held the biometric lock, so the session ends with them.
+  if (isSessionCorrupt || readError) {
     store.dispatch(signedOut('expired'));
     await Promise.allSettled([apiClient.endSession()]);
   }
 
-  const unsubscribe = subscribeToDeviceEvents(store, services);
+  const unsubscribe = subscribeToDeviceEvents(store, persistor, services);
   sagaMiddleware.run(rootSaga, context);
   const stop = () => {
     unsubscribe();

@@ -1,5 +1,6 @@
 import {createAction} from '@reduxjs/toolkit';
 import {setupListeners} from '@reduxjs/toolkit/query';
+import type {Persistor} from 'redux-persist';
 import type {Services} from '../services';
 import type {Unsubscribe} from '../services/device';
 import {networkChanged, selectIsOnline} from './connectivitySlice';
@@ -13,6 +14,7 @@ export const connectionRestored = createAction('app/connectionRestored');
 /** Turns device events into actions, and makes the API cache refetch on reconnect and on return. */
 export function subscribeToDeviceEvents(
   store: AppStore,
+  persistor: Persistor,
   {appState, network}: Services,
 ): Unsubscribe {
   return setupListeners(store.dispatch, (dispatch, cacheEvents) => {
@@ -35,6 +37,8 @@ export function subscribeToDeviceEvents(
         } else {
           dispatch(appBackgrounded());
           dispatch(cacheEvents.onFocusLost());
+          // Writes wait on a timer, which Android stops here, and the process may end under the card page.
+          persistor.flush();
         }
       }),
     ];

@@ -1,6 +1,14 @@
-import type {Reducer} from '@reduxjs/toolkit';
-import {persistReducer, type PersistedState} from 'redux-persist';
+import type {Reducer, Store} from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  persistReducer,
+  persistStore,
+  type Persistor,
+  type MigrationManifest,
+  type PersistedState,
+} from 'redux-persist';
 import type {Services} from '../services';
+import type {KeyValueStorage} from '../services/storage';
 import {signedOut} from './sessionActions';
 
 const INSTALLATION_MARKER_KEY = 'isInstalled';
@@ -9,8 +17,10 @@ const INSTALLATION_MARKER_KEY = 'isInstalled';
 export interface Persistence<State> {
   /** `public` is unencrypted. Anything about a patient is `secure`. */
   storage: 'public' | 'secure';
-  /** Stored data of any other version is discarded. */
+  /** Raise it, with an entry in `migrations`, when a stored field changes its shape. */
   version: number;
+  /** Each function converts stored data to the version that is its key. */
+  migrations?: MigrationManifest;
   /** The fields to store; all of them when absent. */
   fields?: (keyof State & string)[];
   resetsOnSignOut?: boolean;
@@ -25,29 +35,34 @@ interface PersistableSlice<State> {
 const getValueKind = (value: unknown) =>
   Array.isArray(value) ? 'array' : typeof value;
 
-/** Reports whether `stored` has `version`, and no field of another kind than in `initialState`. */
-function isCompatible(
-  stored: NonNullable<PersistedState>,
-  version: number,
+/** Drops each field of another kind than in `initialState`, and keeps the others. */
+function dropInvalidFields(
+  stored: PersistedState,
   initialState: object,
-): boolean {
-  const storedFields: Record<string, unknown> = stored;
-  return (
-    stored._persist?.version === version &&
-    Object.entries(initialState).every(
-      ([field, initialValue]) =>
-        initialValue == null ||
-        !(field in stored) ||
-        (storedFields[field] !== null &&
-          getValueKind(storedFields[field]) === getValueKind(initialValue)),
-    )
-  );
+): PersistedState {
+  const validFields: Record<string, unknown> = {...stored};
+  for (const [field, initialValue] of Object.entries(initialState)) {
+    const value = validFields[field];
+    if (
+      initialValue != null &&
+      (value === null || getValueKind(value) !== getValueKind(initialValue))
+    ) {
+      delete validFields[field];
+    }
+  }
+  return validFields as PersistedState;
 }
 
 /** Returns the reducer of `slice`, stored under the slice's name. Corrupt data is discarded. */
 export function persistSlice<State extends object>(
   slice: PersistableSlice<State>,
-  {storage, version, fields, resetsOnSignOut}: Persistence<State>,
+  {
+    storage,
+    version,
+    migrations = {},
+    fields,
+    resetsOnSignOut,
+  }: Persistence<State>,
   services: Services,
 ): Reducer<State> {
   const reducer: Reducer<State> = (state, action) =>
@@ -66,14 +81,48 @@ export function persistSlice<State extends object>(
       // The default gives up on a slow read after 5 s, and then overwrites the stored data.
       timeout: 0,
       migrate: async stored =>
-        stored && isCompatible(stored, version, slice.getInitialState())
-          ? stored
-          : undefined,
+        dropInvalidFields(
+          await createMigrate(migrations)(stored, version),
+          slice.getInitialState(),
+        ),
     },
     reducer,
   );
   // The cast hides redux-persist's own `_persist` field from selectors.
   return persistedReducer as unknown as Reducer<State>;
+}
+
+/** Reads every stored slice into `store`. Nothing is written until `persistor.persist()`. */
+export function restoreState(store: Store): Promise<Persistor> {
+  return new Promise(resolve => {
+    const persistor = persistStore(store, null, () => resolve(persistor));
+    persistor.pause();
+  });
+}
+
+/** Reports each read that fails, which redux-persist alone would take for absent data. */
+export function watchStorageReads(
+  services: Services,
+  onFailure: (error: unknown) => void,
+): Services {
+  const watchReads = (storage: KeyValueStorage): KeyValueStorage => ({
+    getItem: key =>
+      storage.getItem(key).catch(error => {
+        onFailure(error);
+        throw error;
+      }),
+    setItem: (key, value) => storage.setItem(key, value),
+    removeItem: key => storage.removeItem(key),
+  });
+  const {keyValueStorage, secureStorage} = services;
+  return {
+    ...services,
+    keyValueStorage: watchReads(keyValueStorage),
+    secureStorage: {
+      ...watchReads(secureStorage),
+      clear: () => secureStorage.clear(),
+    },
+  };
 }
 
 /** The iOS keychain survives an uninstall, and unencrypted storage does not. */

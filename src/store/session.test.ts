@@ -87,10 +87,6 @@ describe('a launch', () => {
       'has a field of the wrong type',
       JSON.stringify({language: '[]', _persist: '{"version":1}'}),
     ],
-    [
-      'has another version',
-      JSON.stringify({language: '"en"', _persist: '{"version":99}'}),
-    ],
   ])('discards stored state that %s', async (_description, stored) => {
     const device = createTestDevice();
     await device.services.keyValueStorage.setItem(

@@ -44,6 +44,12 @@ export const auth = {
     resent: 'We sent you a new code.',
     changeEmail: 'Use another email',
   },
+  storageFailure: {
+    title: 'We could not open your data',
+    message:
+      'Your phone did not let us read it, and we deleted nothing. If it keeps happening, restart your phone or start over: that signs you out and empties your cart, but your results, purchases and appointments stay in your account.',
+    discard: 'Start over',
+  },
   lock: {
     title: 'Aclara is locked',
     message: 'Use your fingerprint or face to see your information.',

@@ -44,6 +44,12 @@ export const auth = {
     resent: 'Te enviamos un código nuevo.',
     changeEmail: 'Usar otro correo',
   },
+  storageFailure: {
+    title: 'No pudimos abrir tus datos',
+    message:
+      'Tu teléfono no nos dejó leerlos y no borramos nada. Si sigue pasando, reinícialo o empieza de nuevo: se cierra tu sesión y se vacía tu carrito, pero tus resultados, compras y citas siguen en tu cuenta.',
+    discard: 'Empezar de nuevo',
+  },
   lock: {
     title: 'Aclara está bloqueada',
     message: 'Usa tu huella o tu rostro para ver tu información.',
