@@ -1,5 +1,6 @@
-import {formatInTimeZone} from 'date-fns-tz';
+import {format} from 'date-fns/format';
 import type {Branch, WeeklyHours} from '../../api/types.generated';
+import {convertToZonedDate} from '../../utils/timeZones';
 
 export type Weekday = keyof WeeklyHours;
 
@@ -26,9 +27,8 @@ export type OpeningState =
 
 /** Returns the branch's own date (YYYY-MM-DD), weekday and time (HH:mm) at `now`. */
 export function getLocalTime({timeZone}: Schedule, now: Date) {
-  const [date, time] = formatInTimeZone(
-    now,
-    timeZone,
+  const [date, time] = format(
+    convertToZonedDate(now, timeZone),
     'yyyy-MM-dd HH:mm',
   ).split(' ');
   return {...addDays(date, 0), time};
