@@ -37,7 +37,8 @@ export function ShareImageAction({
 
   return isSharing ? (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={colors.onHeader}
       style={styles.progress}
     />

@@ -35,7 +35,8 @@ export function ToneControls({
             <Text variant="secondary">{t(`images.${name}`)}</Text>
           </Row>
           <Slider
-            aria-label={t(`images.${name}`)}
+            // Unlike `View`, `Slider` does not translate `aria-label`.
+            accessibilityLabel={t(`images.${name}`)}
             aria-valuenow={toPosition(tone[name])}
             maximumValue={100}
             step={1}
