@@ -25,12 +25,20 @@ import {getFirstName} from '../../utils/text';
 import {DeleteDependentButton} from './DeleteDependentButton';
 import {IdentityFields} from './IdentityFields';
 
+interface DependentEditorProps {
+  dependent?: Dependent;
+  /** The mutation cache key under which `useAddDependent` reads the new dependent. */
+  resultKey?: string;
+}
+
 /** Edits `dependent`, or creates one when it is absent. */
-export function DependentEditor({dependent}: {dependent?: Dependent}) {
+export function DependentEditor({dependent, resultKey}: DependentEditorProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const [createDependent] = useCreateDependentMutation();
+  const [createDependent] = useCreateDependentMutation({
+    fixedCacheKey: resultKey,
+  });
   const [updateDependent] = useUpdateDependentMutation();
   const form = useForm<DependentInput>({
     defaultValues: {

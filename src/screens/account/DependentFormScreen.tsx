@@ -34,7 +34,12 @@ export function DependentFormScreen({
     return <SignedOutScreen title={t('account.dependents.title')} />;
   }
   if (dependent || !dependentId) {
-    return <DependentEditor dependent={dependent} />;
+    return (
+      <DependentEditor
+        dependent={dependent}
+        resultKey={route.params?.resultKey}
+      />
+    );
   }
   return (
     <Screen header={<Header title={t('account.dependents.edit')} />}>

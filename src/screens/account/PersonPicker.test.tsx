@@ -2,6 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 
 import {MATEO} from '../../../dev/api/account';
 import {
+  fillField,
   getCurrentScreenName,
   pressButton,
   pressControl,
@@ -45,12 +46,19 @@ it('shows the first name of the chosen dependent', async () => {
   expect(screen.getByLabelText('¿Para quién es? Mateo')).toBeOnTheScreen();
 });
 
-it('offers to add a dependent', async () => {
+it('selects a dependent who is added from the sheet', async () => {
   await openPickerInCart(true);
 
   await pressButton('Agregar familiar');
+  await fillField('Nombre completo', 'Sofía Ramírez');
+  await fillField('Fecha de nacimiento', '5/11/2026');
+  await pressControl('radio', 'Femenino');
+  await pressButton(/^Parentesco/);
+  await pressControl('radio', 'Hija');
+  await pressButton('Guardar');
+  await advanceTime();
 
-  expect(getCurrentScreenName()).toBe('DependentForm');
+  expect(screen.getByLabelText('¿Para quién es? Sofía')).toBeOnTheScreen();
 });
 
 it('asks a visitor to sign in', async () => {

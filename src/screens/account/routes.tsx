@@ -13,7 +13,7 @@ export type AccountRoutes = {
   ProfileSetup: undefined;
   Profile: undefined;
   Dependents: undefined;
-  DependentForm: {dependentId?: string} | undefined;
+  DependentForm: {dependentId?: string; resultKey?: string} | undefined;
   Language: undefined;
   Privacy: undefined;
   PrivacyNotice: undefined;
