@@ -115,6 +115,7 @@ export const appointments = {
   },
   detail: {
     title: 'Your appointment',
+    unbooked: 'Still to book',
     voucher: 'Show this code at the branch',
     unpaidTitle: 'Pay at the branch',
     unpaidMessage: 'If you already bought these studies, show your voucher.',

@@ -117,6 +117,7 @@ export const appointments = {
   },
   detail: {
     title: 'Tu cita',
+    unbooked: 'Falta agendar',
     voucher: 'Muestra este código en la sucursal',
     unpaidTitle: 'Pagas en la sucursal',
     unpaidMessage: 'Si ya compraste estos estudios, muestra tu comprobante.',

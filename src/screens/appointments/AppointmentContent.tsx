@@ -11,9 +11,10 @@ import {PreparationCard} from './PreparationCard';
 import {isUpcoming} from './rules/timing';
 import {SlotHeading} from './SlotHeading';
 import {StatusBadge} from './StatusBadge';
+import {UnbookedRelatives} from './UnbookedRelatives';
 import {useAppointmentText} from './useAppointmentText';
 
-/** The cards of an appointment. They read only `appointment`, so they work offline. */
+/** The cards of an appointment. They send no request, so they work offline. */
 export function AppointmentContent({appointment}: {appointment: Appointment}) {
   const {t} = useTranslation();
   const openLink = useExternalLink();
@@ -35,6 +36,7 @@ export function AppointmentContent({appointment}: {appointment: Appointment}) {
         </SlotHeading>
         {isActive && <FastingNotice appointment={appointment} />}
       </Card>
+      {isActive && <UnbookedRelatives appointment={appointment} />}
       {isActive && <Payment appointment={appointment} />}
       {isActive && <PreparationCard studies={studies} />}
       <Card>

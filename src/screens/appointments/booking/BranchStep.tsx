@@ -7,6 +7,7 @@ import type {Branch} from '../../../api/types.generated';
 import {
   Card,
   EmptyState,
+  Icon,
   IconTile,
   List,
   ListRow,
@@ -100,12 +101,11 @@ export function BranchStep({
             renderItem={({item}) => (
               <Card style={styles.option}>
                 <ListRow
-                  leading={
+                  leading={<IconTile icon="location-outline" />}
+                  trailing={
                     item.id === selectedId ? (
-                      <IconTile icon="checkmark" tone="solid" />
-                    ) : (
-                      <IconTile icon="location-outline" />
-                    )
+                      <Icon name="checkmark-circle" size={24} color="primary" />
+                    ) : undefined
                   }
                   title={item.name}
                   subtitle={`${item.address}, ${item.city}`}

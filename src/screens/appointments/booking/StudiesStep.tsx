@@ -23,8 +23,8 @@ import {formatMoney} from '../../../utils/money';
 import {joinDetails} from '../../../utils/text';
 import {PersonPicker} from '../../account/PersonPicker';
 import {useStudies, useStudySearch} from '../../studies/useStudies';
+import {PrepaidVisitList} from '../PrepaidVisitList';
 import {listStudyIds} from '../rules/prepayment';
-import {PrepaidVisitList} from './PrepaidVisitList';
 import type {BookingFlow} from './useBookingFlow';
 
 const MAX_STUDY_COUNT = 50;
@@ -61,7 +61,6 @@ export function StudiesStep({header, flow}: StudiesStepProps) {
     [],
   );
   const paidIds = flow.personVisits.flatMap(listStudyIds);
-  const showsPurchases = !searchText && flow.prepaidVisits.length > 0;
   const isOverLimit = studyIds.length > MAX_STUDY_COUNT;
 
   return (
@@ -109,7 +108,19 @@ export function StudiesStep({header, flow}: StudiesStepProps) {
                   value={searchText}
                   onChangeText={setSearchText}
                 />
-                {showsPurchases && <PrepaidVisitList flow={flow} />}
+                {!searchText && (
+                  <PrepaidVisitList
+                    title={t('appointments.studies.purchases')}
+                    visits={flow.prepaidVisits}
+                    onSelect={visit =>
+                      flow.continueWith({
+                        studyIds: listStudyIds(visit),
+                        forPersonId: visit.forPersonId,
+                        purchaseId: visit.purchase.id,
+                      })
+                    }
+                  />
+                )}
                 <SectionTitle
                   title={t('studies.title')}
                   trailing={

@@ -17,6 +17,13 @@ const TOMORROW_AT_0730 = '2027-01-12T13:30:00.000Z';
 const addPurchase = ({server}: TestDevice) =>
   server.purchases.purchases.push(buildPurchase());
 
+function addFamilyPurchase({server}: TestDevice) {
+  const forMateo = {forPersonId: MATEO.id, personName: MATEO.fullName};
+  const items = [buildPurchaseItem(), buildPurchaseItem(forMateo)];
+  server.account.dependents.push(MATEO);
+  server.purchases.purchases.push(buildPurchase({items}));
+}
+
 /** Opens the flow after the launch has loaded the catalog and the purchases. */
 async function startBooking(
   params: BookingParams,
@@ -219,15 +226,30 @@ describe('payment', () => {
     ).toBeOnTheScreen();
   });
 
+  it('books the next person of a purchase at the same branch and day', async () => {
+    const {server} = await startBooking(
+      {...GLUCOSE_AT_DEL_VALLE, date: '2027-01-14'},
+      addFamilyPurchase,
+    );
+    await chooseSlot('7:30');
+    await pressButton('Confirmar cita');
+
+    await pressButton(/Mateo · K7M2P/);
+    await chooseSlot('7:45');
+    await pressButton('Confirmar cita');
+
+    expect(server.appointments.appointments[1]).toMatchObject({
+      forPersonId: MATEO.id,
+      branchId: 'del-valle',
+      slotStart: '2027-01-14T13:45:00.000Z',
+      isPaid: true,
+    });
+  });
+
   it('asks whose studies to book when a purchase has two people', async () => {
     const {server} = await startBooking(
       {purchaseId: 'purchase-1', branchId: 'del-valle'},
-      device => {
-        const forMateo = {forPersonId: MATEO.id, personName: MATEO.fullName};
-        const items = [buildPurchaseItem(), buildPurchaseItem(forMateo)];
-        device.server.account.dependents.push(MATEO);
-        device.server.purchases.purchases.push(buildPurchase({items}));
-      },
+      addFamilyPurchase,
     );
 
     await pressButton(/Mateo · K7M2P/);

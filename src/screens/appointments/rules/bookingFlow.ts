@@ -11,6 +11,8 @@ export interface BookingParams {
   branchId?: string;
   /** The account holder when absent. */
   forPersonId?: string;
+  /** The day that the slot step opens on, as `YYYY-MM-DD` at the branch. */
+  date?: string;
 }
 
 export interface SlotChoice {
