@@ -1,10 +1,10 @@
-import {formatInTimeZone, getTimezoneOffset} from 'date-fns-tz';
 import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {es} from 'date-fns/locale/es';
 import {parseISO} from 'date-fns/parseISO';
 
 import type {Language} from '../i18n';
+import {convertToZonedDate, convertToZonedTime} from './timeZones';
 
 /** An instant, or a calendar date (`YYYY-MM-DD`), which no time zone shifts. */
 export type DateInput = Date | number | string;
@@ -49,16 +49,6 @@ const PATTERNS = {
 /** `dateTime` is `date` followed by `time`. */
 export type DateStyle = keyof typeof PATTERNS | 'dateTime';
 
-/**
- * Returns the time of day in `timeZone`, on a day with no clock change.
- * `formatInTimeZone` alone adds an hour to a time that the device's zone skips.
- */
-function getTimeOfDay(instant: Date | number, timeZone: string): Date {
-  const offset = getTimezoneOffset(formatInTimeZone(instant, timeZone, 'xxx'));
-  const shifted = new Date(Number(instant) + offset);
-  return new Date(2000, 0, 1, shifted.getUTCHours(), shifted.getUTCMinutes());
-}
-
 /** Formats `value` in the IANA zone `timeZone`, or in the device's zone. */
 export function formatDate(
   value: DateInput,
@@ -78,9 +68,8 @@ export function formatDate(
   if (!timeZone || isCalendarDate) {
     return format(date, pattern, options);
   }
-  return style === 'time'
-    ? format(getTimeOfDay(date, timeZone), pattern, options)
-    : formatInTimeZone(date, timeZone, pattern, options);
+  const convert = style === 'time' ? convertToZonedTime : convertToZonedDate;
+  return format(convert(date, timeZone), pattern, options);
 }
 
 /** Returns the calendar date (`YYYY-MM-DD`) of `value` in `timeZone`. */

@@ -1,6 +1,5 @@
-import {formatInTimeZone} from 'date-fns-tz';
-
 import type {AvailabilityDay, Slot} from '../../../api/types.generated';
+import {convertToZonedTime} from '../../../utils/timeZones';
 import type {StudyPreparation} from '../../studies/preparation';
 import {getFastingStart} from './timing';
 
@@ -61,7 +60,7 @@ export function findNextFreeDay(
 /** Returns the morning and the afternoon of one day's `slots`, omitting an empty one. */
 export function splitAtNoon(slots: Slot[], timeZone: string) {
   const isMorning = ({start}: Slot) =>
-    Number(formatInTimeZone(start, timeZone, 'H')) < 12;
+    convertToZonedTime(Date.parse(start), timeZone).getHours() < 12;
   const morning = slots.filter(isMorning);
   const periods = [
     {period: 'morning', slots: morning},
