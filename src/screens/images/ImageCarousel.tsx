@@ -14,8 +14,8 @@ import {ImageSlide} from './ImageSlide';
 import type {Tone} from './toneAdjustment';
 import type {Size} from './zoomGeometry';
 
-/** The current image and one neighbour on each side stay in memory. */
-const MOUNTED_IMAGE_COUNT = 3;
+/** Without looping, a window of 2 mounts the current image and one neighbour on each side. */
+const RENDER_WINDOW_SIZE = 2;
 const MAX_DOT_COUNT = 9;
 const SWIPE_THRESHOLD = 12;
 
@@ -73,7 +73,7 @@ export function ImageCarousel({
               loop={false}
               itemSize={viewport.width}
               style={viewport}
-              renderWindowSize={MOUNTED_IMAGE_COUNT}
+              renderWindowSize={RENDER_WINDOW_SIZE}
               scrollEnabled={!isZoomed && images.length > 1}
               onConfigurePanGesture={configureSwipe}
               onSnapToItem={onIndexChange}

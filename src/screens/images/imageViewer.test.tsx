@@ -67,13 +67,13 @@ async function zoomIn() {
 }
 
 describe('ImageViewer', () => {
-  it('loads only three images of a longer series, and writes none to disk', async () => {
+  it('loads only the current image and its neighbour, and writes neither to disk', async () => {
     const {server, services} = await openViewer();
 
     expect(getImage()).toBeOnTheScreen();
     expect(
       server.getRequests('getFileLink').map(({params}) => params.key),
-    ).toEqual(['image-1', 'image-2', 'image-3']);
+    ).toEqual(['image-1', 'image-2']);
     expect(services.files.temporaryFiles.size).toBe(0);
   });
 

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildOrderStudy} from '../../../dev/api/orders';
+import {pressButton} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../dev/testing/testDevice';
 import type {AccessLogEntry, DoctorLink} from '../../api/types.generated';
@@ -17,12 +18,6 @@ const ACTIVE_LINK: DoctorLink = {
   openingCount: 2,
   lastOpenedAt: '2027-01-10T20:30:00Z',
 };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await advanceTime();
-  await advanceTime();
-}
 
 function openLinks(arrange?: (device: TestDevice) => unknown) {
   return renderApp({
