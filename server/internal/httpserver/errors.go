@@ -57,7 +57,7 @@ func describeStatus(status int) *problem.Error {
 	case http.StatusMethodNotAllowed:
 		return problem.New(status, api.ErrorCodeInvalidRequest, "route does not support this method")
 	case http.StatusRequestEntityTooLarge:
-		return problem.New(status, api.ErrorCodeRequestTooLarge, "body exceeds %d bytes", maxBodyBytes)
+		return problem.New(status, api.ErrorCodeRequestTooLarge, "body exceeds %d bytes, or %d under /lab", maxBodyBytes, maxLabBodyBytes)
 	case http.StatusRequestHeaderFieldsTooLarge:
 		return problem.New(status, api.ErrorCodeRequestTooLarge, "URL and headers exceed %d bytes", maxHeaderBytes)
 	default:

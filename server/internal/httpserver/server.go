@@ -3,6 +3,7 @@
 package httpserver
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"log/slog"
@@ -13,16 +14,19 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/recover"
 	"github.com/prometheus/client_golang/prometheus"
+	"github.com/valyala/fasthttp"
 )
 
 const (
-	maxBodyBytes    = 2 << 20
+	maxBodyBytes    = 64 << 10
+	maxLabBodyBytes = 2 << 20
 	maxHeaderBytes  = 8 << 10
-	requestTimeout  = 15 * time.Second
+	// requestTimeout lets a hung dependency become a 503 before the app gives up at 10 seconds.
+	requestTimeout  = 8 * time.Second
 	readTimeout     = 20 * time.Second
 	writeTimeout    = 30 * time.Second
 	idleTimeout     = 2 * time.Minute
-	shutdownTimeout = requestTimeout + 5*time.Second
+	shutdownTimeout = 20 * time.Second
 )
 
 // New returns a router without routes. X-Forwarded-For is believed only from trustedProxies.
@@ -46,8 +50,17 @@ func New(logger *slog.Logger, metrics prometheus.Registerer, trustedProxies []ne
 		EnableIPValidation: true,
 		ErrorHandler:       writeProblem,
 	})
+	router.Server().HeaderReceived = selectBodyLimit
 	router.Use(observeRequests(logger, metrics), recover.New(recover.Config{PanicHandler: describePanic}), prepareRequest)
 	return router
+}
+
+// selectBodyLimit allows large bodies only under /lab, where the key is checked before any parsing.
+func selectBodyLimit(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
+	if bytes.HasPrefix(header.RequestURI(), []byte("/lab/")) {
+		return fasthttp.RequestConfig{MaxRequestBodySize: maxLabBodyBytes}
+	}
+	return fasthttp.RequestConfig{MaxRequestBodySize: maxBodyBytes}
 }
 
 // Serve handles connections until ctx is done, and then waits for the requests in progress.
