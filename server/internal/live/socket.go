@@ -8,6 +8,7 @@ import (
 
 	"github.com/gofiber/contrib/v3/websocket"
 	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
 
 	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/principal"
@@ -67,40 +68,52 @@ func (s *Sockets) CloseAll() {
 	close(s.shutdown)
 }
 
+// handleConnection returns once the socket is authenticated. That frees the request's buffers and the
+// stack that the database query grew, which an idle socket would otherwise keep.
 func (s *Sockets) handleConnection(conn *websocket.Conn) {
-	closeCode := websocket.CloseTryAgainLater
 	select {
 	case s.openSockets <- struct{}{}:
-		closeCode = s.serveConnection(conn)
-		<-s.openSockets
 	default:
+		closeConnection(conn, websocket.CloseTryAgainLater)
+		return
 	}
+	release := func(closeCode int) {
+		<-s.openSockets
+		closeConnection(conn, closeCode)
+	}
+	token, err := readAccessToken(conn)
+	if err != nil {
+		release(websocket.ClosePolicyViolation)
+		return
+	}
+	caller, expiresAt, err := s.authenticate(token)
+	if err != nil {
+		release(getCloseCode(err))
+		return
+	}
+	go func() { release(s.serveConnection(conn, token, caller.ID, expiresAt)) }()
+}
+
+func closeConnection(conn *websocket.Conn, closeCode int) {
 	// The peer may be gone already, and then there is nobody to report a failure to.
 	_ = conn.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(writeTimeout))
 	_ = conn.Close()
 }
 
 // serveConnection is the socket's only writer. It returns the code to close the socket with.
-func (s *Sockets) serveConnection(conn *websocket.Conn) int {
-	token, err := readAccessToken(conn)
-	if err != nil {
-		return websocket.ClosePolicyViolation
-	}
-	caller, expiresAt, err := s.authenticate(token)
-	if err != nil {
-		return getCloseCode(err)
-	}
-	subscriber, ok := s.registry.subscribe(caller.ID)
+func (s *Sockets) serveConnection(conn *websocket.Conn, token string, patientID uuid.UUID, expiresAt time.Time) int {
+	subscriber, ok := s.registry.subscribe(patientID)
 	if !ok {
 		return websocket.CloseTryAgainLater
 	}
-	defer s.registry.unsubscribe(caller.ID, subscriber)
+	defer s.registry.unsubscribe(patientID, subscriber)
 
 	peerGone := watchPeer(conn)
 	heartbeat := time.NewTicker(heartbeatInterval)
 	defer heartbeat.Stop()
 
-	for err = writeMessage(conn, connectedMessage); err == nil; {
+	err := writeMessage(conn, connectedMessage)
+	for err == nil {
 		select {
 		case <-subscriber.dataChanged:
 			err = writeMessage(conn, dataChangedMessage)
