@@ -38,7 +38,7 @@ CREATE TABLE orders (
     has_result          boolean NOT NULL,
     study_summaries     jsonb NOT NULL,
     -- Holds a study's file keys, images and values only while its result is ready.
-    studies             jsonb NOT NULL,
+    studies             jsonb COMPRESSION lz4 NOT NULL,
     CHECK ((patient_id IS NULL) = (for_person_id IS NULL))
 ) WITH (fillfactor = 85);
 

@@ -22,6 +22,7 @@ const historySQL = `
 		jsonb_array_elements(studies) AS study,
 		jsonb_array_elements(study->'values') AS result_value
 	WHERE patient_id = ? AND for_person_id = ? AND has_result AND result_value->>'analyteCode' = ?
+		AND ` + principal.SessionCondition + `
 	ORDER BY ordered_at DESC, orders.id DESC
 	LIMIT ?`
 
@@ -49,11 +50,15 @@ func (h *Handler) GetAnalyteHistory(
 	ctx context.Context, request api.GetAnalyteHistoryRequestObject,
 ) (api.GetAnalyteHistoryResponseObject, error) {
 	var rows []historyRow
+	caller := principal.GetPatient(ctx)
 	err := h.db.WithContext(ctx).
-		Raw(historySQL, principal.GetPatient(ctx).ID, request.Params.PersonID, request.Params.AnalyteCode, maxHistoryPoints).
+		Raw(historySQL, caller.ID, request.Params.PersonID, request.Params.AnalyteCode, caller.SessionID, maxHistoryPoints).
 		Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("read analyte history: %w", err)
+	}
+	if len(rows) > 0 {
+		principal.ConfirmSession(ctx)
 	}
 	branchIDs := make([]string, len(rows))
 	for index, row := range rows {

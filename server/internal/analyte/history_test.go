@@ -106,12 +106,12 @@ func TestGetAnalyteHistory_DropsWithdrawnAndReplacedValues(t *testing.T) {
 	assert.Equal(t, [][]string{{"108"}}, listValueTexts(getHistory(ana, ana.ID)))
 }
 
-func TestGetAnalyteHistory_NeedsOneQueryBesidesTheSessionCheck(t *testing.T) {
+func TestGetAnalyteHistory_RunsOneQuery(t *testing.T) {
 	t.Parallel()
 	s := apitest.New(t)
 	ana := s.NewPatient()
 	publishGlucose(s, ana, "108", "mg/dL")
 	publishGlucose(s, ana, "97", "mg/dL")
 
-	assert.LessOrEqual(t, s.CountQueries(func() { getHistory(ana, ana.ID) }), 2)
+	assert.Equal(t, 1, s.CountQueries(func() { getHistory(ana, ana.ID) }))
 }

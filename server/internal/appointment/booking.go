@@ -16,6 +16,7 @@ import (
 	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/catalog"
 	"aclara.mx/server/internal/patient"
+	"aclara.mx/server/internal/principal"
 	"aclara.mx/server/internal/problem"
 	"aclara.mx/server/internal/purchase"
 )
@@ -25,7 +26,8 @@ import (
 // constraints and triggers enforce the limits, so a booking is one round trip.
 const insertAppointmentSQL = `
 	WITH account AS (
-		SELECT id, full_name, ?::uuid AS person_id FROM patients WHERE id = ? FOR NO KEY UPDATE
+		SELECT id, full_name, ?::uuid AS person_id FROM patients
+		WHERE id = ? AND ` + principal.SessionCondition + ` FOR NO KEY UPDATE
 	), person AS (
 		SELECT account.id AS patient_id, person_id AS id,
 			CASE WHEN person_id = account.id THEN full_name ELSE (
@@ -40,11 +42,11 @@ const insertAppointmentSQL = `
 	RETURNING (SELECT full_name FROM person)`
 
 // CreateAppointment books a slot. A repeat of idempotencyKey returns the appointment that it created.
-func (s *Service) CreateAppointment(ctx context.Context, patientID uuid.UUID, idempotencyKey string, input api.AppointmentInput) (api.Appointment, error) {
+func (s *Service) CreateAppointment(ctx context.Context, caller principal.Patient, idempotencyKey string, input api.AppointmentInput) (api.Appointment, error) {
 	row := record{
-		ID:          uuid.NewSHA1(patientID, []byte(idempotencyKey)),
+		ID:          uuid.NewSHA1(caller.ID, []byte(idempotencyKey)),
 		RequestHash: hashInput(input),
-		PatientID:   &patientID,
+		PatientID:   &caller.ID,
 		ForPersonID: &input.ForPersonID,
 		BranchID:    input.BranchID,
 		StudyIDs:    input.StudyIds,
@@ -52,20 +54,22 @@ func (s *Service) CreateAppointment(ctx context.Context, patientID uuid.UUID, id
 		Status:      api.AppointmentStatusBooked,
 		PurchaseID:  input.PurchaseID,
 	}
-	err := s.bookSlot(ctx, &row)
-	if _, isRefusal := errors.AsType[*problem.Error](err); isRefusal {
+	err := s.bookSlot(ctx, caller.SessionID, &row)
+	if err == nil {
+		principal.ConfirmSession(ctx)
+	} else if _, isRefusal := errors.AsType[*problem.Error](err); isRefusal {
 		// A repeat is always refused, by the primary key if by nothing else, so only a refusal needs the lookup.
 		row, err = findRepeatedBooking(s.db.WithContext(ctx), row, err)
 	}
 	if err != nil {
 		return api.Appointment{}, err
 	}
-	s.publisher.Notify(ctx, patientID)
+	s.publisher.Notify(ctx, caller.ID)
 	return s.buildAppointment(ctx, row)
 }
 
 // bookSlot stores row and fills in its person's name and its purchase.
-func (s *Service) bookSlot(ctx context.Context, row *record) error {
+func (s *Service) bookSlot(ctx context.Context, sessionID uuid.UUID, row *record) error {
 	now := s.now()
 	requested := visit{branchID: row.BranchID, studyIDs: row.StudyIDs, slotStart: row.SlotStart, allowsInactiveStudies: row.PurchaseID != nil}
 	snapshot, err := s.validateVisit(ctx, requested, now)
@@ -76,10 +80,10 @@ func (s *Service) bookSlot(ctx context.Context, row *record) error {
 
 	db := s.db.WithContext(ctx)
 	if row.PurchaseID == nil {
-		return insertRecord(db, row, now)
+		return insertRecord(db, sessionID, row, now)
 	}
 	return db.Transaction(func(tx *gorm.DB) error {
-		if err := insertRecord(tx, row, now); err != nil {
+		if err := insertRecord(tx, sessionID, row, now); err != nil {
 			return err
 		}
 		err := purchase.ReserveUnits(tx, purchase.Reservation{
@@ -111,13 +115,13 @@ func (s *Service) validateVisit(ctx context.Context, requested visit, now time.T
 	return snapshot, requested.validate(snapshot, now)
 }
 
-func insertRecord(tx *gorm.DB, row *record, now time.Time) error {
+func insertRecord(tx *gorm.DB, sessionID uuid.UUID, row *record, now time.Time) error {
 	studyIDs, err := json.Marshal(row.StudyIDs)
 	if err != nil {
 		return fmt.Errorf("encode studyIds: %w", err)
 	}
 	var personName string
-	result := tx.Raw(insertAppointmentSQL, row.ForPersonID, row.PatientID,
+	result := tx.Raw(insertAppointmentSQL, row.ForPersonID, row.PatientID, sessionID,
 		row.ID, row.RequestHash, row.BranchID, string(studyIDs), row.SlotStart, row.NextReminderAt, now,
 	).Find(&personName)
 	if result.Error != nil {

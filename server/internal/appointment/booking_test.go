@@ -27,10 +27,10 @@ func TestCreateAppointment_ReturnsTheStoredAppointment(t *testing.T) {
 	assert.False(t, actual.IsPaid)
 }
 
-func TestCreateAppointment_RunsOneQueryAfterTheSessionCheck(t *testing.T) {
+func TestCreateAppointment_RunsOneQuery(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	assert.Equal(t, 2, f.CountQueries(func() { f.book(firstSlot) }))
+	assert.Equal(t, 1, f.CountQueries(func() { f.book(firstSlot) }))
 }
 
 func TestCreateAppointment_BooksForADependent(t *testing.T) {

@@ -37,7 +37,7 @@ func (h *Handler) ListAppointments(ctx context.Context, request api.ListAppointm
 
 // CreateAppointment handles POST /appointments.
 func (h *Handler) CreateAppointment(ctx context.Context, request api.CreateAppointmentRequestObject) (api.CreateAppointmentResponseObject, error) {
-	appointment, err := h.service.CreateAppointment(ctx, principal.GetPatient(ctx).ID, request.Params.IdempotencyKey, *request.Body)
+	appointment, err := h.service.CreateAppointment(ctx, principal.GetPatient(ctx), request.Params.IdempotencyKey, *request.Body)
 	return api.CreateAppointment201JSONResponse{AppointmentResponseJSONResponse: api.AppointmentResponseJSONResponse(appointment)}, err
 }
 

@@ -11,25 +11,43 @@ import (
 	"aclara.mx/server/internal/principal"
 )
 
+type route struct{ method, path string }
+
+// routesWithSessionCondition are the busiest routes. Their one query includes principal.SessionCondition,
+// so it reads and writes nothing for a revoked session.
+var routesWithSessionCondition = map[route]bool{
+	{fiber.MethodGet, "/orders"}:          true,
+	{fiber.MethodGet, "/orders/:orderId"}: true,
+	{fiber.MethodGet, "/analyte-history"}: true,
+	{fiber.MethodPost, "/appointments"}:   true,
+}
+
 // AuthenticatePatient implements the patientToken security scheme.
 func (s *Sessions) AuthenticatePatient(c fiber.Ctx) error {
-	caller, _, err := s.VerifyAccessToken(c.Context(), httpserver.GetBearerToken(c))
+	content, err := s.tokens.parseToken(accessAudience, httpserver.GetBearerToken(c))
 	if err != nil {
 		return err
 	}
-	c.SetContext(principal.WithPatient(c.Context(), caller))
+	ctx := c.Context()
+	if routesWithSessionCondition[route{c.Route().Method, c.Route().Path}] {
+		ctx = principal.WithPendingSessionCheck(ctx)
+	} else if err := s.checkSession(ctx, content.SessionID); err != nil {
+		return err
+	}
+	c.SetContext(principal.WithPatient(ctx, principal.Patient{ID: content.PatientID, SessionID: content.SessionID}))
 	return nil
 }
 
-// ReportLateRevocation is middleware for a write whose session or account is deleted while it runs.
-// The write violates a foreign key, which this turns into the 401 that a later request would get.
+// ReportLateRevocation is middleware that replaces a response with 401 if its session is revoked. It
+// checks when no query has confirmed a pending session, and when a write violates a foreign key,
+// as it does if the session or account is deleted while it runs.
 func (s *Sessions) ReportLateRevocation(c fiber.Ctx) error {
 	err := c.Next()
-	if !database.IsAnyForeignKeyViolation(err) {
-		return err
-	}
-	if caller := principal.GetPatient(c.Context()); caller.SessionID != uuid.Nil {
-		return cmp.Or(s.checkSession(c.Context(), caller.SessionID), err)
+	ctx := c.Context()
+	// A second query would only double the wait during an outage.
+	needsCheck := principal.IsSessionCheckPending(ctx) && !database.IsTransient(err) || database.IsAnyForeignKeyViolation(err)
+	if sessionID := principal.GetPatient(ctx).SessionID; needsCheck && sessionID != uuid.Nil {
+		return cmp.Or(s.checkSession(ctx, sessionID), err)
 	}
 	return err
 }

@@ -117,7 +117,7 @@ func (s *Sessions) DeleteExpired(ctx context.Context) error {
 
 func (s *Sessions) checkSession(ctx context.Context, sessionID uuid.UUID) error {
 	var exists bool
-	if err := s.db.WithContext(ctx).Raw(`SELECT EXISTS (SELECT FROM sessions WHERE id = ?)`, sessionID).Row().Scan(&exists); err != nil {
+	if err := s.db.WithContext(ctx).Raw("SELECT "+principal.SessionCondition, sessionID).Row().Scan(&exists); err != nil {
 		return fmt.Errorf("check session: %w", err)
 	}
 	if !exists {

@@ -31,7 +31,7 @@ func Open(url string, maxConnections int) (*gorm.DB, error) {
 	}
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(maxConnectionIdle)
@@ -58,8 +58,14 @@ func Close(db *gorm.DB) error {
 	return pool.Close()
 }
 
-// scanTimestampsAsUTC keeps responses independent of the host's time zone.
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+func registerCodecs(_ context.Context, connection *pgx.Conn) error {
+	// uuid.UUID yields text, which the binary codec accepts only after a failed attempt and a second parse.
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "uuid",
+		OID:   pgtype.UUIDOID,
+		Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}},
+	})
+	// Scanning as UTC keeps responses independent of the host's time zone.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

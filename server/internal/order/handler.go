@@ -14,7 +14,7 @@ type Handler struct {
 
 // ListOrders implements GET /orders.
 func (h *Handler) ListOrders(ctx context.Context, request api.ListOrdersRequestObject) (api.ListOrdersResponseObject, error) {
-	page, err := h.Service.List(ctx, principal.GetPatient(ctx).ID, request.Params)
+	page, err := h.Service.List(ctx, principal.GetPatient(ctx), request.Params)
 	return api.ListOrders200JSONResponse(page), err
 }
 

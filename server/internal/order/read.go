@@ -3,6 +3,7 @@ package order
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,7 +16,10 @@ import (
 	"aclara.mx/server/internal/problem"
 )
 
-const headerColumns = "id, folio, for_person_id, person_name, branch_id, ordered_at"
+const (
+	headerColumns  = "id, folio, for_person_id, person_name, branch_id, ordered_at"
+	ownerCondition = "patient_id = ? AND " + principal.SessionCondition
+)
 
 // openOrderSQL reads an order and logs the opening in one round trip. Its placeholders are the order
 // ID, those of the viewer's condition (the %s), and the viewer, viewer ID and time of the opening.
@@ -32,18 +36,18 @@ type viewer struct {
 	kind api.Viewer
 	// id is uuid.Nil for a guest.
 	id uuid.UUID
-	// condition, with its one argument, selects the rows of orders that the viewer may read.
+	// condition, with its arguments, selects the rows of orders that the viewer may read.
 	condition string
-	argument  any
+	arguments []any
 }
 
 // getViewer returns false for the guest of an order other than orderID.
 func getViewer(ctx context.Context, orderID string) (viewer, bool) {
 	if guest, isGuest := principal.GetGuest(ctx); isGuest {
-		return viewer{api.ViewerGuest, uuid.Nil, "access_code_version = ?", guest.AccessCodeVersion}, guest.OrderID == orderID
+		return viewer{api.ViewerGuest, uuid.Nil, "access_code_version = ?", []any{guest.AccessCodeVersion}}, guest.OrderID == orderID
 	}
-	patientID := principal.GetPatient(ctx).ID
-	return viewer{api.ViewerOwner, patientID, "patient_id = ?", patientID}, true
+	owner := principal.GetPatient(ctx)
+	return viewer{api.ViewerOwner, owner.ID, ownerCondition, []any{owner.ID, owner.SessionID}}, true
 }
 
 var (
@@ -52,18 +56,21 @@ var (
 )
 
 // List returns one page of a patient's orders, newest first.
-func (s *Service) List(ctx context.Context, patientID uuid.UUID, params api.ListOrdersParams) (api.OrderPage, error) {
+func (s *Service) List(ctx context.Context, owner principal.Patient, params api.ListOrdersParams) (api.OrderPage, error) {
 	page, err := paging.Parse[string](params.Cursor, params.Limit)
 	if err != nil {
 		return api.OrderPage{}, err
 	}
-	query := s.DB.WithContext(ctx).Select(headerColumns+", study_summaries").Where("patient_id = ?", patientID)
+	query := s.DB.WithContext(ctx).Select(headerColumns+", study_summaries").Where(ownerCondition, owner.ID, owner.SessionID)
 	if params.PersonID != nil {
 		query = query.Where("for_person_id = ?", *params.PersonID)
 	}
 	var orders []Order
 	if err := query.Scopes(page.Descending("ordered_at", "id")).Find(&orders).Error; err != nil {
 		return api.OrderPage{}, fmt.Errorf("select orders: %w", err)
+	}
+	if len(orders) > 0 {
+		principal.ConfirmSession(ctx)
 	}
 	orders, nextCursor := paging.Trim(page, orders, func(order Order) (time.Time, string) { return order.OrderedAt, order.ID })
 
@@ -85,9 +92,8 @@ func (s *Service) Open(ctx context.Context, orderID string) (api.Order, error) {
 		return api.Order{}, errOrderNotFound
 	}
 	var order Order
-	result := s.DB.WithContext(ctx).
-		Raw(fmt.Sprintf(openOrderSQL, viewer.condition), orderID, viewer.argument, viewer.kind, viewer.id, s.Now()).
-		Find(&order)
+	arguments := slices.Concat([]any{orderID}, viewer.arguments, []any{viewer.kind, viewer.id, s.Now()})
+	result := s.DB.WithContext(ctx).Raw(fmt.Sprintf(openOrderSQL, viewer.condition), arguments...).Find(&order)
 	if result.Error != nil {
 		return api.Order{}, fmt.Errorf("open order %q: %w", orderID, result.Error)
 	}
@@ -100,6 +106,7 @@ func (s *Service) Open(ctx context.Context, orderID string) (api.Order, error) {
 	if result.RowsAffected == 0 {
 		return api.Order{}, errOrderNotFound
 	}
+	principal.ConfirmSession(ctx)
 	snapshot, err := GetSnapshotFor(ctx, s.Catalog, order)
 	if err != nil {
 		return api.Order{}, err
@@ -114,7 +121,7 @@ func (s *Service) CanReadFiles(ctx context.Context, orderID string) (bool, error
 		return false, nil
 	}
 	var matchCount int64
-	err := s.DB.WithContext(ctx).Model(&Order{}).Where("id = ?", orderID).Where(viewer.condition, viewer.argument).Count(&matchCount).Error
+	err := s.DB.WithContext(ctx).Model(&Order{}).Where("id = ?", orderID).Where(viewer.condition, viewer.arguments...).Count(&matchCount).Error
 	if err != nil {
 		return false, fmt.Errorf("check access to order %q: %w", orderID, err)
 	}

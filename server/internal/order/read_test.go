@@ -71,15 +71,15 @@ func TestListOrders_NamesAStudyThatAnotherReplicaJustPublished(t *testing.T) {
 	assert.Equal(t, "Estudio glucosa", actual.Items[0].Studies[0].Name)
 }
 
-func TestReadOrders_RunOneQueryAfterTheSessionCheck(t *testing.T) {
+func TestReadOrders_RunOneQuery(t *testing.T) {
 	t.Parallel()
 	s := apitest.New(t)
 	ana := s.NewPatient()
 	s.PublishOrder(ana)
 	order := s.PublishOrder(ana, s.NewReadyStudy("a", newGlucose("90")), s.NewReadyStudy("b", newGlucose("91")))
 
-	assert.Equal(t, 2, s.CountQueries(func() { listOrderIDs(ana, "") }))
-	assert.Equal(t, 2, s.CountQueries(func() { order.GetAs(ana.Client) }))
+	assert.Equal(t, 1, s.CountQueries(func() { listOrderIDs(ana, "") }))
+	assert.Equal(t, 1, s.CountQueries(func() { order.GetAs(ana.Client) }))
 }
 
 func TestGetOrder_HidesTheOrderAndItsFileFromOtherPatientsAndGuests(t *testing.T) {

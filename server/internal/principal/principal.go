@@ -8,7 +8,7 @@ import (
 	"github.com/google/uuid"
 )
 
-// Patient is a signed-in patient whose session exists.
+// Patient is a signed-in patient, whose session exists unless IsSessionCheckPending.
 type Patient struct {
 	ID        uuid.UUID
 	SessionID uuid.UUID
