@@ -52,7 +52,8 @@ export default defineConfig({
     },
   },
   projects: [
-    {name: 'e2e', testIgnore: '**/e2e/screenshots/**'},
+    {name: 'e2e', testIgnore: '**/e2e/{bench,screenshots}/**'},
+    {name: 'bench', testDir: 'bench'},
     {
       name: 'screenshots',
       testDir: 'screenshots',

@@ -19,15 +19,19 @@ export function createFolio(): string {
   return randomBytes(5).toString('hex').toUpperCase();
 }
 
-/** Builds a one-page PDF that shows `text`, which must be ASCII without parentheses. */
-export function buildPdf(text: string): Buffer<ArrayBuffer> {
+/** Builds a PDF whose pages show `text`, which must be ASCII without parentheses. */
+export function buildPdf(text: string, pageCount = 1): Buffer<ArrayBuffer> {
   const stream = `BT /F1 24 Tf 72 700 Td (${text}) Tj ET`;
+  const pages = Array<string>(pageCount).fill(
+    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 612 792] /Contents 3 0 R /Resources << /Font << /F1 4 0 R >> >> >>',
+  );
+  const pageReferences = pages.map((_, index) => `${index + 5} 0 R`).join(' ');
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
-    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
-    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 612 792] /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>',
+    `<< /Type /Pages /Kids [${pageReferences}] /Count ${pageCount} >>`,
     `<< /Length ${stream.length} >>\nstream\n${stream}\nendstream`,
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
+    ...pages,
   ];
   const entryCount = objects.length + 1;
   let body = '%PDF-1.4\n';

@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"net/http/pprof"
 	"os"
 	"os/signal"
 	"strconv"
@@ -82,6 +83,8 @@ func runServer() error {
 func serveMetrics(ctx context.Context, address string, metrics prometheus.Gatherer) error {
 	routes := http.NewServeMux()
 	routes.Handle("GET /metrics", promhttp.HandlerFor(metrics, promhttp.HandlerOpts{}))
+	// A CPU profile holds call stacks only. Heap and trace endpoints stay unregistered.
+	routes.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
 	server := &http.Server{Addr: address, Handler: routes, ReadTimeout: metricsReadTimeout}
 	context.AfterFunc(ctx, func() { _ = server.Close() })
 	if err := server.ListenAndServe(); !errors.Is(err, http.ErrServerClosed) {
