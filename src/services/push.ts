@@ -42,6 +42,7 @@ export interface PushService {
   requestPermission(): Promise<PushPermission>;
   showLocal(notification: SystemNotification): Promise<void>;
   scheduleLocal(reminder: LocalReminder): Promise<void>;
+  /** Removes the scheduled reminders that are not due yet. */
   cancelScheduled(): Promise<void>;
   /** Removes scheduled and displayed notifications. */
   cancelAll(): Promise<void>;

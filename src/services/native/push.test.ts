@@ -3,6 +3,7 @@ import notifee, {
   AlarmType,
   AuthorizationStatus,
   EventType,
+  TriggerType,
 } from 'react-native-notify-kit';
 import {createPushService} from './push';
 
@@ -78,4 +79,19 @@ it.each([
   });
 
   expect(await createPushService('').getPermission()).toBe(expected);
+});
+
+it('keeps a reminder that is due and has not fired', async () => {
+  const buildReminder = (id, timestamp) => ({
+    notification: {id},
+    trigger: {type: TriggerType.TIMESTAMP, timestamp},
+  });
+  notifee.getTriggerNotifications.mockResolvedValue([
+    buildReminder('due', Date.now() - 1),
+    buildReminder('future', Date.now() + 1),
+  ]);
+
+  await createPushService('').cancelScheduled();
+
+  expect(notifee.cancelTriggerNotification.mock.calls).toEqual([['future']]);
 });

@@ -52,6 +52,18 @@ async function buildNotification({
   };
 }
 
+/** Android's inexact alarm fires late, so a reminder can be due and still pending. */
+async function cancelFutureReminders(): Promise<void> {
+  const reminders = await notifee.getTriggerNotifications();
+  for (const {notification, trigger} of reminders) {
+    const isDue =
+      trigger.type === TriggerType.TIMESTAMP && trigger.timestamp <= Date.now();
+    if (notification.id && !isDue) {
+      await notifee.cancelTriggerNotification(notification.id);
+    }
+  }
+}
+
 const handlers = new Set<(message: PushMessage) => void>();
 /** The press that launched the app arrives before the store has a handler. */
 let undeliveredPress: PushMessage | undefined;
@@ -123,7 +135,7 @@ export function createPushService(apiUrl: string): PushService {
         },
       );
     },
-    cancelScheduled: () => notifee.cancelTriggerNotifications(),
+    cancelScheduled: cancelFutureReminders,
     cancelAll: () => notifee.cancelAllNotifications(),
   };
 }
