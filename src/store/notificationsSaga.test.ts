@@ -4,7 +4,11 @@ import {
   startStore,
 } from '../../dev/testing/testDevice';
 import {FIRST_RECONNECT_DELAY_MS} from './liveSocketSaga';
-import {permissionNeeded, selectUnreadCount} from './notificationsSlice';
+import {
+  permissionNeeded,
+  selectPendingSubject,
+  selectUnreadCount,
+} from './notificationsSlice';
 import {signedOut} from './sessionActions';
 import {selectIsSignedIn} from './sessionSlice';
 
@@ -153,4 +157,13 @@ it('registers the same device token at every launch', async () => {
 
   const [first, second] = server.getRequests('registerDeviceToken');
   expect(second.body).toEqual(first.body);
+});
+
+it('takes no press after the store has stopped', async () => {
+  const {emit, stop, store} = await startSession();
+  stop();
+
+  await emit({kind: 'notification_pressed', subject: {id: 'id-1'}});
+
+  expect(selectPendingSubject(store.getState())).toBeNull();
 });

@@ -1,4 +1,4 @@
-import type {Action, PayloadAction, UnknownAction} from '@reduxjs/toolkit';
+import type {Action, PayloadAction} from '@reduxjs/toolkit';
 import {Platform} from 'react-native';
 import {buffers, eventChannel} from 'redux-saga';
 import {
@@ -16,6 +16,7 @@ import type {NotificationPage} from '../api/types.generated';
 import type {PushMessage} from '../services/push';
 import type {StoreContext} from './context';
 import {getInstallationId} from './installationId';
+import {keepSubscribed} from './keepSubscribed';
 import {appForegrounded} from './lifecycle';
 import {keepSocketOpen} from './liveSocketSaga';
 import {
@@ -40,15 +41,10 @@ import {
 const {getNotificationSettings, inbox, registerDeviceToken} =
   notificationsApi.endpoints;
 
-const isInboxLoaded = (action: Action): boolean => inbox.matchFulfilled(action);
+/** Several pages of the inbox. */
+const MAX_HANDLED_ID_COUNT = 200;
 
-/** Keeps the inbox and the settings loaded, whichever screen is open. */
-function* subscribeToInbox(): Saga {
-  if (yield* selectState(selectIsSignedIn)) {
-    yield put(inbox.initiate() as unknown as UnknownAction);
-    yield put(getNotificationSettings.initiate() as unknown as UnknownAction);
-  }
-}
+const isInboxLoaded = (action: Action): boolean => inbox.matchFulfilled(action);
 
 function* alertNewNotifications(
   {services}: StoreContext,
@@ -56,7 +52,9 @@ function* alertNewNotifications(
 ): Saga {
   const {items} = payload.pages[0];
   const handledIds = yield* selectState(selectHandledIds);
-  yield put(notificationsHandled(items.map(({id}) => id)));
+  // Earlier IDs are kept, since deleting notifications moves older ones into the first page.
+  const ids = new Set([...items.map(({id}) => id), ...(handledIds ?? [])]);
+  yield put(notificationsHandled([...ids].slice(0, MAX_HANDLED_ID_COUNT)));
   // What was already in the inbox at sign-in is not news.
   if (handledIds === null) {
     return;
@@ -99,7 +97,6 @@ function* requestPermissionOnce(): Saga {
 
 function* runSession(context: StoreContext): Saga {
   yield all([
-    call(subscribeToInbox),
     call(readPermission, context),
     call(ignoreFailure, () => registerDevice(context)),
     call(keepSocketOpen, context),
@@ -115,18 +112,24 @@ export function* notificationsSaga(context: StoreContext): Saga {
   yield takeEvery(messages, function* (message) {
     yield put(pushMessageReceived(message));
   });
-  yield takeEvery(notificationsApi.util.resetApiState.type, subscribeToInbox);
   yield takeEvery(isInboxLoaded, alertNewNotifications, context);
   yield takeEvery(appForegrounded, readPermission, context);
   yield takeEvery(permissionNeeded, requestPermissionOnce);
   yield takeLeading(permissionRequested, requestPermission, context);
   yield fork(remindersSaga, context);
+  yield* keepSubscribed(inbox.initiate());
+  yield* keepSubscribed(getNotificationSettings.initiate());
 
-  while (true) {
-    if (!(yield* selectState(selectIsSignedIn))) {
-      yield take(signedIn);
+  try {
+    while (true) {
+      if (!(yield* selectState(selectIsSignedIn))) {
+        yield take(signedIn);
+      }
+      yield race([call(runSession, context), take(signedOut)]);
+      yield fork(ignoreFailure, () => push.cancelAll());
     }
-    yield race([call(runSession, context), take(signedOut)]);
-    yield fork(ignoreFailure, () => push.cancelAll());
+  } finally {
+    // Android can end the root view and keep the process. A press then belongs to the next store.
+    messages.close();
   }
 }
