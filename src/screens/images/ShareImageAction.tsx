@@ -6,6 +6,7 @@ import {useErrorMessage} from '../../api/errorMessage';
 import {downloadFile} from '../../api/fileTransfer';
 import {HeaderAction, showToast} from '../../components';
 import {useFileActions} from '../../components/FileActions';
+import {useServices} from '../../context/ServicesContext';
 import {useAppDispatch} from '../../store/hooks';
 import {sizes, useTheme} from '../../theme';
 
@@ -19,6 +20,7 @@ export function ShareImageAction({
 }) {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {files} = useServices();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const {shareFile} = useFileActions();
@@ -27,7 +29,9 @@ export function ShareImageAction({
   async function shareImage() {
     setIsSharing(true);
     try {
-      await shareFile(await dispatch(downloadFile(fileKey, baseName)));
+      const file = await dispatch(downloadFile(fileKey, baseName));
+      await shareFile(file);
+      await files.deleteFile(file);
     } catch (error) {
       showToast(getErrorMessage(error), 'error');
     } finally {

@@ -178,6 +178,14 @@ describe('ImageViewer', () => {
     });
   });
 
+  it('leaves no file after sharing', async () => {
+    const {services} = await openViewer();
+
+    await pressButton('Compartir imagen');
+
+    expect(services.files.temporaryFiles.size).toBe(0);
+  });
+
   it('explains that a withdrawn study has no images', async () => {
     await openViewer({status: 'withdrawn', imageSeries: []});
 
