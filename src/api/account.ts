@@ -1,6 +1,6 @@
 import {api} from './endpoints.generated';
 
-export const accountApi = api.enhanceEndpoints({
+const accountApi = api.enhanceEndpoints({
   endpoints: {
     saveLocale: {
       async onQueryStarted(_, {dispatch, queryFulfilled}) {

@@ -7,7 +7,6 @@ export const baseApi = createApi({
   refetchOnFocus: true,
   refetchOnReconnect: true,
   tagTypes: [
-    'AccessLog',
     'Appointments',
     'Availability',
     'BillingDetails',
@@ -17,7 +16,6 @@ export const baseApi = createApi({
     'Notifications',
     'NotificationSettings',
     'Orders',
-    'Patient',
     'Purchases',
   ],
   endpoints: () => ({}),

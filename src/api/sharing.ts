@@ -23,7 +23,6 @@ export const {
           url: '/access-log',
           params: {cursor: pageParam},
         }),
-        providesTags: ['AccessLog'],
       }),
     }),
   });

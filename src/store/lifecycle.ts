@@ -7,7 +7,6 @@ import {networkChanged, selectIsOnline} from './connectivitySlice';
 import type {AppStore} from './createStore';
 
 export const appForegrounded = createAction('app/foregrounded');
-export const appBackgrounded = createAction('app/backgrounded');
 /** The app is online again after being offline. */
 export const connectionRestored = createAction('app/connectionRestored');
 
@@ -35,7 +34,6 @@ export function subscribeToDeviceEvents(
           dispatch(appForegrounded());
           dispatch(cacheEvents.onFocus());
         } else {
-          dispatch(appBackgrounded());
           dispatch(cacheEvents.onFocusLost());
           // Writes wait on a timer, which Android stops here, and the process may end under the card page.
           persistor.flush();

@@ -1,7 +1,7 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components';
+import {useRemainingSeconds} from '../../utils/useRemainingSeconds';
 
 export const RESEND_DELAY_SECONDS = 30;
 
@@ -19,17 +19,8 @@ export function ResendCodeButton({
   onPress,
 }: ResendCodeButtonProps) {
   const {t} = useTranslation();
-  const [now, setNow] = useState(sentAt);
-  const elapsedSeconds = Math.floor(Math.max(now - sentAt, 0) / 1000);
-  const seconds = RESEND_DELAY_SECONDS - elapsedSeconds;
+  const seconds = useRemainingSeconds(sentAt + RESEND_DELAY_SECONDS * 1000);
   const isWaiting = seconds > 0;
-
-  useEffect(() => {
-    if (isWaiting) {
-      const timer = setInterval(() => setNow(Date.now()), 1000);
-      return () => clearInterval(timer);
-    }
-  }, [isWaiting]);
 
   return (
     <Button
