@@ -10,8 +10,9 @@ export const purchasesApi = api
   .enhanceEndpoints({
     endpoints: {
       createPurchase: {
+        // A refusal may mean that a dependent in the cart was deleted on another device.
         invalidatesTags: (_purchase, error) =>
-          error ? [] : ['Purchases', 'BillingDetails'],
+          error ? ['Dependents'] : ['Purchases', 'BillingDetails'],
       },
       getPurchase: {providesTags: ['Purchases']},
       getSavedBillingDetails: {providesTags: ['BillingDetails']},
