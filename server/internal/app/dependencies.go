@@ -92,6 +92,7 @@ func newDependencies(ctx context.Context, options Options) (*Dependencies, error
 	d.Sessions = auth.NewSessions(d.DB, d.Tokens, d.Live, d.Now)
 
 	d.Router = httpserver.New(d.Logger, d.Metrics, settings.TrustedProxies)
+	d.Router.Use(ratelimit.LimitRequests(settings.RateLimitExemptNetworks, d.Now))
 	d.Router.Use(d.Sessions.ReportLateRevocation)
 	for _, middleware := range options.Middleware {
 		d.Router.Use(middleware)

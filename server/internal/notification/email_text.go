@@ -23,7 +23,7 @@ var emailTexts = map[api.NotificationEvent]map[api.Locale]emailText{
 		api.LocaleEn: {"We withdrew one of your results", "Open the Aclara app for the details. If you already shared it, let your doctor know."},
 	},
 	api.NotificationEventPaymentConfirmed: {
-		api.LocaleEs: {"Recibimos tu pago", "Tu comprobante está en la app de Aclara, en Más › Compras. Muestra su código en cualquier sucursal."},
-		api.LocaleEn: {"We received your payment", "Your voucher is in the Aclara app, under More › Purchases. Show its code at any branch."},
+		api.LocaleEs: {"Recibimos tu pago", "Consulta tu compra en la app de Aclara, en Más › Compras."},
+		api.LocaleEn: {"We received your payment", "See your purchase in the Aclara app, under More › Purchases."},
 	},
 }

@@ -56,9 +56,9 @@ func Insert(tx *gorm.DB, entries ...Entry) error {
 	return nil
 }
 
-// DeleteForTarget removes a patient's notifications about targetRef, such as an unlinked order.
-func DeleteForTarget(tx *gorm.DB, patientID uuid.UUID, targetRef string) error {
-	err := tx.Where("patient_id = ? AND target_ref = ?", patientID, targetRef).Delete(&record{}).Error
+// DeleteForTarget removes a patient's notifications about targetRefs, such as an unlinked order.
+func DeleteForTarget(tx *gorm.DB, patientID uuid.UUID, targetRefs ...string) error {
+	err := tx.Where("patient_id = ? AND target_ref IN ?", patientID, targetRefs).Delete(&record{}).Error
 	if err != nil {
 		return fmt.Errorf("delete notifications of a target: %w", err)
 	}
