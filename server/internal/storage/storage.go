@@ -22,6 +22,8 @@ import (
 const (
 	attemptTimeout = 5 * time.Second
 	maxAttempts    = 2
+	// With the SDK's default of 10, a burst of results would open a connection for most files.
+	maxIdleConnections = 64
 )
 
 // ErrNotFound means that no object has the key. Every other failure is a 503 problem.
@@ -55,11 +57,14 @@ func NewBucket(settings config.S3, now func() time.Time) *Bucket {
 
 // NewClient returns an SDK client whose options suit AWS and S3-compatible servers alike.
 func NewClient(settings config.S3, endpoint string) *s3.Client {
+	httpClient := awshttp.NewBuildableClient().WithTimeout(attemptTimeout).WithTransportOptions(func(transport *http.Transport) {
+		transport.MaxIdleConnsPerHost = maxIdleConnections
+	})
 	return s3.New(s3.Options{
 		BaseEndpoint:               &endpoint,
 		Region:                     settings.Region,
 		Credentials:                credentials.NewStaticCredentialsProvider(settings.AccessKey, settings.SecretKey, ""),
-		HTTPClient:                 awshttp.NewBuildableClient().WithTimeout(attemptTimeout),
+		HTTPClient:                 httpClient,
 		RetryMaxAttempts:           maxAttempts,
 		UsePathStyle:               true,
 		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
