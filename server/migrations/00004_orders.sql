@@ -30,6 +30,8 @@ CREATE TABLE orders (
     patient_id          uuid CONSTRAINT orders_patient_id_fkey REFERENCES patients (id),
     -- Not a foreign key: the orders of a deleted dependent keep their own person ID.
     for_person_id       uuid,
+    -- True when the patient made the link, with the folio and access code.
+    is_self_linked      boolean NOT NULL,
     person_name         text NOT NULL,
     birth_date          date NOT NULL,
     branch_id           text NOT NULL REFERENCES branches (id),

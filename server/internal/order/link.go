@@ -16,7 +16,7 @@ import (
 	"aclara.mx/server/internal/problem"
 )
 
-var unlinkedColumns = map[string]any{"patient_id": nil, "for_person_id": nil}
+var unlinkedColumns = map[string]any{"patient_id": nil, "for_person_id": nil, "is_self_linked": false}
 
 // Link adds the order with the given folio and access code to a patient's account.
 func (s *Service) Link(ctx context.Context, patientID uuid.UUID, input api.OrderLinkInput) (api.OrderSummary, error) {
@@ -61,7 +61,7 @@ func linkToPerson(tx *gorm.DB, order *Order, patientID, personID uuid.UUID) erro
 	result := tx.Model(&Order{}).
 		Where("id = ? AND access_code_version = ?", order.ID, order.AccessCodeVersion).
 		Where("patient_id = ? OR (patient_id IS NULL AND ?)", patientID, order.PatientID == nil).
-		Updates(map[string]any{"patient_id": patientID, "for_person_id": personID})
+		Updates(map[string]any{"patient_id": patientID, "for_person_id": personID, "is_self_linked": true})
 	if result.Error != nil {
 		return fmt.Errorf("link order %q: %w", order.ID, result.Error)
 	}

@@ -116,6 +116,48 @@ func TestPublishOrder_ForADeletedAccountIsUnlinked(t *testing.T) {
 	assert.NotNil(t, order.GetAs(order.NewGuest()).Studies[0].ResultFileKey)
 }
 
+func TestPublishOrder_ForADeletedAccountKeepsALinkThatThePatientMade(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	deleted, current := s.NewPatient(), s.NewPatient()
+	order := s.PublishOrder(deleted, newStudy(apitest.OrderStudyID, api.StudyStatusInProcess))
+	deleted.Delete("/me").RequireStatus(http.StatusNoContent)
+	sendLink(current, order, current.ID).RequireStatus(http.StatusOK)
+
+	order.Publish()
+	order.Studies = []api.OrderStudyInput{s.NewReadyStudy(apitest.OrderStudyID)}
+	order.Publish()
+
+	assert.Equal(t, []string{order.ID}, listOrderIDs(current, ""))
+	assert.Equal(t, []string{"result_ready glucosa"}, listEvents(t, s, current))
+}
+
+func TestPublishOrder_ForADeletedAccountEndsALinkThatTheLabMade(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	order := s.PublishOrder(s.NewPatient())
+
+	order.PatientID = new(uuid.New())
+
+	assert.False(t, order.Publish().IsLinked)
+}
+
+func TestPublishOrder_AcceptsADeletedDependentWhoseUnitWasRedeemed(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana := s.NewPatient()
+	mateo, order := ana.AddDependent("Mateo Ortega"), s.NewOrder(ana)
+	voucher := s.GetVoucher(ana.CreatePaidPurchase(apitest.NewPurchaseItem(apitest.OrderStudyID, mateo.ID, 1)).Folio)
+	redemption := api.RedemptionInput{BranchID: apitest.OrderBranchID, UnitIds: []uuid.UUID{voucher.Units[0].ID}}
+	s.Lab.WithNewIdempotencyKey().Post("/lab/vouchers/"+voucher.Folio+"/redemptions", redemption).RequireStatus(http.StatusOK)
+	ana.Delete("/dependents/" + mateo.ID.String()).RequireStatus(http.StatusNoContent)
+
+	order.ForPersonID = &mateo.ID
+	order.Publish()
+
+	assert.Equal(t, &mateo.ID, order.GetAs(ana.Client).ForPersonID)
+}
+
 func TestPublishOrder_ForAnotherAccountMovesTheOrderAndItsNotifications(t *testing.T) {
 	t.Parallel()
 	s := apitest.New(t)

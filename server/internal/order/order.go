@@ -20,6 +20,7 @@ type Order struct {
 	AccessCodeVersion int64
 	PatientID         *uuid.UUID
 	ForPersonID       *uuid.UUID
+	IsSelfLinked      bool
 	PersonName        string
 	BirthDate         time.Time
 	BranchID          string

@@ -22,8 +22,8 @@ var errConcurrentChange = errors.New("order or account changed while the revisio
 
 // revisedColumns leaves out the access code, which only ReissueAccessCode changes.
 var revisedColumns = []string{
-	"folio", "revision", "body_hash", "patient_id", "for_person_id", "person_name", "birth_date",
-	"branch_id", "ordered_at", "has_result", "study_summaries", "studies",
+	"folio", "revision", "body_hash", "patient_id", "for_person_id", "is_self_linked", "person_name",
+	"birth_date", "branch_id", "ordered_at", "has_result", "study_summaries", "studies",
 }
 
 // Publish stores one revision of an order. It holds no lock while it verifies files or hashes the
@@ -79,6 +79,10 @@ func (s *Service) publishRevision(ctx context.Context, orderID string, input api
 
 	now := s.Now()
 	err = db.Transaction(func(tx *gorm.DB) error {
+		// The insert locks the account before the order, as the account's deletion does.
+		if err := notification.Insert(tx, buildNotifications(previous, current, now)...); err != nil {
+			return err
+		}
 		if err := saveRevision(tx, previous, current); err != nil {
 			return err
 		}
@@ -89,12 +93,13 @@ func (s *Service) publishRevision(ctx context.Context, orderID string, input api
 			return err
 		}
 		if hasLostOwner(previous, current) {
-			if err := notification.DeleteForTarget(tx, *previous.PatientID, orderID); err != nil {
-				return err
-			}
+			return notification.DeleteForTarget(tx, *previous.PatientID, orderID)
 		}
-		return notification.Insert(tx, buildNotifications(previous, current, now)...)
+		return nil
 	})
+	if database.IsForeignKeyViolation(err, "notifications_patient_id_fkey") {
+		return nil, errConcurrentChange
+	}
 	if err != nil {
 		return nil, err
 	}

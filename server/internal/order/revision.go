@@ -12,12 +12,15 @@ import (
 	"aclara.mx/server/internal/problem"
 )
 
-// A deleted dependent is still a valid person for the account that holds their orders.
+// A deleted dependent is still a valid person for the account that holds their orders or purchases.
 const checkOwnerSQL = `
 	SELECT
 		EXISTS (SELECT FROM patients WHERE id = @patient) AS has_account,
 		EXISTS (SELECT FROM dependents WHERE patient_id = @patient AND id = @person)
-			OR EXISTS (SELECT FROM orders WHERE patient_id = @patient AND for_person_id = @person) AS has_dependent`
+			OR EXISTS (SELECT FROM orders WHERE patient_id = @patient AND for_person_id = @person)
+			OR EXISTS (
+				SELECT FROM purchases JOIN purchase_units ON purchase_id = purchases.id
+				WHERE patient_id = @patient AND for_person_id = @person) AS has_dependent`
 
 // buildRevision returns the row that follows previous, without its ID and body hash.
 func (s *Service) buildRevision(ctx context.Context, previous *Order, input api.OrderInput) (*Order, error) {
@@ -42,6 +45,7 @@ func (s *Service) buildRevision(ctx context.Context, previous *Order, input api.
 	if current.PatientID, current.ForPersonID, err = s.resolveOwner(ctx, previous, input); err != nil {
 		return nil, err
 	}
+	current.IsSelfLinked = previous.IsSelfLinked && !hasLostOwner(previous, current)
 	if previous.Revision == 0 {
 		if input.AccessCode == nil {
 			return nil, problem.Invalid("accessCode", "is required when the order is created")
@@ -69,6 +73,9 @@ func (s *Service) resolveOwner(ctx context.Context, previous *Order, input api.O
 	switch {
 	case err != nil:
 		return nil, nil, fmt.Errorf("check the owner of an order: %w", err)
+	case !owner.HasAccount && previous.IsSelfLinked:
+		// The lab is not told about a deleted account, whose patient may have linked the order to a new one.
+		return previous.PatientID, previous.ForPersonID, nil
 	case !owner.HasAccount:
 		return nil, nil, nil
 	case *personID != *input.PatientID && !owner.HasDependent:
