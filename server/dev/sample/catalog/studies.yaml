@@ -251,7 +251,7 @@ entries:
       restrictions: [*alcoholEnglish, *medicationEnglish]
 
   - id: quimica-sanguinea
-    name: Química sanguínea de 6 elementos
+    name: Química sanguínea
     category: blood
     description: Glucosa, urea, creatinina, ácido úrico, colesterol y triglicéridos. Da un panorama de tu metabolismo y tus riñones.
     sampleType: Sangre
@@ -263,7 +263,7 @@ entries:
     synonyms: [QS, glucosa, urea, creatinina, metabolic panel]
     restrictions: [*alcohol, *medication]
     english:
-      name: Blood chemistry, 6 tests
+      name: Blood chemistry
       description: Glucose, urea, creatinine, uric acid, cholesterol and triglycerides. It gives an overview of your metabolism and kidneys.
       sampleType: Blood
       restrictions: [*alcoholEnglish, *medicationEnglish]
