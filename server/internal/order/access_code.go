@@ -2,6 +2,7 @@ package order
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 	"time"
@@ -14,6 +15,8 @@ import (
 	"aclara.mx/server/internal/problem"
 	"aclara.mx/server/internal/ratelimit"
 )
+
+const retractTimeout = time.Second
 
 // Carriers put many phones behind one address, so this limit is far looser than the folio's.
 var addressFailureRule = ratelimit.Rule{Name: "access_code_failures_per_ip", Limit: 100, Window: 15 * time.Minute}
@@ -75,16 +78,19 @@ func (s *Service) findByFolio(ctx context.Context, folioText, codeText string) (
 // runAttempt calls onMatch if code is the order's. The attempt counts as a failure, for the folio and
 // for the caller's address, unless both the code and onMatch succeed.
 func (s *Service) runAttempt(ctx context.Context, order *Order, code string, onMatch func() error) error {
-	db, now := s.DB.WithContext(ctx), s.Now()
+	now := s.Now()
 	if err := s.Limiter.ConsumeForIP(ctx, addressFailureRule); err != nil {
 		return err
 	}
-	if err := recordFailure(db, order.Folio, now); err != nil {
+	if err := s.recordFailure(ctx, order.Folio, now); err != nil {
 		return err
 	}
 	isMatch, err := s.Hasher.Matches(ctx, order.AccessCodeHash, code)
 	if err != nil {
-		return err
+		// No comparison took place, so retries against an overloaded server must not lock the folio.
+		retractContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), retractTimeout)
+		defer cancel()
+		return errors.Join(err, s.retractFailure(retractContext, order.Folio, now))
 	}
 	if !isMatch {
 		return errInvalidFolioOrCode
@@ -92,7 +98,7 @@ func (s *Service) runAttempt(ctx context.Context, order *Order, code string, onM
 	if err := onMatch(); err != nil {
 		return err
 	}
-	if err := retractFailure(db, order.Folio, now); err != nil {
+	if err := s.retractFailure(ctx, order.Folio, now); err != nil {
 		return err
 	}
 	return s.Limiter.RefundForIP(ctx, addressFailureRule)

@@ -194,3 +194,18 @@ func TestReissueAccessCode_RejectsAnUnknownOrder(t *testing.T) {
 	t.Parallel()
 	reissueCode(apitest.New(t), "unknown", "739204").RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
 }
+
+func TestCreateGuestSession_CountsNoFailureWhenTheCodeCannotBeCompared(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	order := server.PublishOrder(nil)
+	// A malformed hash fails the comparison at once, where an overloaded hasher would need a timeout.
+	require.NoError(t, server.DB.Exec(`UPDATE orders SET access_code_hash = replace(access_code_hash, ':', ':!')`).Error)
+	for range 5 {
+		server.Anonymous.Post("/quick-results", api.QuickResultsInput{Folio: order.Folio, AccessCode: apitest.AccessCode}).
+			RequireStatus(http.StatusInternalServerError)
+	}
+	require.NoError(t, server.DB.Exec(`UPDATE orders SET access_code_hash = replace(access_code_hash, ':!', ':')`).Error)
+
+	order.GetAs(order.NewGuest())
+}

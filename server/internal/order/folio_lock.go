@@ -47,8 +47,8 @@ func getLockEnd(failureTimes []time.Time) time.Time {
 
 // recordFailure counts an attempt as failed before its code is compared, so that parallel guesses
 // cannot exceed the limit. It returns a 429 while the folio is locked.
-func recordFailure(db *gorm.DB, folio string, now time.Time) error {
-	return updateFailureTimes(db, folio, now, func(failureTimes []time.Time) ([]time.Time, error) {
+func (s *Service) recordFailure(ctx context.Context, folio string, now time.Time) error {
+	return s.updateFailureTimes(ctx, folio, now, func(failureTimes []time.Time) ([]time.Time, error) {
 		if lockEnd := getLockEnd(failureTimes); lockEnd.After(now) {
 			return nil, problem.TooManyRequests(api.ErrorCodeFolioLocked, lockEnd.Sub(now))
 		}
@@ -60,8 +60,8 @@ func recordFailure(db *gorm.DB, folio string, now time.Time) error {
 
 // retractFailure undoes the recordFailure of an attempt that succeeded. Other failures keep
 // counting, or each visit of the patient would give a guesser new attempts.
-func retractFailure(db *gorm.DB, folio string, attemptedAt time.Time) error {
-	return updateFailureTimes(db, folio, attemptedAt, func(failureTimes []time.Time) ([]time.Time, error) {
+func (s *Service) retractFailure(ctx context.Context, folio string, attemptedAt time.Time) error {
+	return s.updateFailureTimes(ctx, folio, attemptedAt, func(failureTimes []time.Time) ([]time.Time, error) {
 		if index := slices.IndexFunc(failureTimes, attemptedAt.Equal); index >= 0 {
 			failureTimes = slices.Delete(failureTimes, index, index+1)
 		}
@@ -69,8 +69,8 @@ func retractFailure(db *gorm.DB, folio string, attemptedAt time.Time) error {
 	})
 }
 
-func updateFailureTimes(db *gorm.DB, folio string, now time.Time, update func([]time.Time) ([]time.Time, error)) error {
-	return db.Transaction(func(tx *gorm.DB) error {
+func (s *Service) updateFailureTimes(ctx context.Context, folio string, now time.Time, update func([]time.Time) ([]time.Time, error)) error {
+	applyUpdate := func(tx *gorm.DB) error {
 		// The upsert locks the row, whether or not it existed.
 		var attempt folioAttempt
 		err := tx.Raw(`
@@ -84,7 +84,8 @@ func updateFailureTimes(db *gorm.DB, folio string, now time.Time, update func([]
 			return err
 		}
 		return tx.Select("failure_times").Updates(&attempt).Error
-	})
+	}
+	return s.Limiter.RunBounded(ctx, func(db *gorm.DB) error { return db.Transaction(applyUpdate) })
 }
 
 // DeleteExpiredAttempts removes the failure counts that can no longer lock a folio.
