@@ -60,9 +60,13 @@ func (s *Service) Verify(ctx context.Context, owner Owner, references ...Referen
 
 	// Errors are kept by index, so that the same request always names the same field.
 	failures := make([]error, len(references))
-	var group errgroup.Group
+	group, untilFailure := errgroup.WithContext(ctx)
 	group.SetLimit(maxParallelRequests)
 	for index, reference := range references {
+		// During an outage each remaining file would wait for its own timeout.
+		if untilFailure.Err() != nil {
+			break
+		}
 		group.Go(func() error {
 			failures[index] = s.verifyFile(ctx, owner, reference, rowsByKey[reference.Key])
 			return failures[index]
@@ -71,7 +75,7 @@ func (s *Service) Verify(ctx context.Context, owner Owner, references ...Referen
 	if group.Wait() != nil {
 		return cmp.Or(failures...)
 	}
-	return nil
+	return ctx.Err()
 }
 
 func (s *Service) verifyFile(ctx context.Context, owner Owner, reference Reference, row *file) error {

@@ -17,8 +17,8 @@ import (
 	"aclara.mx/server/internal/problem"
 )
 
-// smtpTimeout is below the 10 seconds after which the app offers a retry.
-const smtpTimeout = 8 * time.Second
+// smtpTimeout bounds a whole delivery, and leaves its request time to answer before its own deadline.
+const smtpTimeout = 6 * time.Second
 
 // ErrRecipientRejected means that the relay refuses the address permanently, so a retry is useless.
 var ErrRecipientRejected = errors.New("mail relay rejected the recipient")
@@ -91,7 +91,33 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 	if err != nil {
 		return fmt.Errorf("build email: %w", err)
 	}
-	return translateError(s.client.DialAndSendWithContext(ctx, email))
+
+	// The client heeds ctx only while it dials, and restarts its own timeout at each later step.
+	ctx, cancel := context.WithTimeout(ctx, smtpTimeout)
+	defer cancel()
+	outcome := make(chan error, 1)
+	go s.deliverEmail(ctx, email, outcome)
+	select {
+	case err = <-outcome:
+	case <-ctx.Done():
+		err = ctx.Err()
+	}
+	return translateError(err)
+}
+
+// deliverEmail ignores a failure after the relay has accepted email, since a retry would repeat it.
+func (s *Sender) deliverEmail(ctx context.Context, email *gomail.Msg, outcome chan<- error) {
+	connection, err := s.client.DialToSMTPClientWithContext(ctx)
+	if err != nil {
+		outcome <- err
+		return
+	}
+	defer connection.Close()
+	if err = s.client.SendWithSMTPClient(connection, email); email.IsDelivered() {
+		err = nil
+	}
+	outcome <- err
+	_ = connection.Quit()
 }
 
 func translateError(err error) error {
