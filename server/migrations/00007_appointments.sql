@@ -60,6 +60,21 @@ CREATE TRIGGER appointments_account_limit AFTER INSERT ON appointments
 CREATE TRIGGER appointments_slot_capacity AFTER INSERT OR UPDATE OF branch_id, slot_start ON appointments
     FOR EACH ROW EXECUTE FUNCTION check_slot_capacity();
 
+-- A longer fast can bring a reminder forward, so the next run of the job recomputes the due times.
+-- +goose StatementBegin
+CREATE FUNCTION recheck_reminders() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE appointments SET next_reminder_at = NEW.updated_at
+    WHERE next_reminder_at > NEW.updated_at AND study_ids @> to_jsonb(NEW.id);
+    RETURN NULL;
+END $$;
+-- +goose StatementEnd
+
+CREATE TRIGGER studies_fast_changed AFTER UPDATE ON studies FOR EACH ROW
+    WHEN (OLD.document -> 'fastingHours' IS DISTINCT FROM NEW.document -> 'fastingHours')
+    EXECUTE FUNCTION recheck_reminders();
+
 -- +goose Down
+DROP FUNCTION recheck_reminders CASCADE;
 DROP TABLE appointments;
 DROP FUNCTION check_slot_capacity, check_account_limit;

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"aclara.mx/server/internal/api"
+	"aclara.mx/server/internal/notification"
 	"aclara.mx/server/internal/problem"
 	"aclara.mx/server/internal/purchase"
 )
@@ -33,7 +34,7 @@ func UnlinkAccount(tx *gorm.DB, patientID uuid.UUID, now time.Time) error {
 	if err := selectFuture(tx, patientID, now).Updates(columns).Error; err != nil {
 		return fmt.Errorf("cancel future appointments: %w", err)
 	}
-	return unlinkAppointments(tx, gorm.Expr("patient_id = ?", patientID))
+	return unlinkAppointments(tx, patientID, gorm.Expr("patient_id = ?", patientID))
 }
 
 // UnlinkDependent leaves the dependent's appointments anonymous, or returns
@@ -46,17 +47,21 @@ func UnlinkDependent(tx *gorm.DB, patientID, dependentID uuid.UUID, now time.Tim
 	if count > 0 {
 		return problem.Conflict(api.ErrorCodeDependentHasAppointments, "dependent has %d future appointments", count)
 	}
-	return unlinkAppointments(tx, gorm.Expr("patient_id = ? AND for_person_id = ?", patientID, dependentID))
+	return unlinkAppointments(tx, patientID, gorm.Expr("patient_id = ? AND for_person_id = ?", patientID, dependentID))
 }
 
 func selectFuture(tx *gorm.DB, patientID uuid.UUID, now time.Time) *gorm.DB {
 	return tx.Table("appointments").Where("patient_id = ? AND slot_start > ? AND status = 'booked'", patientID, now)
 }
 
-func unlinkAppointments(tx *gorm.DB, condition clause.Expr) error {
+func unlinkAppointments(tx *gorm.DB, patientID uuid.UUID, condition clause.Expr) error {
 	var unlinkedIDs []uuid.UUID
 	if err := tx.Raw(unlinkAppointmentsSQL, condition).Find(&unlinkedIDs).Error; err != nil {
 		return fmt.Errorf("unlink appointments: %w", err)
+	}
+	// A reminder names the person, and would open an appointment that the account no longer has.
+	if err := notification.DeleteForTarget(tx, patientID, uuid.UUIDs(unlinkedIDs).Strings()...); err != nil {
+		return err
 	}
 	return purchase.ReleaseUnits(tx, unlinkedIDs...)
 }

@@ -40,6 +40,19 @@ func TestDeleteDependent_ReleasesTheUnitOfTheirPastAppointment(t *testing.T) {
 	assert.Equal(t, 1, f.countBookableUnits(paid))
 }
 
+func TestDeleteDependent_RemovesTheirReminders(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	mateo := f.ana.AddDependent("Mateo Ramírez")
+	f.ana.BookAppointment(newInput(mateo.ID, firstSlot))
+	assert.NotEmpty(t, f.runReminderJob(firstSlot.Add(-time.Hour)))
+	f.Clock.Set(secondSlot)
+
+	f.ana.Delete("/dependents/" + mateo.ID.String()).RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, f.ana.GetInbox().Items)
+}
+
 func TestDeleteDependent_NeverSucceedsTogetherWithAParallelBooking(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

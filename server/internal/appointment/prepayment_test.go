@@ -171,3 +171,15 @@ func TestAppointment_StaysPaidAfterRedemption(t *testing.T) {
 
 	assert.True(t, f.reload(booked).IsPaid)
 }
+
+func TestRescheduleAppointment_IgnoresARefundAfterItsUnitWasRedeemed(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	paid := f.buyGlucose(2)
+	booked := f.ana.BookAppointment(f.newPaidInput(paid, firstSlot))
+	redemption := apitest.Object{"branchId": "del-valle", "unitIds": []uuid.UUID{f.GetVoucher(paid.Folio).Units[0].ID}}
+	f.Lab.WithNewIdempotencyKey().Post("/lab/vouchers/"+paid.Folio+"/redemptions", redemption).RequireStatus(http.StatusOK)
+	f.Lab.Post("/lab/vouchers/"+paid.Folio+"/refund", nil).RequireStatus(http.StatusOK)
+
+	f.reschedule(booked, secondSlot).RequireStatus(http.StatusOK)
+}

@@ -90,3 +90,18 @@ func TestSendDueReminders_DropsThoseDelayedPastTheSlot(t *testing.T) {
 
 	assert.Empty(t, f.runReminderJob(laterSlot))
 }
+
+func TestSendDueReminders_FollowsAChangedFast(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.book(laterSlot)
+	f.runReminderJob(laterSlot.Add(-24 * time.Hour))
+	f.PublishStudy("glucosa", func(study *api.StudyInput) { study.FastingHours = new(12) })
+	expected := laterSlot.Add(-12 * time.Hour)
+
+	actual := f.runReminderJob(expected)
+
+	require.Len(t, actual, 2)
+	assert.Equal(t, api.NotificationEventReminderFasting, actual[1].Event)
+	assert.Equal(t, expected, actual[1].DueAt)
+}

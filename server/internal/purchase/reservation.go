@@ -50,7 +50,7 @@ func ReserveUnits(tx *gorm.DB, reservation Reservation) error {
 
 // CheckReservedSlot refuses to move a paid appointment to a slot after its purchase expires.
 func CheckReservedSlot(tx *gorm.DB, appointmentID uuid.UUID, slotStart time.Time) error {
-	purchase, err := findPurchase(tx, "id IN (SELECT purchase_id FROM purchase_units WHERE appointment_id = ?)", appointmentID)
+	purchase, err := findPurchase(tx, "id IN (SELECT purchase_id FROM purchase_units WHERE appointment_id = ? AND status = 'reserved')", appointmentID)
 	if problem.HasCode(err, api.ErrorCodeNotFound) {
 		return nil
 	}
