@@ -36,11 +36,6 @@ func (snapshot *Snapshot) FindBranch(branchID string) (*Branch, bool) {
 	return branch, found
 }
 
-// GetLabProfile returns nil until the lab publishes its profile.
-func (snapshot *Snapshot) GetLabProfile() *api.LabProfile {
-	return snapshot.labProfile
-}
-
 // ListActiveBranches returns the active branches ordered by ID.
 func (snapshot *Snapshot) ListActiveBranches() []*Branch {
 	return slices.DeleteFunc(sortByKey(snapshot.branches), func(branch *Branch) bool { return !branch.Active })

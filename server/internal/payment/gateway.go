@@ -8,7 +8,7 @@ import (
 )
 
 // PaymentGateway is the payment provider.
-type PaymentGateway interface { //nolint:revive // The product specification fixes this name.
+type PaymentGateway interface {
 	// CreateSession opens a hosted card page that accepts one payment until request.ExpiresAt.
 	CreateSession(ctx context.Context, request SessionRequest) (Session, error)
 	// GetStatus returns the provider's current record of the session.

@@ -22,7 +22,6 @@
         Aclara
       </p>
       <h1>{{.Page.Title}}</h1>
-      {{with .Page.Subtitle}}<p>{{.}}</p>{{end}}
     </div>
   </header>
   <main class="column">

@@ -9,7 +9,6 @@ import (
 	"fmt"
 	"html/template"
 	"io/fs"
-	"strings"
 
 	"github.com/gofiber/fiber/v3"
 	"golang.org/x/text/language"
@@ -30,11 +29,7 @@ type Page struct {
 	Locale api.Locale
 	// Title is the heading and the browser tab's name, so it must hold no patient data.
 	Title string
-	// Subtitle is optional.
-	Subtitle string
-	// ImageOrigins are the origins, besides this server, that images may load from.
-	ImageOrigins []string
-	Data         any
+	Data  any
 }
 
 // Template is a page inside the layout.
@@ -61,10 +56,9 @@ func (t *Template) Render(c fiber.Ctx, status int, page Page) error {
 		return fmt.Errorf("render page: %w", err)
 	}
 
-	imageSources := strings.Join(append([]string{"'self'", "data:"}, page.ImageOrigins...), " ")
 	c.Set(fiber.HeaderContentSecurityPolicy, fmt.Sprintf(
-		"default-src 'none'; style-src 'nonce-%s'; img-src %s; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
-		nonce, imageSources))
+		"default-src 'none'; style-src 'nonce-%s'; img-src 'self' data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
+		nonce))
 	// A page's URL can be a credential, so it must reach neither another site nor a search engine.
 	c.Set(fiber.HeaderReferrerPolicy, "no-referrer")
 	c.Set(fiber.HeaderXRobotsTag, "noindex, nofollow")
