@@ -1,0 +1,71 @@
+package systemtest
+
+import (
+	"fmt"
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"aclara.mx/server/internal/api"
+	"aclara.mx/server/internal/apitest"
+	"aclara.mx/server/internal/ratelimit"
+)
+
+const (
+	floodRequestCount = 40
+	floodReadCount    = 20
+)
+
+// runBlockedFlood holds a flood at the lock of table, as a contended row would, and requires reads to
+// succeed meanwhile. It returns how many requests of the flood got each status after the release.
+func runBlockedFlood(t *testing.T, table string, send func(client *apitest.Client) *apitest.Response) map[int]int {
+	observer := startServer(t)
+	f := newFixture(observer)
+	order := f.publishOrder()
+	server := observer.StartReplica()
+	lock := observer.DB.Begin()
+	defer lock.Rollback()
+	require.NoError(t, lock.Exec("LOCK TABLE "+table).Error)
+	countBlockedConnections := func() (count int) {
+		assert.NoError(t, observer.DB.Raw(`
+			SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`).Scan(&count).Error)
+		return count
+	}
+
+	statuses := make(chan map[int]int, 1)
+	go func() {
+		statuses <- apitest.SendParallel(floodRequestCount, func(index int) *apitest.Response {
+			return send(server.Anonymous.WithIP(fmt.Sprintf("203.0.113.%d", index)))
+		})
+	}()
+	require.Eventually(t, func() bool { return countBlockedConnections() >= ratelimit.MaxConnections }, appTimeout, pollInterval)
+	for range floodReadCount {
+		order.GetAs(f.owner.WithServer(server))
+	}
+
+	assert.Equal(t, ratelimit.MaxConnections, countBlockedConnections())
+	require.NoError(t, lock.Rollback().Error)
+	return <-statuses
+}
+
+func TestSignInFlood_LeavesConnectionsForReads(t *testing.T) {
+	t.Parallel()
+
+	actual := runBlockedFlood(t, "rate_limits", func(client *apitest.Client) *apitest.Response {
+		return client.Post("/auth/request-code", api.SignInCodeRequest{Email: "ana@example.com"})
+	})
+
+	assert.Equal(t, map[int]int{http.StatusNoContent: 5, http.StatusTooManyRequests: floodRequestCount - 5}, actual)
+}
+
+func TestFolioFlood_LeavesConnectionsForReads(t *testing.T) {
+	t.Parallel()
+
+	actual := runBlockedFlood(t, "folio_attempts", func(client *apitest.Client) *apitest.Response {
+		return client.Post("/quick-results", api.QuickResultsInput{Folio: "H4T8R2WN6C", AccessCode: "000000"})
+	})
+
+	assert.Equal(t, map[int]int{http.StatusBadRequest: 5, http.StatusTooManyRequests: floodRequestCount - 5}, actual)
+}
