@@ -7,12 +7,10 @@ import (
 	"context"
 	"crypto/rand"
 	"fmt"
-	"net"
 	"net/http"
 	"net/http/httptest"
 	"os"
 	"os/exec"
-	"path/filepath"
 	"strings"
 	"syscall"
 	"testing"
@@ -45,34 +43,31 @@ type deployment struct {
 }
 
 func startDeployment(t *testing.T) deployment {
-	binary := filepath.Join(t.TempDir(), "server")
-	output, err := exec.Command("go", "build", "-o", binary, ".").CombinedOutput()
-	require.NoError(t, err, "%s", output)
-
-	apiPort, metricsPort, labKey := findFreePort(t), findFreePort(t), generateSecret()
+	apiPort, metricsPort, labKey := apitest.FindFreePort(t), apitest.FindFreePort(t), apitest.GenerateSecret()
 	d := deployment{url: "http://127.0.0.1:" + apiPort, metricsURL: "http://127.0.0.1:" + metricsPort}
 	d.anonymous = sample.NewClient(d.url)
 	d.lab = d.anonymous.WithLabKey(labKey)
 
+	var err error
 	d.mailbox, err = fakesmtp.Start()
 	require.NoError(t, err)
 	t.Cleanup(d.mailbox.Close)
-	paymentOptions := fakepayment.Options{APIKey: generateSecret(), WebhookSecret: generateSecret(), WebhookURL: d.url + "/payments/webhook", Now: time.Now}
+	paymentOptions := fakepayment.Options{APIKey: apitest.GenerateSecret(), WebhookSecret: apitest.GenerateSecret(), WebhookURL: d.url + "/payments/webhook", Now: time.Now}
 	d.payments, err = fakepayment.New(paymentOptions)
 	require.NoError(t, err)
 	provider := httptest.NewServer(d.payments)
 	t.Cleanup(provider.Close)
 	bucket := createBucket(t)
 
-	startProcess(t, binary, map[string]any{
+	startProcess(t, apitest.BuildServer(t), map[string]any{
 		"HOST":                   "127.0.0.1",
 		"PORT":                   apiPort,
 		"METRICS_ADDRESS":        "127.0.0.1:" + metricsPort,
 		"PUBLIC_URL":             d.url,
-		"DATABASE_URL":           createEmptyDatabase(t),
+		"DATABASE_URL":           apitest.CreateEmptyDatabase(t),
 		"REDIS_URL":              requireVariable(t, "TEST_REDIS_URL"),
-		"TOKEN_SECRETS":          generateSecret(),
-		"CODE_SECRETS":           generateSecret(),
+		"TOKEN_SECRETS":          apitest.GenerateSecret(),
+		"CODE_SECRETS":           apitest.GenerateSecret(),
 		"LAB_API_KEYS":           labKey,
 		"S3_ENDPOINT":            bucket.Endpoint,
 		"S3_BUCKET":              bucket.Bucket,
@@ -115,15 +110,6 @@ func startProcess(t *testing.T, binary string, variables map[string]any) {
 	})
 }
 
-// createEmptyDatabase leaves the migrations to the binary.
-func createEmptyDatabase(t *testing.T) (url string) {
-	created := apitest.CreateDatabase(t)
-	require.NoError(t, created.Drop(t.Context()))
-	_, err := created.CreateIfMissing(t.Context())
-	require.NoError(t, err)
-	return created.GetURL()
-}
-
 func createBucket(t *testing.T) config.S3 {
 	settings := config.S3{
 		Endpoint:  requireVariable(t, "TEST_S3_ENDPOINT"),
@@ -153,15 +139,4 @@ func requireVariable(t *testing.T, name string) string {
 	value := os.Getenv(name)
 	require.NotEmpty(t, value, "the integration tests need %s", name)
 	return value
-}
-
-func findFreePort(t *testing.T) string {
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	return fmt.Sprint(listener.Addr().(*net.TCPAddr).Port)
-}
-
-func generateSecret() string {
-	return rand.Text() + rand.Text()
 }

@@ -17,6 +17,16 @@ type Client struct {
 	header  http.Header
 }
 
+// StatusError is a response with a status other than 2xx.
+type StatusError struct {
+	Status int
+	Body   []byte
+}
+
+func (e *StatusError) Error() string {
+	return fmt.Sprintf("status %d: %s", e.Status, e.Body)
+}
+
 // NewClient returns a client without credentials.
 func NewClient(baseURL string) *Client {
 	return &Client{baseURL: baseURL, header: http.Header{"Content-Type": {"application/json"}}}
@@ -42,7 +52,7 @@ func (c *Client) SignIn(ctx context.Context, email string) (*Client, api.Patient
 }
 
 // Call sends body as JSON and decodes the response into result. Either may be nil. A status other
-// than 2xx is an error.
+// than 2xx is a StatusError.
 func (c *Client) Call(ctx context.Context, method, path string, body, result any) error {
 	var content []byte
 	if body != nil {
@@ -86,7 +96,7 @@ func sendRequest(ctx context.Context, method, url string, header http.Header, co
 	defer response.Body.Close()
 	body, err := io.ReadAll(response.Body)
 	if err == nil && response.StatusCode >= http.StatusMultipleChoices {
-		err = fmt.Errorf("%s %s: status %d: %s", method, request.URL.Path, response.StatusCode, body)
+		err = fmt.Errorf("%s %s: %w", method, request.URL.Path, &StatusError{Status: response.StatusCode, Body: body})
 	}
 	return body, err
 }
