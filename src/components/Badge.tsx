@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {radii, spacing, tones, useTheme, type Tone} from '../theme';
-import {Icon, type IconName} from './Icon';
+import {InlineIcon, type IconName} from './Icon';
 import {Text} from './Text';
 
 interface BadgeProps {
@@ -16,7 +16,7 @@ export function Badge({label, tone = 'primary', icon}: BadgeProps) {
   const {foreground, background} = tones[tone];
   return (
     <View style={[styles.badge, {backgroundColor: colors[background]}]}>
-      {icon && <Icon name={icon} size={13} color={foreground} />}
+      {icon && <InlineIcon name={icon} size={13} color={foreground} />}
       <Text
         variant="caption"
         weight="semibold"

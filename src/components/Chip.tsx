@@ -1,7 +1,7 @@
 import {ScrollView, View} from 'react-native';
 
 import {createStyles, radii, spacing} from '../theme';
-import {Icon, type IconName} from './Icon';
+import {InlineIcon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -36,7 +36,7 @@ export function Chip({
       {...props}
       style={styles.target}>
       <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <InlineIcon name={icon} size={16} color={color} />}
         <Text
           variant="label"
           color={color}
@@ -44,7 +44,9 @@ export function Chip({
           style={styles.label}>
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+        {trailingIcon && (
+          <InlineIcon name={trailingIcon} size={14} color={color} />
+        )}
       </View>
     </Touchable>
   );

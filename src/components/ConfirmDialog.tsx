@@ -70,15 +70,17 @@ export function ConfirmProvider({children}: PropsWithChildren) {
           visible={isVisible}
           onRequestClose={() => closeDialog(false)}>
           <View style={styles.scrim}>
-            <ScrollView
-              style={styles.dialog}
-              contentContainerStyle={styles.content}>
-              <Text role="heading" variant="heading">
-                {confirmation.title}
-              </Text>
-              {confirmation.message ? (
-                <Text color="textSecondary">{confirmation.message}</Text>
-              ) : null}
+            <View style={styles.dialog}>
+              <ScrollView
+                style={styles.scroll}
+                contentContainerStyle={styles.content}>
+                <Text role="heading" variant="heading">
+                  {confirmation.title}
+                </Text>
+                {confirmation.message ? (
+                  <Text color="textSecondary">{confirmation.message}</Text>
+                ) : null}
+              </ScrollView>
               <View style={styles.actions}>
                 <Button
                   variant={confirmation.destructive ? 'destructive' : 'primary'}
@@ -91,7 +93,7 @@ export function ConfirmProvider({children}: PropsWithChildren) {
                   onPress={() => closeDialog(false)}
                 />
               </View>
-            </ScrollView>
+            </View>
           </View>
         </Modal>
       )}
@@ -108,13 +110,14 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 342,
     maxHeight: '90%',
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: {gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md},
-  actions: {gap: spacing.xs, marginTop: spacing.md},
+  // Long text scrolls, so that both answers stay on screen.
+  scroll: {flexGrow: 0, marginTop: spacing.xl},
+  content: {gap: spacing.sm, paddingHorizontal: spacing.xl},
+  actions: {gap: spacing.xs, padding: spacing.xl, paddingBottom: spacing.md},
 }));

@@ -1,20 +1,51 @@
-import {createStyles, radii, spacing} from '../theme';
-import {Button, type ButtonProps} from './Button';
+import {createStyles, radii, sizes, spacing, useIsLargeText} from '../theme';
+import {Button} from './Button';
+import {Icon, type IconName} from './Icon';
+import {Touchable} from './Touchable';
 
-/** A tab's main action. The list below it needs `hasFloatingButton`. */
-export function FloatingButton(props: Omit<ButtonProps, 'style'>) {
-  const styles = useStyles();
-  return <Button {...props} style={styles.button} />;
+const COMPACT_DIAMETER = sizes.control + spacing.sm;
+
+interface FloatingButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
 }
 
-const useStyles = createStyles(({shadows}) => ({
+/** A tab's main action. The list below it needs `hasFloatingButton`. */
+export function FloatingButton({icon, label, onPress}: FloatingButtonProps) {
+  const styles = useStyles();
+  // With large text, the label would cover the list's whole width.
+  return useIsLargeText() ? (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, styles.compact]}>
+      <Icon name={icon} size={36} color="onPrimary" />
+    </Touchable>
+  ) : (
+    <Button
+      icon={icon}
+      label={label}
+      onPress={onPress}
+      style={[styles.button, styles.extended]}
+    />
+  );
+}
+
+const useStyles = createStyles(({colors, shadows}) => ({
   button: {
     position: 'absolute',
     right: spacing.lg,
     bottom: spacing.lg,
-    maxWidth: '90%',
-    paddingHorizontal: 20,
     borderRadius: radii.full,
     boxShadow: shadows.floating,
+  },
+  extended: {maxWidth: '90%', paddingHorizontal: 20},
+  compact: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: COMPACT_DIAMETER,
+    height: COMPACT_DIAMETER,
+    backgroundColor: colors.primary,
   },
 }));

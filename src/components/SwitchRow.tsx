@@ -29,8 +29,8 @@ export function SwitchRow({
           value={value}
           onValueChange={onChange}
           thumbColor={colors.white}
-          trackColor={{false: colors.textSecondary, true: colors.accent}}
-          ios_backgroundColor={colors.textSecondary}
+          trackColor={{false: colors.inactiveTrack, true: colors.accent}}
+          ios_backgroundColor={colors.inactiveTrack}
         />
       }
     />

@@ -12,6 +12,8 @@ export const lightColors = {
   background: '#F5F7FA',
   surface: '#FFFFFF',
   border: '#E2E8F0',
+  /** The track of a switch that is off: 3:1 on `surface`. */
+  inactiveTrack: '#87969C',
   text: '#12262B',
   textSecondary: '#566970',
   success: '#14733F',
@@ -43,6 +45,7 @@ export const darkColors: Colors = {
   background: '#121212',
   surface: '#1D2229',
   border: '#2F3740',
+  inactiveTrack: '#67737C',
   text: '#F2F6F7',
   textSecondary: '#A3B1B7',
   success: '#6FD79A',

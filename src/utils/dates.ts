@@ -15,7 +15,7 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 
 const PATTERNS = {
   /** 7:30 */
-  time: {es: 'H:mm', en: 'h:mm a'},
+  time: {es: 'H:mm', en: 'h:mm\u00a0a'},
   /** 11 */
   day: {es: 'd', en: 'd'},
   /** lun */

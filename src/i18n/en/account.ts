@@ -34,6 +34,7 @@ export const account = {
     sexes: {F: 'Female', M: 'Male', X: 'Other'},
     optionMissing: 'Choose an option.',
     phone: 'Phone',
+    phonePlaceholder: '10 digits',
     phoneInvalid:
       'Enter all 10 digits. For a number outside Mexico, start with +.',
     rfc: 'RFC tax ID (optional)',

@@ -41,9 +41,9 @@ export const appointments = {
     wouldStart: '{{subject}} would start {{moment}}',
     shouldHaveStarted: '{{subject}} should have started {{moment}}',
     startsDetail: 'We’ll remind you. Plain water is fine.',
-    startedDetail: 'If there was any food after that, call the branch.',
+    startedDetail: 'Plain water only. If the fast was broken, call the branch.',
     missedDetail:
-      'If there was any food after that, pick another time so the study isn’t repeated.',
+      'If it didn’t start on time, choose another time to avoid repeating the study.',
   },
   booking: {
     progress: 'Step {{step}} of {{total}}',
@@ -63,6 +63,7 @@ export const appointments = {
   },
   branch: {
     changeStudies: 'Change studies',
+    lastVisited: 'your last visit',
     notProvided: '{{name}} doesn’t offer all these studies. Choose another.',
     emptyTitle_one: 'No branch offers it right now',
     emptyTitle_other: 'No branch offers them together',
@@ -103,9 +104,11 @@ export const appointments = {
   confirm: {
     person: 'Who is it for?',
     paid: 'Already paid: we’ll use your purchase.',
-    unpaid: 'Pay at the branch: {{total}} MXN',
+    unpaid: 'Pay at the branch: {{total}}\u00a0MXN',
     partlyPaid:
       'Bring the vouchers for what you already bought. Pay for the rest at the branch.',
+    unknownPreparation:
+      'One of your studies may require fasting. You’ll see its instructions once you confirm.',
     submit: 'Confirm appointment',
     signIn: 'Sign in to confirm',
     uncertain:

@@ -20,7 +20,7 @@ export const errors = {
     invalid_sign_in_code: 'That code is not right. Check the latest email.',
     sign_in_code_expired: 'That code no longer works. Ask for a new one.',
     profile_required: 'Complete your profile to continue.',
-    dependent_limit_reached: 'You can have up to 5 dependents.',
+    dependent_limit_reached: 'You can have up to 5 family members.',
     dependent_has_appointments:
       'This person has upcoming appointments. Cancel them first.',
     invalid_folio_or_code:

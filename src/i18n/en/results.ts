@@ -4,8 +4,6 @@ export const results = {
   addWithFolio: 'Add a study with its folio',
   viewWithFolio: 'Consult results with folio',
   moreStudies: '{{name}}\u00a0+{{count}}',
-  moreStudiesLabel_one: '{{name}} and {{count}} more study',
-  moreStudiesLabel_other: '{{name}} and {{count}} more studies',
   refreshFailed: 'We couldn’t refresh',
   nextPageFailed: 'We couldn’t load earlier studies',
   empty: {

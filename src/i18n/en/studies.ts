@@ -13,6 +13,8 @@ export const studies = {
   },
   studyCount_one: '{{count}} study',
   studyCount_other: '{{count}} studies',
+  nameAndMore_one: '{{name}} and {{count}} more study',
+  nameAndMore_other: '{{name}} and {{count}} more studies',
   resultsSameDay: 'Same-day results',
   resultsInDays_one: 'Results in {{count}} day',
   resultsInDays_other: 'Results in {{count}} days',

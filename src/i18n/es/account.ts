@@ -34,6 +34,7 @@ export const account = {
     sexes: {F: 'Femenino', M: 'Masculino', X: 'Otro'},
     optionMissing: 'Elige una opción.',
     phone: 'Teléfono',
+    phonePlaceholder: '10 dígitos',
     phoneInvalid:
       'Escribe los 10 dígitos. Si el número es de otro país, empieza con +.',
     rfc: 'RFC (opcional)',

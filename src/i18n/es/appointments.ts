@@ -43,9 +43,10 @@ export const appointments = {
     wouldStart: '{{subject}} empezaría {{moment}}',
     shouldHaveStarted: '{{subject}} debió empezar {{moment}}',
     startsDetail: 'Te avisaremos. Puedes tomar agua simple.',
-    startedDetail: 'Si hubo comida después de esa hora, llama a la sucursal.',
+    startedDetail:
+      'Solo agua simple. Si se rompió el ayuno, llama a la sucursal.',
     missedDetail:
-      'Si hubo comida después de esa hora, elige otro horario para no repetir el estudio.',
+      'Si no empezó a tiempo, elige otro horario para no tener que repetir el estudio.',
   },
   booking: {
     progress: 'Paso {{step}} de {{total}}',
@@ -65,6 +66,7 @@ export const appointments = {
   },
   branch: {
     changeStudies: 'Cambiar estudios',
+    lastVisited: 'tu última visita',
     notProvided: '{{name}} no realiza todos estos estudios. Elige otra.',
     emptyTitle_one: 'Ninguna sucursal lo realiza por ahora',
     emptyTitle_other: 'Ninguna sucursal los realiza juntos',
@@ -105,9 +107,11 @@ export const appointments = {
   confirm: {
     person: '¿Para quién?',
     paid: 'Ya está pagada: usaremos tu compra.',
-    unpaid: 'Pagas en la sucursal: {{total}} MXN',
+    unpaid: 'Pagas en la sucursal: {{total}}\u00a0MXN',
     partlyPaid:
       'Lleva los comprobantes de lo que ya compraste. Lo demás se paga en la sucursal.',
+    unknownPreparation:
+      'Uno de tus estudios puede requerir ayuno. Verás sus indicaciones al confirmar la cita.',
     submit: 'Confirmar cita',
     signIn: 'Inicia sesión para confirmar',
     uncertain:

@@ -20,7 +20,7 @@ export const errors = {
       'El código no es correcto. Revisa el correo más reciente.',
     sign_in_code_expired: 'Ese código ya no sirve. Pide uno nuevo.',
     profile_required: 'Completa tu perfil para continuar.',
-    dependent_limit_reached: 'Puedes tener hasta 5 dependientes.',
+    dependent_limit_reached: 'Puedes tener hasta 5 familiares.',
     dependent_has_appointments:
       'Esta persona tiene citas próximas. Cancélalas primero.',
     invalid_folio_or_code:

@@ -5,7 +5,7 @@ export const images = {
     xray: 'Radiografía',
     mammogram: 'Mastografía',
     ecg: 'Electrocardiograma',
-    colposcopy: 'Colposcopía',
+    colposcopy: 'Colposcopia',
   },
   previous: 'Imagen anterior',
   next: 'Imagen siguiente',

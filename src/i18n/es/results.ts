@@ -4,8 +4,6 @@ export const results = {
   addWithFolio: 'Agregar un estudio con folio',
   viewWithFolio: 'Consultar resultados con folio',
   moreStudies: '{{name}}\u00a0+{{count}}',
-  moreStudiesLabel_one: '{{name}} y {{count}} estudio más',
-  moreStudiesLabel_other: '{{name}} y {{count}} estudios más',
   refreshFailed: 'No pudimos actualizar',
   nextPageFailed: 'No pudimos cargar los estudios anteriores',
   empty: {

@@ -13,6 +13,8 @@ export const studies = {
   },
   studyCount_one: '{{count}} estudio',
   studyCount_other: '{{count}} estudios',
+  nameAndMore_one: '{{name}} y {{count}} estudio más',
+  nameAndMore_other: '{{name}} y {{count}} estudios más',
   resultsSameDay: 'Resultados el mismo día',
   resultsInDays_one: 'Resultados en {{count}} día',
   resultsInDays_other: 'Resultados en {{count}} días',

@@ -17,7 +17,7 @@ export function ContactFields() {
         name="phone"
         rules={{required: t('account.fields.phoneInvalid')}}
         label={t('account.fields.phone')}
-        placeholder="55 1234 5678"
+        placeholder={t('account.fields.phonePlaceholder')}
         maxLength={fieldLimits.ProfileInput.phone.maxLength}
         inputMode="tel"
         autoComplete="tel"

@@ -54,9 +54,7 @@ export const DayCard = memo(function DayCardContent({
                   isEmphasized={isNext}
                   hidesDate={index > 0}
                   badge={hasBadge && <StatusBadge appointment={appointment} />}>
-                  <Text variant="secondary" numberOfLines={3}>
-                    {describeVisit(appointment)}
-                  </Text>
+                  <Text variant="secondary">{describeVisit(appointment)}</Text>
                   <Text variant="secondary">
                     {t('appointments.branchName', {name: branch.name})}
                   </Text>

@@ -10,6 +10,8 @@ import {getFirstName, joinDetails} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {localizeStudy} from '../studies/studyCatalog';
 
+const MAX_LISTED_STUDY_COUNT = 2;
+
 /** Reports whether the phone's clock differs from the branch's at `instant`. */
 export function isInAnotherZone(instant: DateInput, branch: Branch): boolean {
   return (
@@ -55,13 +57,18 @@ export function useAppointmentText() {
       },
 
       /** Returns "Perfil de lípidos · Ana". */
-      describeVisit: (appointment: Appointment) =>
-        joinDetails(
-          localizeStudies(appointment)
-            .map(study => study.name)
-            .join(', '),
+      describeVisit(appointment: Appointment) {
+        const names = localizeStudies(appointment).map(study => study.name);
+        return joinDetails(
+          names.length > MAX_LISTED_STUDY_COUNT
+            ? t('studies.nameAndMore', {
+                name: names[0],
+                count: names.length - 1,
+              })
+            : names.join(', '),
           getFirstName(appointment.personName),
-        ),
+        );
+      },
 
       /** Returns "Tu ayuno" or "El ayuno de Mateo". */
       getFastingSubject: (personId?: string, personName?: string) =>

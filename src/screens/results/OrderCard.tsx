@@ -40,7 +40,7 @@ export const OrderCard = memo(function OrderCardContent({
     order.branchName,
   );
   const spokenTitle =
-    count > 0 ? t('results.moreStudiesLabel', {name, count}) : name;
+    count > 0 ? t('studies.nameAndMore', {name, count}) : name;
 
   return (
     <Card

@@ -1,21 +1,16 @@
 import {useTranslation} from 'react-i18next';
 
-import {Column, Icon, Row, Text, type IconName} from '../../components';
+import {Column, Icon, Notice, Row, Text, type IconName} from '../../components';
 import {mergePreparation, type StudyPreparation} from './preparation';
 import {RESTRICTION_ICONS} from './studyIcons';
 
 interface PreparationListProps {
   /** Already localized. */
   studies: readonly StudyPreparation[];
-  /** Precedes the fast's standard detail, for example with its start time. */
-  fastingDetail?: string;
 }
 
 /** The steps that prepare for all `studies`, to place inside a `Card`. */
-export function PreparationList({
-  studies,
-  fastingDetail,
-}: PreparationListProps) {
+export function PreparationList({studies}: PreparationListProps) {
   const {t} = useTranslation();
   const {fastingHours, restrictions, notes} = mergePreparation(studies);
   const needsFast = fastingHours > 0;
@@ -35,9 +30,7 @@ export function PreparationList({
         <Step
           icon="restaurant-outline"
           title={t('studies.preparation.fast', {count: fastingHours})}
-          detail={[fastingDetail, t('studies.preparation.water')]
-            .filter(Boolean)
-            .join(' ')}
+          detail={t('studies.preparation.water')}
         />
       )}
       {restrictions.map(({kind, title, detail}, index) => (
@@ -52,7 +45,7 @@ export function PreparationList({
         <Step key={note} icon={RESTRICTION_ICONS.other} detail={note} />
       ))}
       {needsFast && (
-        <Text variant="caption">{t('studies.preparation.fastingCaution')}</Text>
+        <Notice message={t('studies.preparation.fastingCaution')} />
       )}
     </Column>
   );

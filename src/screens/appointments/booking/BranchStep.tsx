@@ -1,8 +1,7 @@
-import {useMemo, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {useListBookingBranchesQuery} from '../../../api/appointments';
 import type {Branch} from '../../../api/types.generated';
 import {
   Card,
@@ -19,11 +18,12 @@ import {
   Skeleton,
   SkeletonCards,
 } from '../../../components';
+import {joinDetails} from '../../../utils/text';
 import {formatDistance} from '../../branches/distance';
 import {LocationNotice} from '../../branches/LocationNotice';
-import {useBranches} from '../../branches/useBranches';
 import {useBranchSearch} from '../../branches/useBranchSearch';
 import {ChoiceRow} from './ChoiceRow';
+import {useProvidingBranches} from './useProvidingBranches';
 
 /** A shorter list fits the screen, so it needs no search. */
 const MIN_SEARCHABLE_COUNT = 6;
@@ -48,7 +48,7 @@ export function BranchStep({
   onSelect,
 }: BranchStepProps) {
   const {t} = useTranslation();
-  const {location, ...query} = useProvidingBranches(studyIds);
+  const {location, lastVisitedId, ...query} = useProvidingBranches(studyIds);
   const [searchText, setSearchText] = useState('');
   const matches = useBranchSearch(query.data, searchText);
 
@@ -107,7 +107,11 @@ export function BranchStep({
                       <Icon name="checkmark-circle" size={24} color="primary" />
                     ) : undefined
                   }
-                  title={item.name}
+                  title={joinDetails(
+                    item.name,
+                    item.id === lastVisitedId &&
+                      t('appointments.branch.lastVisited'),
+                  )}
                   subtitle={`${item.address}, ${item.city}`}
                   value={
                     item.distanceKm === undefined
@@ -142,24 +146,6 @@ export function BranchStep({
       </QueryContent>
     </Screen>
   );
-}
-
-/** Returns the branches that provide every study, nearest first, as one query. */
-function useProvidingBranches(studyIds: string[]) {
-  const {branches, location, ...catalog} = useBranches();
-  const providers = useListBookingBranchesQuery({studyIds});
-  const providerIds = providers.currentData;
-  const data = useMemo(
-    () => providerIds && branches?.filter(({id}) => providerIds.includes(id)),
-    [branches, providerIds],
-  );
-  return {
-    data,
-    location,
-    error: providers.error ?? catalog.error,
-    isFetching: providers.isFetching || catalog.isFetching,
-    refetch: () => Promise.all([providers.refetch(), catalog.refetch()]),
-  };
 }
 
 const styles = StyleSheet.create({option: {paddingVertical: 2}});

@@ -166,6 +166,13 @@ export function ConfirmStep({
           }
         />
       )}
+      {/* A paid study stays bookable after it leaves the catalog, which holds its preparation. */}
+      {studies.length < draft.studyIds.length && (
+        <Notice
+          tone="warning"
+          message={t('appointments.confirm.unknownPreparation')}
+        />
+      )}
       {studies.length > 0 && <PreparationCard studies={studies} />}
       {isChangeable(slotStart, now) && (
         <Text variant="caption" align="center">
