@@ -9,8 +9,10 @@ export async function pressControl(role: string, name: string | RegExp) {
   await advanceTime();
 }
 
-export function pressButton(name: string | RegExp) {
-  return pressControl('button', name);
+/** Also renders the responses to the requests of a screen that the press opens. */
+export async function pressButton(name: string | RegExp) {
+  await pressControl('button', name);
+  await advanceTime();
 }
 
 export async function fillField(label: string, text: string) {

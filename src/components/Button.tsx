@@ -41,9 +41,12 @@ export interface ButtonProps {
   variant?: keyof typeof PALETTES;
   size?: 'regular' | 'small';
   icon?: IconName;
+  /** Removes the side padding, so that a text button lines up with the text around it. */
+  isFlush?: boolean;
   loading?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -53,9 +56,11 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  isFlush,
   loading = false,
   disabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps) {
   const {colors} = useTheme();
@@ -77,6 +82,7 @@ export function Button({
       style={[
         styles.button,
         !isSmall && styles.regular,
+        isFlush && styles.flush,
         background && {backgroundColor: colors[background]},
         style,
       ]}>
@@ -93,6 +99,7 @@ export function Button({
         weight="bold"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}
       </Text>
@@ -148,6 +155,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   regular: {minHeight: sizes.control},
+  flush: {paddingHorizontal: 0},
   label: {flexShrink: 1},
   group: {gap: spacing.sm},
   row: {flexDirection: 'row', gap: spacing.md},

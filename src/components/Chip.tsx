@@ -1,9 +1,18 @@
-import {ScrollView, View} from 'react-native';
+import {useRef, type ComponentRef} from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import {createStyles, radii, spacing} from '../theme';
 import {InlineIcon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
+
+/** The widest that a chip of a row gets, as a fraction of the window, so that the next one shows. */
+const MAX_CHIP_WIDTH_RATIO = 0.7;
 
 export interface Option<Value> {
   value: Value;
@@ -68,20 +77,35 @@ export function ChipRow<Value>({
   onChange,
 }: ChipRowProps<Value>) {
   const styles = useStyles();
+  const {width} = useWindowDimensions();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function revealChip({nativeEvent: {layout}}: LayoutChangeEvent) {
+    if (layout.x + layout.width > width) {
+      const x = layout.x - (width - layout.width) / 2;
+      scrollRef.current?.scrollTo({x, animated: false});
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroll}>
       <View role="radiogroup" aria-label={label} style={styles.row}>
         {options.map(option => (
-          <Chip
+          <View
             key={String(option.value)}
-            label={option.label}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
+            onLayout={event => option.value === value && revealChip(event)}
+            style={{maxWidth: width * MAX_CHIP_WIDTH_RATIO}}>
+            <Chip
+              label={option.label}
+              selected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          </View>
         ))}
       </View>
     </ScrollView>

@@ -1,11 +1,15 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 
 import {useServices} from '../context/ServicesContext';
 import type {LocalFile} from '../services/files';
-import {Button, ButtonRow} from './Button';
+import {Button} from './Button';
+import {Row} from './Row';
 import {showToast} from './Toast';
+
+/** Keeps both buttons on one line at 320 points, which leaves the document its height. */
+const MAX_FONT_SCALE = 1.4;
 
 /** Saves or shares a downloaded file, and tells the patient how it went. */
 export function useFileActions() {
@@ -39,20 +43,26 @@ export function FileActions({file}: {file: LocalFile | undefined}) {
   const {t} = useTranslation();
   const {saveFile, shareFile} = useFileActions();
   return (
-    <ButtonRow>
+    <Row>
       <Button
         variant="secondary"
         icon="download-outline"
         label={t('common.download')}
         disabled={!file}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.button}
         onPress={() => file && saveFile(file)}
       />
       <Button
         icon="share-outline"
         label={t('common.share')}
         disabled={!file}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.button}
         onPress={() => file && shareFile(file)}
       />
-    </ButtonRow>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({button: {flex: 1}});

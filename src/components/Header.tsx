@@ -33,6 +33,8 @@ export function Header({
 }: HeaderProps) {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
+  // A word such as "Electrocardiograma" shrinks instead of breaking.
+  const isSingleWord = !title.includes(' ');
   return (
     <View style={[!transparent && styles.background, {paddingTop: top}]}>
       <View style={styles.bar}>
@@ -42,7 +44,8 @@ export function Header({
             role="heading"
             variant="heading"
             color="onHeader"
-            numberOfLines={2}
+            numberOfLines={isSingleWord ? 1 : 2}
+            adjustsFontSizeToFit={isSingleWord}
             maxFontSizeMultiplier={1.4}>
             {title}
           </Text>

@@ -4,10 +4,10 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type {ReactNode, Ref} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {sizes, spacing, useTheme} from '../theme';
+import {sizes, spacing} from '../theme';
+import {NextPageStatus, type Paging} from './NextPageStatus';
 import {IsScrollingScreenContext} from './Screen';
 import {useBottomInset} from './useBottomInset';
 import {useRefreshControl} from './useRefreshControl';
@@ -17,7 +17,8 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   header?: ReactNode;
   footer?: ReactNode;
   onRefresh?: () => unknown;
-  isLoadingMore?: boolean;
+  /** An infinite query, whose next page loads at the end of the list. */
+  paging?: Paging;
   hasFloatingButton?: boolean;
 }
 
@@ -26,12 +27,10 @@ export function List<Item>({
   header,
   footer,
   onRefresh,
-  isLoadingMore,
+  paging,
   hasFloatingButton,
   ...props
 }: ListProps<Item>) {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom =
     useBottomInset() + (hasFloatingButton ? sizes.control + spacing.xl : 0);
@@ -44,6 +43,7 @@ export function List<Item>({
         // FlashList would otherwise scroll past rows that are added at the top.
         maintainVisibleContentPosition={{disabled: true}}
         refreshControl={refreshControl}
+        onEndReached={() => paging?.hasNextPage && paging.fetchNextPage()}
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={
@@ -51,12 +51,7 @@ export function List<Item>({
         }
         ListFooterComponent={
           <View style={[styles.footer, {paddingBottom}]}>
-            {isLoadingMore && (
-              <ActivityIndicator
-                accessibilityLabel={t('common.loading')}
-                color={colors.primary}
-              />
-            )}
+            {paging && <NextPageStatus paging={paging} />}
             {footer}
           </View>
         }

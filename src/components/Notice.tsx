@@ -31,7 +31,7 @@ export function Notice({
   children,
 }: NoticeProps) {
   const {colors} = useTheme();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
   const {foreground, background, icon: defaultIcon} = VARIANTS[tone];
   // The title takes precedence because a message may hold a running countdown.
   useAnnouncement(tone === 'error' ? title ?? message : undefined);
@@ -39,12 +39,8 @@ export function Notice({
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      style={[
-        styles.notice,
-        !isStacked && styles.row,
-        {backgroundColor: colors[background]},
-      ]}>
-      <Icon name={icon ?? defaultIcon} color={foreground} />
+      style={[styles.notice, {backgroundColor: colors[background]}]}>
+      {!isLargeText && <Icon name={icon ?? defaultIcon} color={foreground} />}
       <View style={styles.texts}>
         {title ? (
           <Text variant="bodyStrong" color={foreground}>
@@ -71,13 +67,12 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: {
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
+    flexDirection: 'row',
+    gap: spacing.md,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
   },
-  row: {flexDirection: 'row'},
   texts: {flexGrow: 1, flexShrink: 1, justifyContent: 'center'},
   action: {
     alignSelf: 'flex-start',

@@ -58,5 +58,5 @@ const useStyles = createStyles(({colors}) => ({
     borderColor: colors.border,
     borderRadius: radii.control,
   },
-  selected: {backgroundColor: colors.surface},
+  selected: {backgroundColor: colors.selectedSegment},
 }));

@@ -19,7 +19,7 @@ export interface TextProps extends NativeProps {
 /** Large variants scale less, as the systems' own do, so that a word fits a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
-  title: 1.35,
+  title: 1.25,
   figure: 1.5,
   heading: 1.8,
 };

@@ -17,8 +17,8 @@ const ICONS = {
 
 type ToastTone = keyof typeof ICONS;
 
-/** Clears the tab bar and a pinned footer. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar, and a pinned footer with a total above its button. */
+const BOTTOM_OFFSET = 120;
 
 export function showToast(message: string, tone: ToastTone = 'success') {
   Toast.show({

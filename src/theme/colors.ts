@@ -12,6 +12,7 @@ export const lightColors = {
   background: '#F5F7FA',
   surface: '#FFFFFF',
   border: '#E2E8F0',
+  selectedSegment: '#FFFFFF',
   /** The track of a switch that is off: 3:1 on `surface`. */
   inactiveTrack: '#87969C',
   text: '#12262B',
@@ -45,6 +46,7 @@ export const darkColors: Colors = {
   background: '#121212',
   surface: '#1D2229',
   border: '#2F3740',
+  selectedSegment: '#525E69',
   inactiveTrack: '#67737C',
   text: '#F2F6F7',
   textSecondary: '#A3B1B7',

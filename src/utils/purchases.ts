@@ -24,11 +24,3 @@ export function countUnits({items}: Purchase) {
   }
   return counts;
 }
-
-/** Returns the name of a bought or carted study in `language`. */
-export function getItemName(
-  item: {name: string; englishName?: string},
-  language: string,
-): string {
-  return (language === 'en' && item.englishName) || item.name;
-}

@@ -6,7 +6,10 @@ const MINUTE_MS = 60_000;
 export function useNow(): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setTimeout(() => setNow(Date.now()), MINUTE_MS - (now % MINUTE_MS));
+    const timer = setTimeout(
+      () => setNow(Date.now()),
+      MINUTE_MS - (now % MINUTE_MS),
+    );
     return () => clearTimeout(timer);
   }, [now]);
   return now;

@@ -12,7 +12,7 @@ export const account = {
     label: 'Sign out',
     title: 'Sign out?',
     message:
-      'We will remove your information from this phone. Your results, appointments and purchases stay in your account.',
+      'We’ll remove your information from this phone. Your results, appointments and purchases stay in your account.',
   },
   signedOut: {
     title: 'Sign in to continue',
@@ -27,7 +27,7 @@ export const account = {
     birthDateErrors: {
       missing: 'Enter the date of birth.',
       invalid: 'Enter a real date: month, day and 4-digit year.',
-      future: 'The date cannot be in the future.',
+      future: 'The date can’t be in the future.',
       tooEarly: 'Check the year of birth.',
     },
     sex: 'Sex',
@@ -38,7 +38,7 @@ export const account = {
     phoneInvalid:
       'Enter all 10 digits. For a number outside Mexico, start with +.',
     rfc: 'RFC tax ID (optional)',
-    rfcHint: 'Only if you will ask for invoices.',
+    rfcHint: 'Only if you need invoices.',
     rfcInvalid:
       'Check your RFC: it has 12 or 13 characters and includes a real date.',
     relation: 'Relationship',
@@ -52,16 +52,16 @@ export const account = {
     consent:
       'I have read the privacy notice and consent to the use of my health data.',
     consentMissing: 'We need your consent to create your profile.',
-    consentReminder: 'All that is left is the privacy notice checkbox.',
+    consentReminder: 'Just check the privacy notice box to finish.',
     leaveTitle: 'Leave without finishing?',
     leaveMessage:
-      'We will sign you out and what you typed will be lost. You can complete your profile when you come back.',
+      'We’ll sign you out and what you typed will be lost. You can complete your profile when you come back.',
     keepEditing: 'Stay here',
   },
   profile: {
     title: 'My profile',
     emailDetail: 'You sign in with this email',
-    saved: 'Your profile is saved.',
+    saved: 'Profile saved',
   },
   personPicker: {
     title: 'Who is it for?',
@@ -86,7 +86,7 @@ export const account = {
     authorization:
       'By saving, you confirm that you are their parent or guardian, or have their permission to see their health data.',
     missing: 'This family member is no longer in your account',
-    saved: '{{name}} is saved.',
+    saved: '{{name}} was saved',
     age_one: '{{count}} year old',
     age_other: '{{count}} years old',
     infantAge: 'Under 1 year old',
@@ -102,7 +102,7 @@ export const account = {
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:
       'Their results stay in your account. Unused studies that you bought for them move to your name.',
-    deleted: '{{name}} was deleted.',
+    deleted: '{{name}} was deleted',
     hasAppointmentsTitle: '{{name}} has upcoming appointments',
     hasAppointmentsMessage: 'Cancel their appointments first, then try again.',
     openAppointments: 'View appointments',
@@ -117,7 +117,7 @@ export const account = {
     title: 'Privacy and security',
     deviceSection: 'On this phone',
     biometricLock: 'Lock with fingerprint or face',
-    biometricLockDetail: 'We will ask for it when you open Aclara.',
+    biometricLockDetail: 'We’ll ask for it when you open Aclara.',
     biometricLockUnavailable:
       'First set up your fingerprint or face in the phone’s settings.',
     appSwitcher: 'Protected screen',
@@ -171,16 +171,16 @@ export const account = {
   },
   deletion: {
     title: 'Delete account',
-    warningTitle: 'This cannot be undone',
+    warningTitle: 'This can’t be undone',
     warningMessage:
       'If you come back with the same email, your account will start empty.',
     lossesTitle: 'What you will lose',
     unusedUnits_one: '{{count}} paid, unused study',
     unusedUnits_other: '{{count}} paid, unused studies',
-    unusedUnitsDetail: 'Use them or talk to the laboratory before you go on.',
+    unusedUnitsDetail: 'Use them or talk to the lab first.',
     appointments_one: '{{count}} upcoming appointment',
     appointments_other: '{{count}} upcoming appointments',
-    appointmentsDetail: 'We will cancel everything you have booked.',
+    appointmentsDetail: 'We’ll cancel everything you have booked.',
     orders_one: 'Access to {{count}} order',
     orders_other: 'Access to {{count}} orders',
     ordersDetail:
@@ -188,12 +188,12 @@ export const account = {
     dependents_one: 'The details of {{count}} family member',
     dependents_other: 'The details of {{count}} family members',
     profile: 'Your profile and sessions',
-    retainedTitle: 'What the laboratory keeps',
+    retainedTitle: 'What the lab keeps',
     retained:
       'By law, it keeps your orders, purchases and invoices, no longer linked to an account.',
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    confirmMessage: 'We will permanently delete the account of {{email}}.',
+    confirmMessage: 'We’ll permanently delete the account for {{email}}.',
     confirm: 'Yes, delete',
   },
 };

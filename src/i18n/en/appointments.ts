@@ -10,7 +10,7 @@ export const appointments = {
   status: {
     paid: 'Paid',
     booked: 'Booked',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
     attended: 'Attended',
     no_show: 'Missed',
   },
@@ -27,7 +27,7 @@ export const appointments = {
       },
       past: {
         title: 'No past appointments yet',
-        message: 'Finished and cancelled appointments will show here.',
+        message: 'Finished and canceled appointments will show here.',
       },
     },
     signedOutTitle: 'Your appointments, in one place',
@@ -83,7 +83,7 @@ export const appointments = {
     morning: 'Morning',
     afternoon: 'Afternoon',
     idealForFasting: 'Best when fasting',
-    localTime: 'Times are in {{city}} time.',
+    localTime: 'Shown in {{city}} time.',
     purchaseExpires: 'Your purchase is valid until {{date}}.',
     closedTitle: 'The branch has no times on this day',
     fullTitle: 'This day is full',
@@ -91,14 +91,13 @@ export const appointments = {
     noFreeDay: 'Nothing is free in the next 30 days. Try another branch.',
   },
   deadline: {
-    until: 'You can cancel or change it until {{moment}}',
+    until: 'Cancel or change until {{moment}}',
     warning:
       'It’s less than 2 hours away: you won’t be able to cancel or change it.',
     passed: 'It’s less than 2 hours away. Call the branch for any change.',
     title: 'Less than 2 hours to go',
     message:
       'You can cancel or change an appointment up to 2 hours before it. If you can’t make it, call {{branch}}:\n{{phone}}',
-    call: 'Call the branch',
     dismiss: 'Got it',
   },
   confirm: {
@@ -118,6 +117,7 @@ export const appointments = {
   },
   detail: {
     title: 'Your appointment',
+    dependentTitle: '{{name}}’s appointment',
     unbooked: 'Still to book',
     voucher: 'Show this code at the branch',
     unpaidTitle: 'Pay at the branch',
@@ -132,7 +132,7 @@ export const appointments = {
     paidMessage: 'Your purchase stays valid for another appointment.',
     confirm: 'Yes, cancel',
     dismiss: 'Keep appointment',
-    done: 'Your appointment is cancelled',
+    done: 'Your appointment is canceled',
   },
   reschedule: {
     title: 'Reschedule',

@@ -1,6 +1,6 @@
 export const auth = {
   welcome: {
-    headline: 'Your lab tests,\nclear and at hand',
+    headline: 'Your lab tests,\nmade clear',
     resultsTitle: 'Results ready',
     resultsMessage: 'View and share them',
     bookingTitle: 'Book and skip the line',
@@ -17,10 +17,10 @@ export const auth = {
   signIn: {
     title: 'Sign in',
     heading: 'No password needed',
-    message: 'We will email you a code.',
+    message: 'We’ll email you a code.',
     emailLabel: 'Email',
     emailPlaceholder: 'name@email.com',
-    emailHint: 'First time? We will create your account with this email.',
+    emailHint: 'First time? We’ll create your account with this email.',
     emailRequired: 'Enter your email.',
     emailInvalid: 'Check your email. It should look like name@email.com.',
     benefitsTitle: 'With your account you can',
@@ -36,7 +36,7 @@ export const auth = {
     heading: 'Check your email',
     message: 'We sent a code to',
     label: '6-digit code',
-    hint: 'It expires in 10 minutes. If you cannot find it, check your spam folder.',
+    hint: 'It expires in 10 minutes. If you can’t find it, check your spam folder.',
     incomplete: 'Enter all 6 digits.',
     submit: 'Continue',
     resend: 'Resend code',
@@ -45,9 +45,9 @@ export const auth = {
     changeEmail: 'Use another email',
   },
   storageFailure: {
-    title: 'We could not open your data',
+    title: 'We couldn’t open your data',
     message:
-      'Your phone did not let us read it, and we deleted nothing. If it keeps happening, restart your phone or start over: that signs you out and empties your cart, but your results, purchases and appointments stay in your account.',
+      'Your phone didn’t let us read it, and we deleted nothing. If it keeps happening, restart your phone or start over: that signs you out and empties your cart, but your results, purchases and appointments stay in your account.',
     discard: 'Start over',
   },
   lock: {
@@ -56,6 +56,6 @@ export const auth = {
     unlock: 'Unlock',
     signOut: 'Sign out and use an email code',
     unlockPrompt: 'Unlock Aclara',
-    confirmPrompt: 'Confirm that it is you',
+    confirmPrompt: 'Confirm that it’s you',
   },
 };

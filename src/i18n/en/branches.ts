@@ -58,7 +58,7 @@ export const branches = {
     message: 'The lab will publish them soon.',
   },
   noMatches: {
-    title: 'We found no branches there',
+    title: 'No branches found there',
     message: 'Try another city or area.',
     showAll: 'See all branches',
   },

@@ -3,7 +3,6 @@ export const checkout = {
   validity: 'Valid for 90 days at any branch',
   remaining_one: '{{count}} of {{total}} left',
   remaining_other: '{{count}} of {{total}} left',
-  browseStudies: 'Browse studies',
   cart: {
     title: 'Cart',
     button_one: 'Cart, {{count}} study',
@@ -15,6 +14,7 @@ export const checkout = {
     decrease: 'One fewer of {{name}}',
     remove: 'Remove {{name}}',
     quantity: 'Quantity: {{quantity}}',
+    addForRelative: 'Also for someone else',
     addAnother: 'Add another study',
     pay: 'Pay',
     emptyTitle: 'Your cart is empty',
@@ -34,23 +34,23 @@ export const checkout = {
     pay: 'Pay {{total}}',
     terms: 'Tax included. Valid for 90 days at any branch.',
     acceptAndPay: 'Accept and pay {{total}}',
-    resume: 'Continue the payment',
+    resume: 'Continue to payment',
     retry: 'Try again',
     security:
-      'You will enter your card on a secure page. Aclara never sees or stores its details.',
+      'You’ll enter your card on a secure page. Aclara never sees or stores its details.',
     offline: 'Connect to the internet to pay.',
-    notStarted: "We couldn't start the payment",
+    notStarted: 'We couldn’t start the payment',
     signedOutTitle: 'Sign in to pay',
     signedOutMessage: 'Your purchase will be saved to your account.',
   },
   status: {
-    unfinishedTitle: "You didn't finish paying",
+    unfinishedTitle: 'You didn’t finish paying',
     unfinishedMessage: 'You can continue until {{time}}.',
-    processingTitle: "We're confirming your payment",
+    processingTitle: 'We’re confirming your payment',
     processingMessage:
-      "Your bank hasn't answered yet. Don't pay again: we'll tell you as soon as it confirms.",
-    offline: "We'll check your payment as soon as you're back online.",
-    keepBrowsing: 'Keep browsing',
+      'Your bank hasn’t answered yet. Don’t pay again: we’ll tell you as soon as it confirms.',
+    offline: 'We’ll check your payment as soon as you’re back online.',
+    keepBrowsing: 'Continue browsing',
     reopenPage: 'Back to the payment page',
     paidTitle: 'Your payment was confirmed',
     viewVoucher: 'View voucher',
@@ -65,7 +65,7 @@ export const checkout = {
       message: 'Nothing was charged. Try another card or call your bank.',
     },
     insufficient_funds: {
-      title: "The card doesn't have enough funds",
+      title: 'The card doesn’t have enough funds',
       message: 'Nothing was charged. Try another card.',
     },
     expired_card: {
@@ -73,14 +73,14 @@ export const checkout = {
       message: 'Nothing was charged. Try another card.',
     },
     timed_out: {
-      title: 'The time to pay ran out',
+      title: 'Your payment timed out',
       message:
-        "We got no confirmation within 15 minutes. If your bank confirms the charge later, we'll let you know.",
+        'We got no confirmation within 15 minutes. If your bank confirms the charge later, we’ll let you know.',
     },
   },
   billing: {
     toggle: 'I need an invoice',
-    toggleHint: "You'll find it in Invoices, as PDF and XML",
+    toggleHint: 'Request it before you pay',
     hint: 'Enter your details as they appear on your Constancia de Situación Fiscal.',
     rfc: 'RFC',
     rfcError: 'Check your RFC: it has 12 or 13 letters and digits.',
@@ -128,15 +128,14 @@ export const checkout = {
     validUntil: 'Valid until',
     expiredOn: 'Expired on',
     date: 'Date',
-    offline: "You're offline. Booking needs the internet.",
+    offline: 'You’re offline. You need internet to book.',
     itemUsed: 'Used',
     invoiceRequested:
-      "You asked for an invoice. You'll find it in More › Invoices.",
-    book: 'Book appointment',
+      'You asked for an invoice. You’ll find it in More › Invoices.',
     messages: {
       paid: 'Show this code at the branch',
-      pending: "We haven't received confirmation of this payment yet.",
-      used: "You've used every study in this purchase.",
+      pending: 'We haven’t received confirmation of this payment yet.',
+      used: 'You’ve used every study in this purchase.',
       expired: 'The 90 days to use this purchase have passed.',
       refunded: 'The lab refunded this purchase.',
       refund_due:
@@ -146,10 +145,10 @@ export const checkout = {
   purchases: {
     title: 'Purchases',
     validUntil: 'Valid until {{date}}',
-    offline: 'Your valid vouchers work without the internet.',
+    offline: 'Your valid vouchers work offline.',
     moreStudies: '{{name}} and {{otherStudyCount}} more',
     emptyTitle: 'No purchases yet',
-    emptyMessage: 'Pay for your studies in the app and skip the line to pay.',
+    emptyMessage: 'Pay in the app and skip the cashier’s line.',
     signedOutTitle: 'Your purchases, at hand',
     signedOutMessage: 'Sign in to see your vouchers.',
     states: {

@@ -5,7 +5,7 @@ export const invoices = {
   xml: {
     title: 'XML file',
     message:
-      'This is the document that is valid for taxes. Save it or send it to your accountant.',
+      'This is the official tax document. Save it or send it to your accountant.',
   },
   empty: {
     title: 'No invoices yet',

@@ -11,7 +11,6 @@ export const notifications = {
     title: 'You’re all caught up',
     message:
       'News about your results, appointments and payments will show up here.',
-    action: 'Explore studies',
   },
   signedOut: {
     title: 'Be the first to know',
@@ -32,7 +31,7 @@ export const notifications = {
       body: 'Open your order to see what’s next.',
     },
     study_cancelled: {
-      title: 'A study was cancelled',
+      title: 'A study was canceled',
       body: 'Open your order for the details.',
     },
     result_ready: {
@@ -73,7 +72,7 @@ export const notifications = {
     heading: 'Tell me about',
     footnote:
       'An alert that you turn off still reaches your inbox. Alerts and emails never include a study’s name or its values.',
-    resultReady: {title: 'Ready results', subtitle: 'In the app and by email'},
+    resultReady: {title: 'Results ready', subtitle: 'In the app and by email'},
     status: {
       title: 'Progress of my studies',
       subtitle: 'Sample taken and in process',

@@ -5,7 +5,6 @@ export const results = {
   viewWithFolio: 'Consult results with folio',
   moreStudies: '{{name}}\u00a0+{{count}}',
   refreshFailed: 'We couldn’t refresh',
-  nextPageFailed: 'We couldn’t load earlier studies',
   empty: {
     title: 'No studies yet',
     personTitle: 'No studies for {{name}} yet',
@@ -13,10 +12,9 @@ export const results = {
       'After you visit a branch, you can follow your studies and see your results here.',
     personMessage:
       'After they visit a branch, you can follow their studies and see their results here.',
-    action: 'Explore studies',
   },
   signedOut: {
-    title: 'Your results, all in one place',
+    title: 'Your results, in one place',
     message: 'Sign in to follow your studies and your family’s.',
   },
   badge: {
@@ -28,7 +26,7 @@ export const results = {
     corrected: 'Corrected',
     partly_ready: '{{readyCount}} of {{studyCount}} ready',
     sample_rejected: 'New sample',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
     withdrawn: 'Withdrawn',
   },
   status: {
@@ -39,7 +37,7 @@ export const results = {
     delivered: 'Delivered',
     corrected: 'Corrected',
     sample_rejected: 'Sample rejected',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
     withdrawn: 'Result withdrawn',
   },
   step: {
@@ -55,12 +53,11 @@ export const results = {
     estimate: 'Expected {{day}}',
     open: 'Open results',
     pending: 'In process',
-    callBranch: 'Call the branch',
     shareWithDoctor: 'Share with your doctor',
     shareWithDoctorHint: 'A link that you can turn off at any time',
     missingTitle: 'We couldn’t find this order',
     missingMessage:
-      'It is no longer in your account. If you have the receipt, you can consult it with its folio.',
+      'It’s no longer in your account. If you have the receipt, you can view it with its folio.',
   },
   interruption: {
     sample_rejected: {
@@ -68,7 +65,7 @@ export const results = {
       message: 'Call us to arrange it.',
     },
     cancelled: {
-      title: 'This study was cancelled',
+      title: 'This study was canceled',
       message: 'It will have no result. If you didn’t expect this, call us.',
     },
     withdrawn: {
@@ -107,10 +104,11 @@ export const results = {
     expiredTitle: 'Your access has ended',
     expiredMessage:
       'To protect your results, it lasts 30 minutes. Enter your folio and code again.',
-    expiredAction: 'Consult again',
+    expiredAction: 'Enter folio again',
   },
   folio: {
     label: 'Folio',
+    placeholder: '10 characters',
     codeLabel: 'Access code',
     codeShortLabel: 'Code',
     invalid: 'The folio has 10 letters and numbers.',
@@ -128,10 +126,10 @@ export const results = {
   link: {
     title: 'Add a study',
     receiptMessage:
-      'With the folio and code at the bottom, the study stays in your account.',
+      'The folio and code are at the bottom. We’ll save the study to your account.',
     person: 'Whose study is it?',
-    addDependent: 'It’s another family member’s',
-    viewOnly: 'Consult without adding it',
+    addDependent: 'It belongs to someone else',
+    viewOnly: 'View without adding it',
     submit: 'Add to my account',
     added: 'We added the study to your account',
   },

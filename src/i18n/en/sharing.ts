@@ -23,7 +23,7 @@ export const sharing = {
     opened_one: 'Opened once, on {{date}}',
     opened_other: 'Opened {{count}} times, last on {{date}}',
     shownOnce:
-      'For your security, you can only send it before you leave this screen.',
+      'For your security, you can’t resend it after you leave this screen.',
     revoke: 'Turn off',
     revokeLabel: 'Turn off the link created {{date}}',
     revokeTitle: 'Turn off this link?',

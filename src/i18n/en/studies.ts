@@ -50,7 +50,6 @@ export const studies = {
     savings: 'You save {{amount}}',
     appointmentNotice: 'Book your appointment before going to the branch.',
     addToCart: 'Add to cart',
-    book: 'Book appointment',
     notFoundTitle: 'This study is no longer available',
     notFoundMessage: 'Look for a similar one in the catalog.',
   },

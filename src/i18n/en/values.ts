@@ -26,7 +26,7 @@ export const values = {
   reference: 'Reference: {{range}}',
   historyHint: 'Opens the history',
   disclaimer:
-    'A single value is not a diagnosis. Only your doctor can interpret it.',
+    'A single value isn’t a diagnosis. Only your doctor can interpret it.',
   history: {
     title: 'History',
     titleInUnit: 'History in {{unit}}',

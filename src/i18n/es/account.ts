@@ -61,7 +61,7 @@ export const account = {
   profile: {
     title: 'Mi perfil',
     emailDetail: 'Con este correo inicias sesión',
-    saved: 'Guardamos tu perfil.',
+    saved: 'Guardamos tu perfil',
   },
   personPicker: {
     title: '¿Para quién es?',
@@ -87,7 +87,7 @@ export const account = {
     authorization:
       'Al guardar, confirmas que eres su madre, padre o tutor, o que tienes su permiso para ver sus datos de salud.',
     missing: 'Este familiar ya no está en tu cuenta',
-    saved: 'Guardamos a {{name}}.',
+    saved: 'Guardamos a {{name}}',
     age_one: '{{count}} año',
     age_other: '{{count}} años',
     infantAge: 'Menos de 1 año',
@@ -103,7 +103,7 @@ export const account = {
     deleteTitle: '¿Eliminar a {{name}}?',
     deleteMessage:
       'Sus resultados seguirán en tu cuenta. Los estudios que le compraste y no ha usado pasarán a tu nombre.',
-    deleted: 'Eliminamos a {{name}}.',
+    deleted: 'Eliminamos a {{name}}',
     hasAppointmentsTitle: '{{name}} tiene citas próximas',
     hasAppointmentsMessage:
       'Cancela sus citas primero y después vuelve a intentarlo.',

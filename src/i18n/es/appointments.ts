@@ -94,14 +94,13 @@ export const appointments = {
     noFreeDay: 'No hay lugar en los próximos 30 días. Prueba en otra sucursal.',
   },
   deadline: {
-    until: 'Puedes cancelarla o cambiarla hasta {{moment}}',
+    until: 'Cancela o cambia hasta {{moment}}',
     warning:
       'Faltan menos de 2 horas: ya no podrás cancelar ni cambiar esta cita.',
     passed: 'Faltan menos de 2 horas. Para un cambio, llama a la sucursal.',
     title: 'Faltan menos de 2 horas',
     message:
       'Solo puedes cancelar o cambiar tu cita hasta 2 horas antes. Si no puedes llegar, llama a {{branch}}:\n{{phone}}',
-    call: 'Llamar a la sucursal',
     dismiss: 'Entendido',
   },
   confirm: {
@@ -121,6 +120,7 @@ export const appointments = {
   },
   detail: {
     title: 'Tu cita',
+    dependentTitle: 'Cita de {{name}}',
     unbooked: 'Falta agendar',
     voucher: 'Muestra este código en la sucursal',
     unpaidTitle: 'Pagas en la sucursal',

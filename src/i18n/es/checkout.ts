@@ -3,7 +3,6 @@ export const checkout = {
   validity: 'Válido 90 días en cualquier sucursal',
   remaining_one: 'Queda {{count}} de {{total}}',
   remaining_other: 'Quedan {{count}} de {{total}}',
-  browseStudies: 'Ver estudios',
   cart: {
     title: 'Carrito',
     button_one: 'Carrito, {{count}} estudio',
@@ -15,6 +14,7 @@ export const checkout = {
     decrease: 'Uno menos de {{name}}',
     remove: 'Quitar {{name}}',
     quantity: 'Cantidad: {{quantity}}',
+    addForRelative: 'También para otra persona',
     addAnother: 'Agregar otro estudio',
     pay: 'Pagar',
     emptyTitle: 'Tu carrito está vacío',
@@ -38,7 +38,7 @@ export const checkout = {
     resume: 'Continuar con el pago',
     retry: 'Intentar de nuevo',
     security:
-      'Escribirás tu tarjeta en una página segura. Aclara no ve ni guarda sus datos.',
+      'Escribirás tu tarjeta en una página segura. Aclara no ve ni guarda esos datos.',
     offline: 'Conéctate a internet para pagar.',
     notStarted: 'No pudimos iniciar el pago',
     signedOutTitle: 'Inicia sesión para pagar',
@@ -81,7 +81,7 @@ export const checkout = {
   },
   billing: {
     toggle: 'Necesito factura',
-    toggleHint: 'La recibirás en Facturas, en PDF y XML',
+    toggleHint: 'Pídela antes de pagar',
     hint: 'Escribe tus datos como aparecen en tu Constancia de Situación Fiscal.',
     rfc: 'RFC',
     rfcError: 'Revisa tu RFC: son 12 o 13 letras y números.',
@@ -132,7 +132,6 @@ export const checkout = {
     offline: 'Sin conexión. Para agendar necesitas internet.',
     itemUsed: 'Utilizado',
     invoiceRequested: 'Pediste factura. La verás en Más › Facturas.',
-    book: 'Agendar cita',
     messages: {
       paid: 'Muestra este código en la sucursal',
       pending: 'Aún no recibimos la confirmación de este pago.',

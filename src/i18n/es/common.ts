@@ -36,6 +36,9 @@ export const common = {
     emptyTitle: 'Necesitas internet para ver esto',
     emptyMessage: 'Lo cargaremos en cuanto vuelvas a conectarte.',
   },
+  browseStudies: 'Explorar estudios',
+  callBranch: 'Llamar a la sucursal',
+  nextPageFailed: 'No pudimos cargar el resto',
   loadFailed: 'No pudimos cargar esto',
   discardChanges: {
     title: '¿Salir sin guardar?',

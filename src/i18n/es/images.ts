@@ -5,7 +5,7 @@ export const images = {
     xray: 'Radiografía',
     mammogram: 'Mastografía',
     ecg: 'Electrocardiograma',
-    colposcopy: 'Colposcopia',
+    colposcopy: 'Colposcopía',
   },
   previous: 'Imagen anterior',
   next: 'Imagen siguiente',

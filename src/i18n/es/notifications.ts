@@ -11,7 +11,6 @@ export const notifications = {
     title: 'Estás al día',
     message:
       'Aquí te avisaremos de tus resultados, tus citas y tus pagos en cuanto haya novedades.',
-    action: 'Explorar estudios',
   },
   signedOut: {
     title: 'Entérate al momento',

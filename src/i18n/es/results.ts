@@ -5,7 +5,6 @@ export const results = {
   viewWithFolio: 'Consultar resultados con folio',
   moreStudies: '{{name}}\u00a0+{{count}}',
   refreshFailed: 'No pudimos actualizar',
-  nextPageFailed: 'No pudimos cargar los estudios anteriores',
   empty: {
     title: 'Aún no tienes estudios',
     personTitle: 'Aún no hay estudios de {{name}}',
@@ -13,7 +12,6 @@ export const results = {
       'Cuando visites una sucursal, aquí verás su avance y tus resultados.',
     personMessage:
       'Cuando visite una sucursal, aquí verás su avance y sus resultados.',
-    action: 'Explorar estudios',
   },
   signedOut: {
     title: 'Tus resultados, en un solo lugar',
@@ -55,7 +53,6 @@ export const results = {
     estimate: 'Estimado: {{day}}',
     open: 'Abrir resultados',
     pending: 'En proceso',
-    callBranch: 'Llamar a la sucursal',
     shareWithDoctor: 'Compartir con tu médico',
     shareWithDoctorHint: 'Un enlace que puedes desactivar cuando quieras',
     missingTitle: 'No encontramos esta orden',
@@ -113,6 +110,7 @@ export const results = {
   },
   folio: {
     label: 'Folio',
+    placeholder: '10 caracteres',
     codeLabel: 'Código de acceso',
     codeShortLabel: 'Código',
     invalid: 'El folio tiene 10 letras y números.',
@@ -131,7 +129,7 @@ export const results = {
   link: {
     title: 'Agregar un estudio',
     receiptMessage:
-      'Con el folio y el código del pie, el estudio se queda en tu cuenta.',
+      'El folio y el código están al pie. El estudio se guardará en tu cuenta.',
     person: '¿De quién es el estudio?',
     addDependent: 'Es de otro familiar',
     viewOnly: 'Consultar sin agregarlo',

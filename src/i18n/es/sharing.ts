@@ -25,7 +25,7 @@ export const sharing = {
     opened_one: 'Abierto 1 vez, el {{date}}',
     opened_other: 'Abierto {{count}} veces, la última el {{date}}',
     shownOnce:
-      'Por seguridad, solo puedes enviarlo antes de salir de esta pantalla.',
+      'Por seguridad, al salir de esta pantalla ya no podrás reenviarlo.',
     revoke: 'Desactivar',
     revokeLabel: 'Desactivar el enlace creado el {{date}}',
     revokeTitle: '¿Desactivar este enlace?',

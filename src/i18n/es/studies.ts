@@ -51,7 +51,6 @@ export const studies = {
     savings: 'Ahorras {{amount}}',
     appointmentNotice: 'Agenda tu cita antes de ir a la sucursal.',
     addToCart: 'Agregar al carrito',
-    book: 'Agendar cita',
     notFoundTitle: 'Este estudio ya no está disponible',
     notFoundMessage: 'Busca uno parecido en el catálogo.',
   },

@@ -10,7 +10,7 @@ import {FastingNotice} from './FastingNotice';
 import {PreparationCard} from './PreparationCard';
 import {isUpcoming} from './rules/timing';
 import {SlotHeading} from './SlotHeading';
-import {StatusBadge} from './StatusBadge';
+import {AppointmentStatusBadge} from './AppointmentStatusBadge';
 import {UnbookedRelatives} from './UnbookedRelatives';
 import {useAppointmentText} from './useAppointmentText';
 
@@ -28,7 +28,7 @@ export function AppointmentContent({appointment}: {appointment: Appointment}) {
           slotStart={slotStart}
           branch={branch}
           isEmphasized={isActive}
-          badge={<StatusBadge appointment={appointment} />}>
+          badge={<AppointmentStatusBadge appointment={appointment} />}>
           <Text weight="medium">
             {studies.map(study => study.name).join(', ')}
           </Text>
@@ -51,7 +51,7 @@ export function AppointmentContent({appointment}: {appointment: Appointment}) {
           <Button
             variant="secondary"
             icon="call-outline"
-            label={t('appointments.deadline.call')}
+            label={t('common.callBranch')}
             onPress={() => openLink(browser => browser.dialPhone(branch.phone))}
           />
         </Column>

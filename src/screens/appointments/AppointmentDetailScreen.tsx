@@ -13,7 +13,8 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsSignedIn} from '../../store/sessionSlice';
+import {selectIsSignedIn, selectPatient} from '../../store/sessionSlice';
+import {getFirstName} from '../../utils/text';
 import {AppointmentActions} from './AppointmentActions';
 import {AppointmentContent} from './AppointmentContent';
 import {useAppointment} from './useAppointments';
@@ -24,7 +25,14 @@ export function AppointmentDetailScreen({
   const {t} = useTranslation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const query = useAppointment(route.params.appointmentId);
-  const header = <Header title={t('appointments.detail.title')} />;
+  const patientId = useAppSelector(selectPatient)?.id;
+  const title =
+    query.data && query.data.forPersonId !== patientId
+      ? t('appointments.detail.dependentTitle', {
+          name: getFirstName(query.data.personName),
+        })
+      : t('appointments.detail.title');
+  const header = <Header title={title} />;
 
   if (!isSignedIn) {
     return (

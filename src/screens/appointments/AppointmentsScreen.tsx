@@ -15,9 +15,11 @@ import {
   OfflineBanner,
   QueryContent,
   Screen,
+  ScreenContent,
   SignedOutState,
   Skeleton,
   SkeletonCards,
+  type Paging,
   type QueryState,
 } from '../../components';
 import {useAppSelector, useIsOnline} from '../../store/hooks';
@@ -100,8 +102,7 @@ function PastList() {
       period="past"
       query={{...query, data}}
       updatedAt={query.fulfilledTimeStamp}
-      isLoadingMore={query.isFetchingNextPage}
-      onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+      paging={query}
     />
   );
 }
@@ -110,15 +111,14 @@ interface AppointmentListProps {
   period: AppointmentPeriod;
   query: QueryState<Appointment[]>;
   updatedAt?: number | null;
-  isLoadingMore?: boolean;
-  onEndReached?: () => void;
+  paging?: Paging;
 }
 
 function AppointmentList({
   period,
   query,
   updatedAt,
-  ...pagingProps
+  paging,
 }: AppointmentListProps) {
   const {t} = useTranslation();
   const bookAction = useBookAction();
@@ -132,34 +132,38 @@ function AppointmentList({
           <SkeletonCards count={3} hasBadge />
         </Skeleton>
       }>
-      {() => (
-        <>
-          <List
-            {...pagingProps}
-            data={days}
-            hasFloatingButton={days.length > 0}
-            keyExtractor={([first]) => first.id}
-            onRefresh={query.refetch}
-            header={!isOnline && <OfflineBanner lastUpdatedAt={updatedAt} />}
-            renderItem={({item, index}) => (
-              <DayCard
-                appointments={item}
-                isNext={period === 'upcoming' && index === 0}
-              />
-            )}
-            ListEmptyComponent={
-              <EmptyState
-                icon="calendar-outline"
-                badgeIcon="time"
-                title={t(`appointments.list.empty.${period}.title`)}
-                message={t(`appointments.list.empty.${period}.message`)}
-                action={bookAction}
-              />
-            }
-          />
-          {days.length > 0 && <FloatingButton icon="add" {...bookAction} />}
-        </>
-      )}
+      {() =>
+        days.length === 0 ? (
+          <ScreenContent>
+            <OfflineBanner lastUpdatedAt={updatedAt} />
+            <EmptyState
+              icon="calendar-outline"
+              badgeIcon="time"
+              title={t(`appointments.list.empty.${period}.title`)}
+              message={t(`appointments.list.empty.${period}.message`)}
+              action={bookAction}
+            />
+          </ScreenContent>
+        ) : (
+          <>
+            <List
+              data={days}
+              paging={paging}
+              hasFloatingButton
+              keyExtractor={([first]) => first.id}
+              onRefresh={query.refetch}
+              header={!isOnline && <OfflineBanner lastUpdatedAt={updatedAt} />}
+              renderItem={({item, index}) => (
+                <DayCard
+                  appointments={item}
+                  isNext={period === 'upcoming' && index === 0}
+                />
+              )}
+            />
+            <FloatingButton icon="add" {...bookAction} />
+          </>
+        )
+      }
     </QueryContent>
   );
 }

@@ -18,7 +18,7 @@ import {RouteButtons} from '../branches/RouteButtons';
 import {VoucherCode} from '../checkout/VoucherCode';
 import {FastingNotice} from './FastingNotice';
 import {SlotHeading} from './SlotHeading';
-import {StatusBadge} from './StatusBadge';
+import {AppointmentStatusBadge} from './AppointmentStatusBadge';
 import {useAppointmentText} from './useAppointmentText';
 
 interface DayCardProps {
@@ -53,7 +53,11 @@ export const DayCard = memo(function DayCardContent({
                   branch={branch}
                   isEmphasized={isNext}
                   hidesDate={index > 0}
-                  badge={hasBadge && <StatusBadge appointment={appointment} />}>
+                  badge={
+                    hasBadge && (
+                      <AppointmentStatusBadge appointment={appointment} />
+                    )
+                  }>
                   <Text variant="secondary">{describeVisit(appointment)}</Text>
                   <Text variant="secondary">
                     {t('appointments.branchName', {name: branch.name})}
@@ -69,7 +73,7 @@ export const DayCard = memo(function DayCardContent({
               </Row>
             </Touchable>
             {isNext && <FastingNotice appointment={appointment} />}
-            {isNext && <Shortcuts appointment={appointment} />}
+            {isNext && <VisitShortcuts appointment={appointment} />}
           </Fragment>
         );
       })}
@@ -77,7 +81,7 @@ export const DayCard = memo(function DayCardContent({
   );
 });
 
-function Shortcuts({appointment}: {appointment: Appointment}) {
+function VisitShortcuts({appointment}: {appointment: Appointment}) {
   const {t} = useTranslation();
   const [openSheet, setOpenSheet] = useState<'route' | 'code'>();
   const {branch, purchaseFolio} = appointment;

@@ -1,6 +1,6 @@
 import {IconTile, ListGroup, ListRow, SectionTitle} from '../../components';
 import {useLanguage} from '../../i18n';
-import {getItemName} from '../../utils/purchases';
+import {getStudyName} from '../../utils/studyName';
 import {formatFolio, getFirstName, joinDetails} from '../../utils/text';
 import type {PrepaidVisit} from './rules/prepayment';
 
@@ -30,7 +30,7 @@ export function PrepaidVisitList({
             <ListRow
               key={`${purchase.id}/${forPersonId}`}
               leading={<IconTile icon="qr-code-outline" tone="success" />}
-              title={items.map(item => getItemName(item, language)).join(', ')}
+              title={items.map(item => getStudyName(item, language)).join(', ')}
               subtitle={joinDetails(
                 getFirstName(items[0].personName),
                 formatFolio(purchase.folio),

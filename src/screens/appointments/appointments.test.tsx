@@ -3,7 +3,7 @@ import {millisecondsInDay} from 'date-fns/constants';
 
 import {MATEO} from '../../../dev/api/account';
 import {buildAppointment} from '../../../dev/api/appointmentData';
-import {pressButton, pressRadio} from '../../../dev/testing/appointments';
+import {pressButton, pressControl} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {Appointment} from '../../api/types.generated';
 import {selectUpcomingAppointments} from '../../store/appointmentsSlice';
@@ -75,7 +75,7 @@ describe('the Appointments tab', () => {
     await openList(buildAppointment({status: 'cancelled'}));
     expect(screen.getByText('No tienes citas próximas')).toBeOnTheScreen();
 
-    await pressRadio('Anteriores');
+    await pressControl('radio', 'Anteriores');
     await advanceTime();
 
     expect(screen.getByText('Cancelada')).toBeOnTheScreen();
@@ -84,7 +84,7 @@ describe('the Appointments tab', () => {
   it('loads the list on a retry after an error', async () => {
     const {server} = await openList(buildAppointment({status: 'attended'}));
     server.failNext('listAppointments', 'internal_error');
-    await pressRadio('Anteriores');
+    await pressControl('radio', 'Anteriores');
 
     await pressButton('Reintentar');
 
@@ -182,7 +182,7 @@ describe('rescheduling', () => {
     await openDetail(buildAppointment());
 
     await pressButton('Cambiar cita');
-    await pressRadio('8:15');
+    await pressControl('radio', '8:15');
     await pressButton('Guardar cambio');
 
     expect(screen.getByText('Mañana, 8:15')).toBeOnTheScreen();
@@ -194,7 +194,7 @@ describe('rescheduling', () => {
     await pressButton('Cambiar cita');
     await pressButton('Cambiar sucursal');
     await pressButton(/Polanco/);
-    await pressRadio('7:30');
+    await pressControl('radio', '7:30');
     await pressButton('Guardar cambio');
 
     expect(screen.getByText('Sucursal Polanco')).toBeOnTheScreen();
@@ -203,7 +203,7 @@ describe('rescheduling', () => {
   it('keeps the old slot and refreshes the others after a 409', async () => {
     const {server} = await openDetail(buildAppointment());
     await pressButton('Cambiar cita');
-    await pressRadio('8:15');
+    await pressControl('radio', '8:15');
     server.appointments.fullSlots.add('2027-01-12T14:15:00.000Z');
 
     await pressButton('Guardar cambio');

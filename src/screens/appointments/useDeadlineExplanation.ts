@@ -17,7 +17,7 @@ export function useDeadlineExplanation(branch: Branch) {
         branch: branch.name,
         phone: formatPhone(branch.phone),
       }),
-      confirmLabel: t('appointments.deadline.call'),
+      confirmLabel: t('common.callBranch'),
       cancelLabel: t('appointments.deadline.dismiss'),
     });
     if (shouldCall) {

@@ -1,10 +1,10 @@
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {enumValues, fieldLimits} from '../../api/constraints.generated';
+import {fieldLimits} from '../../api/constraints.generated';
 import type {TaxRegime} from '../../api/types.generated';
 import {Card, FormTextField, SelectField, Text} from '../../components';
-import {listCfdiUses, isValidPostalCode} from '../../utils/cfdi';
+import {isValidPostalCode, listCfdiUses, TAX_REGIMES} from '../../utils/cfdi';
 import {isValidRfc} from '../../utils/rfc';
 import type {BillingValues} from './useBillingForm';
 
@@ -28,9 +28,7 @@ export function BillingFields({control}: {control: Control<BillingValues>}) {
 
   return (
     <Card>
-      <Text variant="secondary" color="textSecondary">
-        {t('checkout.billing.hint')}
-      </Text>
+      <Text variant="secondary">{t('checkout.billing.hint')}</Text>
       <FormTextField
         control={control}
         name="rfc"
@@ -70,7 +68,7 @@ export function BillingFields({control}: {control: Control<BillingValues>}) {
       />
       <SelectField
         label={t('checkout.billing.taxRegime')}
-        options={enumValues.TaxRegime.map(value => ({
+        options={TAX_REGIMES.map(value => ({
           value,
           label: `${value} · ${t(`checkout.billing.regimes.${value}`)}`,
         }))}

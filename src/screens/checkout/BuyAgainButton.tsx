@@ -22,7 +22,7 @@ export function BuyAgainButton({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const studies = useAppSelector(selectStudies);
-  const {findPerson, isLoading} = usePeople();
+  const {findPerson, isComplete} = usePeople();
   useCatalogRefresh('studies');
 
   const lines =
@@ -57,7 +57,8 @@ export function BuyAgainButton({
       variant={variant}
       icon="cart-outline"
       label={t('checkout.buyAgain.label')}
-      disabled={!studies || isLoading}
+      // While the dependents are unknown, their studies would go to the account holder.
+      disabled={!studies || !isComplete}
       onPress={buyAgain}
     />
   );

@@ -8,14 +8,15 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectPatient} from '../../store/sessionSlice';
 import {getTotalCentavos, MAX_QUANTITY, type CartItem} from '../../utils/cart';
 import {formatCentavos} from '../../utils/money';
-import {getItemName} from '../../utils/purchases';
+import {getStudyName} from '../../utils/studyName';
 import {PersonPicker} from '../account/PersonPicker';
+import {AddForRelativeButton} from './AddForRelativeButton';
 
 export function CartItemCard({item}: {item: CartItem}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const patientId = useAppSelector(selectPatient)?.id;
-  const name = getItemName(item, useLanguage());
+  const name = getStudyName(item, useLanguage());
   const {quantity} = item;
   const isLastUnit = quantity === 1;
 
@@ -64,6 +65,7 @@ export function CartItemCard({item}: {item: CartItem}) {
           />
         </Row>
       </Row>
+      <AddForRelativeButton item={item} />
     </Card>
   );
 }

@@ -4,12 +4,13 @@ import {MATEO} from '../../../dev/api/account';
 import {SIGN_IN_CODE} from '../../../dev/api/auth';
 import {buildCartItem} from '../../../dev/api/purchases';
 import {
+  addToCart,
   getButton,
   getCartQuantities,
   renderCart,
   setIsConnected,
 } from '../../../dev/testing/checkout';
-import {pressButton} from '../../../dev/testing/interactions';
+import {pressButton, pressControl} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import {baseApi} from '../../api/baseApi';
 import {itemAdded} from '../../store/cartSlice';
@@ -25,6 +26,24 @@ describe('Cart', () => {
     await pressButton('Carrito, 1 estudio');
 
     expect(getTotal()).toHaveTextContent('$95.00');
+  });
+
+  it('adds a study for a second person', async () => {
+    const {store} = await renderApp({
+      isSignedIn: true,
+      screen: 'Cart',
+      arrange: ({server}) => server.account.dependents.push(MATEO),
+    });
+    await addToCart(store, 'glucosa');
+    await advanceTime();
+
+    await pressButton('También para otra persona');
+    await pressControl('radio', MATEO.fullName);
+
+    expect(store.getState().cart.items).toMatchObject([
+      {studyId: 'glucosa', forPersonId: null},
+      {studyId: 'glucosa', forPersonId: MATEO.id},
+    ]);
   });
 
   it('stops at 10 units of a study', async () => {

@@ -45,9 +45,7 @@ export function CartScreen({navigation}: ScreenProps<'Cart'>) {
         <Column>
           <Text variant="bodyStrong">{t('checkout.total')}</Text>
           {!isLargeText && (
-            <Text variant="caption" color="textSecondary">
-              {t('checkout.validity')}
-            </Text>
+            <Text variant="caption">{t('checkout.validity')}</Text>
           )}
         </Column>
         <Text variant="figure" testID="cart-total">

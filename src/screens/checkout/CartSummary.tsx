@@ -30,9 +30,7 @@ export function CartSummary() {
         <Text variant="bodyStrong">{t('checkout.total')}</Text>
         <Text variant="heading">{formatCentavos(totalCentavos)} MXN</Text>
       </Row>
-      <Text variant="caption" color="textSecondary">
-        {t('checkout.payment.terms')}
-      </Text>
+      <Text variant="caption">{t('checkout.payment.terms')}</Text>
     </Card>
   );
 }

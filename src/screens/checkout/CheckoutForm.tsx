@@ -28,6 +28,7 @@ import {
   selectCheckout,
 } from '../../store/checkoutSlice';
 import {useAppDispatch, useAppSelector, useIsOnline} from '../../store/hooks';
+import {useIsLargeText} from '../../theme';
 import {toPurchaseItems} from '../../utils/cart';
 import {formatCentavos, formatMoney} from '../../utils/money';
 import {BillingFields} from './BillingFields';
@@ -36,6 +37,9 @@ import {PaymentNotice} from './PaymentNotice';
 import {PriceChangeNotice} from './PriceChangeNotice';
 import {toBillingDetails, useBillingForm} from './useBillingForm';
 
+/** The most cart lines that leave room for the invoice switch below them. */
+const MAX_LEADING_LINE_COUNT = 4;
+
 export function CheckoutForm({patientId}: {patientId: string}) {
   const {t} = useTranslation();
   const locale = useLanguage();
@@ -43,6 +47,7 @@ export function CheckoutForm({patientId}: {patientId: string}) {
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const items = useAppSelector(selectCartItems);
   const total = formatCentavos(useAppSelector(selectCartTotalCentavos));
   const priceChangeCount = useAppSelector(selectPriceChanges).length;
@@ -57,6 +62,8 @@ export function CheckoutForm({patientId}: {patientId: string}) {
     billingDetails: toBillingDetails(watch()),
     locale,
   };
+  // An invoice can only be requested here, so a tall summary must not hide the switch.
+  const isSummaryLast = isLargeText || items.length > MAX_LEADING_LINE_COUNT;
   const isPending = purchase?.status === 'pending';
   const canResume = isPending && canResumeAttempt(checkout, input);
   // A price change and an invalid invoice field are explained where they appear.
@@ -118,7 +125,7 @@ export function CheckoutForm({patientId}: {patientId: string}) {
       )}
       <PaymentNotice />
       <PriceChangeNotice />
-      <CartSummary />
+      {!isSummaryLast && <CartSummary />}
       <ListGroup>
         <SwitchRow
           icon="receipt-outline"
@@ -129,12 +136,11 @@ export function CheckoutForm({patientId}: {patientId: string}) {
         />
       </ListGroup>
       {wantsInvoice.value && <BillingFields control={control} />}
+      {isSummaryLast && <CartSummary />}
       <Row align="flex-start" gap="sm">
         <Icon name="shield-checkmark-outline" size={20} />
         <Column fill>
-          <Text variant="secondary" color="textSecondary">
-            {t('checkout.payment.security')}
-          </Text>
+          <Text variant="secondary">{t('checkout.payment.security')}</Text>
         </Column>
       </Row>
     </Screen>

@@ -1,19 +1,16 @@
 import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from '../../components';
-import {openTab} from '../../navigation/navigationRef';
+import {EmptyState, useBrowseStudiesAction} from '../../components';
 
 export function EmptyCart() {
   const {t} = useTranslation();
+  const browseStudiesAction = useBrowseStudiesAction();
   return (
     <EmptyState
       icon="cart-outline"
       title={t('checkout.cart.emptyTitle')}
       message={t('checkout.cart.emptyMessage')}
-      action={{
-        label: t('checkout.browseStudies'),
-        onPress: () => openTab('Studies'),
-      }}
+      action={browseStudiesAction}
     />
   );
 }

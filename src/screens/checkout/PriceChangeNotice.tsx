@@ -5,7 +5,7 @@ import {useLanguage} from '../../i18n';
 import {selectCartItems, selectPriceChanges} from '../../store/cartSlice';
 import {useAppSelector} from '../../store/hooks';
 import {formatMoney} from '../../utils/money';
-import {getItemName} from '../../utils/purchases';
+import {getStudyName} from '../../utils/studyName';
 
 /** Lists what the lab changed in the cart's studies, if anything. */
 export function PriceChangeNotice() {
@@ -15,7 +15,7 @@ export function PriceChangeNotice() {
   const hasItems = useAppSelector(selectCartItems).length > 0;
 
   const sentences = changes.map(change => {
-    const name = getItemName(change, language);
+    const name = getStudyName(change, language);
     return change.currentPriceMXN === undefined
       ? t('checkout.priceChange.removed', {name})
       : t('checkout.priceChange.changed', {

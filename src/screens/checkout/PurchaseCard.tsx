@@ -6,7 +6,8 @@ import type {Purchase} from '../../api/types.generated';
 import {Card, Column, Divider, Icon, Row, Text} from '../../components';
 import {useLanguage} from '../../i18n';
 import {formatMoney} from '../../utils/money';
-import {countUnits, getItemName, getPurchaseState} from '../../utils/purchases';
+import {countUnits, getPurchaseState} from '../../utils/purchases';
+import {getStudyName} from '../../utils/studyName';
 import {formatFolio, joinDetails} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {PurchaseBadge} from './PurchaseBadge';
@@ -16,7 +17,7 @@ export const PurchaseCard = memo(({purchase}: {purchase: Purchase}) => {
   const navigation = useNavigation();
   const {formatDate} = useDateFormat();
   const {id, items, createdAt, expiresAt} = purchase;
-  const name = getItemName(items[0], useLanguage());
+  const name = getStudyName(items[0], useLanguage());
   const otherStudyCount = new Set(items.map(item => item.studyId)).size - 1;
   const state = getPurchaseState(purchase, Date.now());
   const {remaining, total} = countUnits(purchase);
@@ -30,7 +31,7 @@ export const PurchaseCard = memo(({purchase}: {purchase: Purchase}) => {
               ? t('checkout.purchases.moreStudies', {name, otherStudyCount})
               : name}
           </Text>
-          <Text variant="secondary" color="textSecondary">
+          <Text variant="secondary">
             {joinDetails(
               formatDate(createdAt, 'date'),
               formatFolio(purchase.folio),
@@ -51,7 +52,7 @@ export const PurchaseCard = memo(({purchase}: {purchase: Purchase}) => {
               <Text variant="label" color="primaryText">
                 {t('checkout.remaining', {count: remaining, total})}
               </Text>
-              <Text variant="caption" color="textSecondary">
+              <Text variant="caption">
                 {t('checkout.purchases.validUntil', {
                   date: formatDate(expiresAt, 'date'),
                 })}

@@ -12,8 +12,8 @@ import {
   Screen,
   Skeleton,
   SkeletonCards,
+  useBrowseStudiesAction,
 } from '../../components';
-import {openTab} from '../../navigation/navigationRef';
 import {useAppSelector, useIsOnline} from '../../store/hooks';
 import {selectIsSignedIn} from '../../store/sessionSlice';
 import {PurchaseCard} from './PurchaseCard';
@@ -34,6 +34,7 @@ export function PurchasesScreen() {
 
 function PurchaseList() {
   const {t} = useTranslation();
+  const browseStudiesAction = useBrowseStudiesAction();
   const isOnline = useIsOnline();
   const query = usePurchasePagesInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
@@ -60,10 +61,7 @@ function PurchaseList() {
             icon="bag-check-outline"
             title={t('checkout.purchases.emptyTitle')}
             message={t('checkout.purchases.emptyMessage')}
-            action={{
-              label: t('checkout.browseStudies'),
-              onPress: () => openTab('Studies'),
-            }}
+            action={browseStudiesAction}
           />
         ) : (
           <List
@@ -76,8 +74,7 @@ function PurchaseList() {
               )
             }
             onRefresh={query.refetch}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-            isLoadingMore={query.isFetchingNextPage}
+            paging={query}
           />
         )
       }

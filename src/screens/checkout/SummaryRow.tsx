@@ -4,7 +4,7 @@ import {Column, Row, Text} from '../../components';
 import {useLanguage} from '../../i18n';
 import {getTotalCentavos, type CartItem} from '../../utils/cart';
 import {formatCentavos} from '../../utils/money';
-import {getItemName} from '../../utils/purchases';
+import {getStudyName} from '../../utils/studyName';
 import {getFirstName, joinDetails} from '../../utils/text';
 
 interface SummaryRowProps {
@@ -18,9 +18,7 @@ export function SummaryRow({label, value, detail}: SummaryRowProps) {
   return (
     <Row accessible align="flex-start" stackOnLargeText>
       <Column fill>
-        <Text variant="secondary" color="textSecondary">
-          {label}
-        </Text>
+        <Text variant="secondary">{label}</Text>
         {detail !== undefined && (
           <Text variant="caption" weight="semibold" color="primaryText">
             {detail}
@@ -42,7 +40,7 @@ interface ItemRowProps {
 /** The receipt line of a study: "2 × Glucosa en sangre · Mateo". */
 export function ItemRow({item, personName, remainingUnitCount}: ItemRowProps) {
   const {t} = useTranslation();
-  const name = getItemName(item, useLanguage());
+  const name = getStudyName(item, useLanguage());
   const {quantity} = item;
 
   function describeRemainder() {

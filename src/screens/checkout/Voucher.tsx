@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Purchase} from '../../api/types.generated';
 import {Header, Icon, Screen, Text, useAnnouncement} from '../../components';
 import {useIsOnline} from '../../store/hooks';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 import {getPurchaseState} from '../../utils/purchases';
 import {useRequestPushPermission} from '../notifications/useRequestPushPermission';
 import {VoucherActions} from './VoucherActions';
@@ -23,6 +23,7 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const requestPushPermission = useRequestPushPermission();
   const state = getPurchaseState(purchase, Date.now());
   const isApproval = isNew && state === 'paid';
@@ -34,6 +35,11 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
     }
   }, [isApproval, requestPushPermission]);
 
+  // Pinned with large text, the actions would cover the folio.
+  const actions = (
+    <VoucherActions purchase={purchase} state={state} isApproval={isApproval} />
+  );
+
   return (
     <Screen
       background="header"
@@ -44,13 +50,7 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
           <Header title={t('checkout.voucher.title')} />
         )
       }
-      footer={
-        <VoucherActions
-          purchase={purchase}
-          state={state}
-          isApproval={isApproval}
-        />
-      }
+      footer={!isLargeText && actions}
       onRefresh={onRefresh}>
       <View style={styles.heading}>
         {isApproval && (
@@ -86,6 +86,7 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
           {t('checkout.voucher.offline')}
         </Text>
       )}
+      {isLargeText && actions}
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function VoucherActions({
       {canBook && (
         <Button
           variant="onHeader"
-          label={t('checkout.voucher.book')}
+          label={t('appointments.book')}
           disabled={!isOnline}
           onPress={() =>
             navigation.navigate('BookAppointment', {purchaseId: purchase.id})

@@ -26,9 +26,7 @@ export function VoucherCode({folio}: {folio: string}) {
           backgroundColor={colors.white}
         />
       </View>
-      <Text variant="caption" color="textSecondary">
-        {t('checkout.voucher.folio')}
-      </Text>
+      <Text variant="caption">{t('checkout.voucher.folio')}</Text>
       <Text selectable variant="figure" align="center" style={styles.folio}>
         {formatFolio(folio)}
       </Text>

@@ -34,9 +34,7 @@ export function VoucherTicket({purchase, state}: VoucherTicketProps) {
         <VoucherCode folio={folio} />
       ) : (
         <View style={styles.stub}>
-          <Text variant="caption" color="textSecondary">
-            {t('checkout.voucher.folio')}
-          </Text>
+          <Text variant="caption">{t('checkout.voucher.folio')}</Text>
           <Text selectable variant="figure" align="center">
             {formatFolio(folio)}
           </Text>

@@ -3,9 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useTemporaryFile} from '../../api/useTemporaryFile';
-import {Header, Screen, SegmentedControl} from '../../components';
-import {FileActions} from '../../components/FileActions';
-import {PdfViewer} from '../../components/PdfViewer';
+import {
+  FileActions,
+  Header,
+  PdfViewer,
+  Screen,
+  SegmentedControl,
+} from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
 import {formatMoney} from '../../utils/money';

@@ -33,16 +33,12 @@ export function InvoiceXml({invoice, download}: InvoiceXmlProps) {
             <Text role="heading" variant="bodyStrong">
               {t('invoices.xml.title')}
             </Text>
-            <Text variant="secondary" color="textSecondary">
-              {t('invoices.xml.message')}
-            </Text>
+            <Text variant="secondary">{t('invoices.xml.message')}</Text>
           </Column>
         </Row>
         <Divider />
         <Column gap="xs">
-          <Text variant="caption" color="textSecondary">
-            {t('invoices.fiscalFolio')}
-          </Text>
+          <Text variant="caption">{t('invoices.fiscalFolio')}</Text>
           <Text selectable variant="label">
             {invoice.uuidFiscal.toUpperCase()}
           </Text>

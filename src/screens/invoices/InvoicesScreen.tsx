@@ -20,10 +20,11 @@ import {
   Skeleton,
   SkeletonCards,
   Text,
+  useBrowseStudiesAction,
 } from '../../components';
-import {openTab} from '../../navigation/navigationRef';
 import {useAppSelector, useIsOnline} from '../../store/hooks';
 import {selectIsSignedIn} from '../../store/sessionSlice';
+import {useIsLargeText} from '../../theme';
 import {formatMoney} from '../../utils/money';
 import {useDateFormat} from '../../utils/useDateFormat';
 
@@ -47,6 +48,7 @@ export function InvoicesScreen() {
 
 function InvoiceList() {
   const {t} = useTranslation();
+  const browseStudiesAction = useBrowseStudiesAction();
   const isOnline = useIsOnline();
   const query = useInvoicePagesInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
@@ -67,10 +69,7 @@ function InvoiceList() {
             icon="receipt-outline"
             title={t('invoices.empty.title')}
             message={t('invoices.empty.message')}
-            action={{
-              label: t('checkout.browseStudies'),
-              onPress: () => openTab('Studies'),
-            }}
+            action={browseStudiesAction}
           />
         ) : (
           <List
@@ -83,8 +82,7 @@ function InvoiceList() {
               )
             }
             onRefresh={query.refetch}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-            isLoadingMore={query.isFetchingNextPage}
+            paging={query}
           />
         )
       }
@@ -96,15 +94,16 @@ function InvoiceCard({invoice}: {invoice: Invoice}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDate} = useDateFormat();
+  const isLargeText = useIsLargeText();
   return (
     <Card onPress={() => navigation.navigate('InvoiceDetail', {invoice})}>
       <Row stackOnLargeText>
-        <IconTile icon="receipt-outline" />
+        {!isLargeText && <IconTile icon="receipt-outline" />}
         <Column fill>
           <Text variant="bodyStrong">
             {t('invoices.invoice', {folio: invoice.folio})}
           </Text>
-          <Text variant="secondary" color="textSecondary">
+          <Text variant="secondary">
             {formatDate(invoice.issuedAt, 'date')}
           </Text>
         </Column>

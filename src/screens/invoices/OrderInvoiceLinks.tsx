@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {useListInvoicesQuery} from '../../api/invoices';
-import {ListGroup, ListRow} from '../../components';
+import {IconTile, ListGroup, ListRow} from '../../components';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsSignedIn} from '../../store/sessionSlice';
 import {formatMoney} from '../../utils/money';
@@ -18,13 +18,13 @@ export function OrderInvoiceLinks({orderId}: {orderId: string}) {
     return null;
   }
   return (
-    <ListGroup hasIcons>
+    <ListGroup>
       {currentData.items.map(invoice => (
         <ListRow
           key={invoice.id}
-          icon="receipt-outline"
+          leading={<IconTile icon="receipt-outline" />}
           title={t('invoices.invoice', {folio: invoice.folio})}
-          value={formatMoney(invoice.totalMXN)}
+          subtitle={`${formatMoney(invoice.totalMXN)} MXN`}
           onPress={() => navigation.navigate('InvoiceDetail', {invoice})}
         />
       ))}

@@ -19,8 +19,8 @@ import {
   showToast,
   Skeleton,
   SkeletonCards,
+  useBrowseStudiesAction,
 } from '../../components';
-import {openTab} from '../../navigation/navigationRef';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppSelector, useIsOnline} from '../../store/hooks';
 import {selectUnreadCount} from '../../store/notificationsSlice';
@@ -54,6 +54,7 @@ export function NotificationsScreen({
 
 function Inbox() {
   const {t} = useTranslation();
+  const browseStudiesAction = useBrowseStudiesAction();
   const query = useInboxInfiniteQuery();
   const openNotification = useOpenNotification();
   const notifications = flattenPages(query.data);
@@ -71,10 +72,7 @@ function Inbox() {
             badgeIcon="checkmark"
             title={t('notifications.empty.title')}
             message={t('notifications.empty.message')}
-            action={{
-              label: t('notifications.empty.action'),
-              onPress: () => openTab('Studies'),
-            }}
+            action={browseStudiesAction}
           />
         ) : (
           <List
@@ -86,10 +84,9 @@ function Inbox() {
                 onPress={openNotification}
               />
             )}
-            header={<InboxHeader />}
+            header={<InboxHeader fetchedAt={query.fulfilledTimeStamp} />}
             onRefresh={query.refetch}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-            isLoadingMore={query.isFetchingNextPage}
+            paging={query}
           />
         )
       }
@@ -97,7 +94,7 @@ function Inbox() {
   );
 }
 
-function InboxHeader() {
+function InboxHeader({fetchedAt}: {fetchedAt?: number}) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const count = useAppSelector(selectUnreadCount);
@@ -113,6 +110,7 @@ function InboxHeader() {
   const markAllButton = (
     <Button
       variant="text"
+      isFlush
       size="small"
       label={t('notifications.markAllRead')}
       disabled={!isOnline}
@@ -121,7 +119,7 @@ function InboxHeader() {
   );
   return (
     <>
-      <OfflineBanner />
+      <OfflineBanner lastUpdatedAt={fetchedAt} />
       {count > 0 ? (
         <SectionTitle
           title={t('notifications.unreadCount', {count})}

@@ -1,15 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {SIGN_IN_CODE} from '../../../dev/api/auth';
+import {pressButton} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import {navigationRef} from '../../navigation/navigationRef';
 
 const getButton = name => screen.getByRole('button', {name});
-
-async function pressButton(name) {
-  fireEvent.press(getButton(name));
-  await advanceTime();
-}
 
 function renderInbox(...notifications) {
   return renderApp({

@@ -56,6 +56,7 @@ export function FolioFields({
           onChange: clearError,
         }}
         label={t('results.folio.label')}
+        placeholder={t('results.folio.placeholder')}
         icon="receipt-outline"
         autoCapitalize="characters"
         autoComplete="off"

@@ -14,15 +14,16 @@ import {
   Text,
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
+import {useAddDependent} from '../account/useAddDependent';
 import {MAX_DEPENDENT_COUNT, usePeople} from '../account/usePeople';
 import {FolioFields} from './FolioFields';
 import {useFolioForm} from './useFolioForm';
 
 export function LinkOrderScreen({navigation}: ScreenProps<'LinkOrder'>) {
   const {t} = useTranslation();
-  const {people, findPerson} = usePeople();
+  const {people} = usePeople();
   const [selectedPersonId, setSelectedPersonId] = useState<string>();
-  const forPersonId = (findPerson(selectedPersonId) ?? people.at(0))?.id ?? '';
+  const forPersonId = selectedPersonId ?? people.at(0)?.id ?? '';
   const [linkOrder] = useLinkOrderMutation();
 
   const form = useFolioForm(async input => {
@@ -34,6 +35,13 @@ export function LinkOrderScreen({navigation}: ScreenProps<'LinkOrder'>) {
       navigation.replace('OrderDetail', {orderId: order.id});
     }
   });
+
+  function selectPerson(personId: string) {
+    setSelectedPersonId(personId);
+    form.clearError();
+  }
+
+  const addDependent = useAddDependent(selectPerson);
   const errorCode = getErrorCode(form.error);
   const isWrongPerson = errorCode === 'birth_date_mismatch';
   const canAddDependent = people.length <= MAX_DEPENDENT_COUNT;
@@ -63,10 +71,7 @@ export function LinkOrderScreen({navigation}: ScreenProps<'LinkOrder'>) {
                 label: firstName,
               }))}
               value={forPersonId}
-              onChange={personId => {
-                setSelectedPersonId(personId);
-                form.clearError();
-              }}
+              onChange={selectPerson}
             />
           </Column>
         )}
@@ -76,7 +81,7 @@ export function LinkOrderScreen({navigation}: ScreenProps<'LinkOrder'>) {
           variant="text"
           icon="person-add-outline"
           label={t('results.link.addDependent')}
-          onPress={() => navigation.navigate('DependentForm', {})}
+          onPress={addDependent}
         />
       )}
       {(isWrongPerson || errorCode === 'order_already_linked') && (

@@ -6,10 +6,10 @@ import type {OrderSummary} from '../../api/types.generated';
 import {Avatar, Card, Column, Row, Text} from '../../components';
 import {useLanguage} from '../../i18n';
 import {createStyles, radii, spacing, useIsLargeText} from '../../theme';
+import {getStudyName} from '../../utils/studyName';
 import {capitalize, getFirstName, joinDetails} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
-import {StatusBadge, useStatusLabel} from './StatusBadge';
-import {getOrderStudyName} from './studyName';
+import {OrderStatusBadge, useStatusLabel} from './OrderStatusBadge';
 import {
   getCompletedStepCount,
   getOrderStatus,
@@ -32,7 +32,7 @@ export const OrderCard = memo(function OrderCardContent({
   const status = getOrderStatus(order.studies);
   const statusLabel = useStatusLabel(status);
   const completedStepCount = getCompletedStepCount(order.studies);
-  const name = getOrderStudyName(order.studies[0], useLanguage());
+  const name = getStudyName(order.studies[0], useLanguage());
   const count = order.studies.length - 1;
   const details = joinDetails(
     getFirstName(order.personName),
@@ -55,7 +55,7 @@ export const OrderCard = memo(function OrderCardContent({
                 {count > 0 ? t('results.moreStudies', {name, count}) : name}
               </Text>
             </Column>
-            <StatusBadge status={status} />
+            <OrderStatusBadge status={status} />
           </Row>
           <Text variant="secondary">{details}</Text>
         </Column>

@@ -18,7 +18,7 @@ import {
   Text,
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
-import {radii, sizes} from '../../theme';
+import {radii, sizes, useIsLargeText} from '../../theme';
 import {formatFolio, joinDetails} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {BuyAgainButton} from '../checkout/BuyAgainButton';
@@ -57,11 +57,12 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
 
 function OrderStudies({order}: {order: Order}) {
   const {formatDate} = useDateFormat();
+  const isLargeText = useIsLargeText();
   const firstUnreadyStudy = order.studies.find(study => !isStudyReady(study));
   return (
     <>
       <Row>
-        <Avatar name={order.personName} />
+        {!isLargeText && <Avatar name={order.personName} />}
         <Column fill>
           <Text variant="bodyStrong">{order.personName}</Text>
           <Text variant="secondary">
@@ -94,7 +95,7 @@ function OwnerActions({order}: {order: Order}) {
       {order.studies.some(isStudyReady) && (
         <ListGroup>
           <ListRow
-            leading={<IconTile icon="medkit-outline" />}
+            leading={<IconTile icon="link-outline" />}
             title={t('results.order.shareWithDoctor')}
             subtitle={t('results.order.shareWithDoctorHint')}
             onPress={() =>

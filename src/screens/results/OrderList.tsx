@@ -10,6 +10,7 @@ import {
   Notice,
   OfflineBanner,
   SectionTitle,
+  type Paging,
 } from '../../components';
 import {useIsOnline} from '../../store/hooks';
 import {OrderCard} from './OrderCard';
@@ -19,11 +20,9 @@ import {ORDER_MAX_AGE_SECONDS} from './useOrder';
 interface OrderListProps {
   orders: OrderSummary[];
   fetchedAt: number | undefined;
-  hasNextPage: boolean;
-  isLoadingMore: boolean;
-  /** What failed last, while earlier data is still on screen. */
-  failedRequest: 'refresh' | 'nextPage' | undefined;
-  onLoadMore: () => void;
+  paging: Paging;
+  /** True when a refresh failed and `orders` is the earlier data. */
+  isRefreshError: boolean;
   onRefresh: () => unknown;
 }
 
@@ -34,10 +33,8 @@ const getItemType = (item: OrderListItem) => typeof item;
 export function OrderList({
   orders,
   fetchedAt,
-  hasNextPage,
-  isLoadingMore,
-  failedRequest,
-  onLoadMore,
+  paging,
+  isRefreshError,
   onRefresh,
 }: OrderListProps) {
   const {t} = useTranslation();
@@ -72,12 +69,11 @@ export function OrderList({
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      onEndReached={hasNextPage ? onLoadMore : undefined}
-      isLoadingMore={isLoadingMore}
+      paging={paging}
       onRefresh={onRefresh}
       header={
         isOnline ? (
-          failedRequest === 'refresh' && (
+          isRefreshError && (
             <Notice
               tone="warning"
               title={t('results.refreshFailed')}
@@ -89,21 +85,12 @@ export function OrderList({
         )
       }
       footer={
-        <>
-          {failedRequest === 'nextPage' && (
-            <Notice
-              tone="warning"
-              title={t('results.nextPageFailed')}
-              action={{label: t('common.retry'), onPress: onLoadMore}}
-            />
-          )}
-          <Button
-            variant="text"
-            icon="add"
-            label={t('results.addWithFolio')}
-            onPress={() => navigation.navigate('LinkOrder')}
-          />
-        </>
+        <Button
+          variant="text"
+          icon="add"
+          label={t('results.addWithFolio')}
+          onPress={() => navigation.navigate('LinkOrder')}
+        />
       }
     />
   );

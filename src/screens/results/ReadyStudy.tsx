@@ -10,15 +10,15 @@ import {
   ListGroup,
   ListRow,
   Notice,
+  PdfViewer,
   SegmentedControl,
 } from '../../components';
-import {PdfViewer} from '../../components/PdfViewer';
 import {useLanguage} from '../../i18n';
 import {spacing} from '../../theme';
+import {getStudyName} from '../../utils/studyName';
 import {useExternalLink} from '../branches/useExternalLink';
 import {ResultValues} from '../values/ResultValues';
 import {countBySeverity} from '../values/valueRules';
-import {getOrderStudyName} from './studyName';
 import {StudyNotice} from './StudyNotice';
 
 const TABS = ['report', 'values'] as const;
@@ -34,7 +34,7 @@ export function ReadyStudy({order, study, download}: ReadyStudyProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openExternalLink = useExternalLink();
-  const name = getOrderStudyName(study, useLanguage());
+  const name = getStudyName(study, useLanguage());
   const [selectedTab, setSelectedTab] =
     useState<(typeof TABS)[number]>('report');
   const hasValues = study.values.length > 0;
@@ -66,7 +66,7 @@ export function ReadyStudy({order, study, download}: ReadyStudyProps) {
             icon="warning"
             title={t('results.result.criticalTitle')}
             action={{
-              label: t('results.order.callBranch'),
+              label: t('common.callBranch'),
               onPress: () =>
                 openExternalLink(browser =>
                   browser.dialPhone(order.branchPhone),
@@ -104,8 +104,8 @@ export function ReadyStudy({order, study, download}: ReadyStudyProps) {
 }
 
 const styles = StyleSheet.create({
-  // With large text the controls scroll, so that the result keeps half of the screen.
-  controls: {flexGrow: 0, flexShrink: 0, maxHeight: '50%'},
+  // With large text the controls scroll, so that the result keeps part of the screen.
+  controls: {flexGrow: 0, flexShrink: 0, maxHeight: '65%'},
   controlsContent: {
     gap: spacing.md,
     paddingTop: spacing.md,

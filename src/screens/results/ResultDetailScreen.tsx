@@ -5,22 +5,24 @@ import {getErrorCode} from '../../api/apiError';
 import type {Order, OrderStudy} from '../../api/types.generated';
 import {useTemporaryFile} from '../../api/useTemporaryFile';
 import {
+  Button,
+  FileActions,
   Header,
   HeaderAction,
   OfflineBanner,
+  PdfSkeleton,
   Screen,
   ScreenContent,
 } from '../../components';
-import {FileActions} from '../../components/FileActions';
-import {PdfSkeleton} from '../../components/PdfViewer';
 import {useLanguage} from '../../i18n';
 import type {ScreenProps} from '../../navigation/types';
+import {useIsLargeText} from '../../theme';
 import {toCalendarDate} from '../../utils/dates';
+import {getStudyName} from '../../utils/studyName';
 import {getFirstName} from '../../utils/text';
 import {OrderContent} from './OrderContent';
 import {ReadyStudy} from './ReadyStudy';
 import {StudyCard} from './StudyCard';
-import {getOrderStudyName} from './studyName';
 import {isStudyReady} from './studyStatus';
 import {StudySwitcher} from './StudySwitcher';
 import {useGuestSubtitle} from './useGuestSubtitle';
@@ -59,6 +61,12 @@ export function ResultDetailScreen({
     order && study ? buildBaseName(order, study) : '',
   );
   const isReady = study !== undefined && isStudyReady(study);
+  const isLargeText = useIsLargeText();
+  const canShareLink = isReady && !isGuest;
+  const doctorLinkAction = {
+    label: t('results.order.shareWithDoctor'),
+    onPress: () => navigation.navigate('DoctorLinks', {orderId}),
+  };
 
   // A file that is gone was corrected or withdrawn after the order was loaded.
   const isFileGone = hasAccess && getErrorCode(download.error) === 'not_found';
@@ -74,24 +82,33 @@ export function ResultDetailScreen({
       header={
         <Header
           title={
-            study
-              ? getOrderStudyName(study, language)
-              : t('results.result.title')
+            study ? getStudyName(study, language) : t('results.result.title')
           }
           subtitle={subtitle}
           actions={
-            isReady &&
-            !isGuest && (
-              <HeaderAction
-                icon="medkit-outline"
-                label={t('results.order.shareWithDoctor')}
-                onPress={() => navigation.navigate('DoctorLinks', {orderId})}
-              />
+            canShareLink &&
+            isLargeText && (
+              <HeaderAction icon="link-outline" {...doctorLinkAction} />
             )
           }
         />
       }
-      footer={isReady && <FileActions file={download.file} />}>
+      footer={
+        isReady && (
+          <>
+            <FileActions file={download.file} />
+            {/* With large text, a third button would leave the result no room. */}
+            {canShareLink && !isLargeText && (
+              <Button
+                variant="text"
+                size="small"
+                icon="link-outline"
+                {...doctorLinkAction}
+              />
+            )}
+          </>
+        )
+      }>
       <OrderContent query={query} skeleton={<PdfSkeleton />}>
         {loadedOrder => {
           const shownStudy = selectStudy(loadedOrder, studyId);

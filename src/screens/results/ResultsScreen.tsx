@@ -15,8 +15,8 @@ import {
   ScreenContent,
   Skeleton,
   SkeletonCards,
+  useBrowseStudiesAction,
 } from '../../components';
-import {openTab} from '../../navigation/navigationRef';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsSignedIn} from '../../store/sessionSlice';
 import {spacing} from '../../theme';
@@ -92,16 +92,8 @@ function AccountOrders() {
               key={person?.id}
               orders={orders}
               fetchedAt={query.fulfilledTimeStamp}
-              hasNextPage={query.hasNextPage}
-              failedRequest={
-                query.isFetchNextPageError
-                  ? 'nextPage'
-                  : query.isError
-                  ? 'refresh'
-                  : undefined
-              }
-              isLoadingMore={query.isFetchingNextPage}
-              onLoadMore={query.fetchNextPage}
+              paging={query}
+              isRefreshError={query.isError && !query.isFetchNextPageError}
               onRefresh={query.refetch}
             />
           )
@@ -113,6 +105,7 @@ function AccountOrders() {
 
 function NoOrders({personName}: {personName?: string}) {
   const {t} = useTranslation();
+  const browseStudiesAction = useBrowseStudiesAction();
   const navigation = useNavigation();
   return (
     <EmptyState
@@ -125,10 +118,7 @@ function NoOrders({personName}: {personName?: string}) {
       message={t(
         personName ? 'results.empty.personMessage' : 'results.empty.message',
       )}
-      action={{
-        label: t('results.empty.action'),
-        onPress: () => openTab('Studies'),
-      }}
+      action={browseStudiesAction}
       secondaryAction={{
         label: t('results.addWithFolio'),
         onPress: () => navigation.navigate('LinkOrder'),

@@ -16,9 +16,9 @@ import {
 import {useLanguage} from '../../i18n';
 import {useIsOnline} from '../../store/hooks';
 import {spacing} from '../../theme';
+import {getStudyName} from '../../utils/studyName';
 import {useDateFormat} from '../../utils/useDateFormat';
-import {StatusBadge} from './StatusBadge';
-import {getOrderStudyName} from './studyName';
+import {OrderStatusBadge} from './OrderStatusBadge';
 import {StudyNotice} from './StudyNotice';
 import {getOrderStatus, isInterrupted, isStudyReady} from './studyStatus';
 import {StudyTimeline} from './StudyTimeline';
@@ -38,7 +38,7 @@ export function StudyCard({order, study, isExpandedByDefault}: StudyCardProps) {
   const {formatDate, formatRelativeDay} = useDateFormat();
   const [isExpandedByPatient, setIsExpandedByPatient] = useState<boolean>();
   const isExpanded = isExpandedByPatient ?? isExpandedByDefault;
-  const name = getOrderStudyName(study, useLanguage());
+  const name = getStudyName(study, useLanguage());
   const isReady = isStudyReady(study);
   const buttonLabel = t(
     isReady ? 'results.order.open' : 'results.order.pending',
@@ -64,7 +64,7 @@ export function StudyCard({order, study, isExpandedByDefault}: StudyCardProps) {
             <Text variant="heading">{name}</Text>
             {!isExpanded && <Text variant="secondary">{statusTime}</Text>}
           </Column>
-          {isReady && <StatusBadge status={getOrderStatus([study])} />}
+          {isReady && <OrderStatusBadge status={getOrderStatus([study])} />}
         </Row>
         <Icon
           name={isExpanded ? 'chevron-up' : 'chevron-down'}

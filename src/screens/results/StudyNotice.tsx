@@ -27,7 +27,7 @@ export function StudyNotice({order, study}: StudyNoticeProps) {
         title={t(`results.interruption.${status}.title`)}
         message={appendToNote(t(`results.interruption.${status}.message`))}
         action={{
-          label: t('results.order.callBranch'),
+          label: t('common.callBranch'),
           onPress: () =>
             openExternalLink(browser => browser.dialPhone(order.branchPhone)),
         }}

@@ -5,7 +5,7 @@ import type {OrderStudy} from '../../api/types.generated';
 import {ChipRow} from '../../components';
 import {useLanguage} from '../../i18n';
 import {spacing} from '../../theme';
-import {getOrderStudyName} from './studyName';
+import {getStudyName} from '../../utils/studyName';
 
 interface StudySwitcherProps {
   studies: OrderStudy[];
@@ -30,7 +30,7 @@ export function StudySwitcher({
         label={t('results.result.studySwitcher')}
         options={studies.map(study => ({
           value: study.studyId,
-          label: getOrderStudyName(study, language),
+          label: getStudyName(study, language),
         }))}
         value={studyId}
         onChange={onChange}

@@ -66,13 +66,6 @@ function AccessLog() {
   const query = useAccessLogPagesInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
-  const {
-    hasNextPage,
-    isFetching,
-    isFetchingNextPage,
-    isFetchNextPageError,
-    fetchNextPage,
-  } = query;
   const entries = flattenPages(query.data);
 
   return (
@@ -109,18 +102,8 @@ function AccessLog() {
                 />
               </>
             }
-            footer={
-              isFetchNextPageError && (
-                <Notice
-                  tone="error"
-                  message={t('common.loadFailed')}
-                  action={{label: t('common.retry'), onPress: fetchNextPage}}
-                />
-              )
-            }
             onRefresh={query.refetch}
-            isLoadingMore={isFetchingNextPage}
-            onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+            paging={query}
           />
         )
       }

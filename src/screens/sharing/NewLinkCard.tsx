@@ -14,8 +14,8 @@ import {
 } from '../../components';
 import {useLanguage} from '../../i18n';
 import {useIsLargeText} from '../../theme';
+import {getStudyName} from '../../utils/studyName';
 import {getFirstName} from '../../utils/text';
-import {getOrderStudyName} from '../results/studyName';
 import {isStudyReady} from '../results/studyStatus';
 
 export type ValidDays = DoctorLinkInput['validDays'];
@@ -44,7 +44,7 @@ export function NewLinkCard({order, validDays, onChange}: NewLinkCardProps) {
   return (
     <Card>
       <Row align="flex-start">
-        {!isLargeText && <IconTile icon="medkit-outline" />}
+        {!isLargeText && <IconTile icon="link-outline" />}
         <Column fill>
           <Text role="heading" variant="bodyStrong">
             {t('sharing.links.heading', {name: getFirstName(order.personName)})}
@@ -59,7 +59,7 @@ export function NewLinkCard({order, validDays, onChange}: NewLinkCardProps) {
           <Row key={study.studyId} gap="sm">
             <Icon name="document-text-outline" size={20} />
             <Column fill>
-              <Text>{getOrderStudyName(study, language)}</Text>
+              <Text>{getStudyName(study, language)}</Text>
             </Column>
           </Row>
         ))}

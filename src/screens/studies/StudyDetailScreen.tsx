@@ -58,7 +58,7 @@ export function StudyDetailScreen({
         <ButtonRow>
           <Button
             variant="secondary"
-            label={t('studies.detail.book')}
+            label={t('appointments.book')}
             disabled={!isOnline}
             onPress={() =>
               navigation.navigate('BookAppointment', {studyIds: [study.id]})

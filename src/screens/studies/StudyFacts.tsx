@@ -51,9 +51,10 @@ interface FactProps {
 }
 
 function Fact({icon, label, value}: FactProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card accessible style={styles.fact}>
-      <Icon name={icon} />
+      {!isLargeText && <Icon name={icon} />}
       <View>
         <Text variant="caption">{label}</Text>
         <Text variant="bodyStrong">{value}</Text>

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {
   Button,
@@ -43,10 +42,8 @@ export function ChoiceRow({
         label={t('appointments.change')}
         accessibilityLabel={changeLabel}
         onPress={onChange}
-        style={styles.button}
+        isFlush
       />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({button: {paddingHorizontal: 0}});

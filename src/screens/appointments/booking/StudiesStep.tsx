@@ -2,6 +2,7 @@ import {memo, useCallback, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {fieldLimits} from '../../../api/constraints.generated';
 import type {Study} from '../../../api/types.generated';
 import {
   Button,
@@ -27,7 +28,7 @@ import {PrepaidVisitList} from '../PrepaidVisitList';
 import {listStudyIds} from '../rules/prepayment';
 import type {BookingFlow} from './useBookingFlow';
 
-const MAX_STUDY_COUNT = 50;
+const MAX_STUDY_COUNT = fieldLimits.AppointmentInput.studyIds.maxItems;
 
 interface StudiesStepProps {
   header: ReactNode;
@@ -78,7 +79,7 @@ export function StudiesStep({header, flow}: StudiesStepProps) {
               : joinDetails(
                   studyIds.length > 1 &&
                     t('studies.studyCount', {count: studyIds.length}),
-                  studyIds.map(flow.getStudyName).join(', '),
+                  studyIds.map(flow.findStudyName).join(', '),
                 ) || t('appointments.studies.noneSelected')}
           </Text>
           <Button

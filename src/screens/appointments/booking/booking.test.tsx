@@ -4,7 +4,7 @@ import {MATEO} from '../../../../dev/api/account';
 import {buildAppointment} from '../../../../dev/api/appointmentData';
 import {ANA, SIGN_IN_CODE} from '../../../../dev/api/auth';
 import {buildPurchase, buildPurchaseItem} from '../../../../dev/api/purchases';
-import {pressButton, pressRadio} from '../../../../dev/testing/appointments';
+import {pressButton, pressControl} from '../../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../../dev/testing/testDevice';
 import {REQUEST_TIMEOUT_MS} from '../../../api/apiClient';
@@ -38,7 +38,7 @@ async function startBooking(
 }
 
 async function chooseSlot(time = '7:30') {
-  await pressRadio(time);
+  await pressControl('radio', time);
   await pressButton('Continuar');
 }
 
@@ -87,6 +87,16 @@ describe('steps', () => {
     expect(screen.getByText(/Tijuana Río no realiza/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: /Polanco/})).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: /Tijuana/})).toBeNull();
+  });
+
+  it('offers the branch of the newest order first', async () => {
+    await startBooking({studyIds: ['glucosa']}, ({server}) =>
+      server.orders.publishOrder({branchId: 'tijuana'}),
+    );
+    await advanceTime();
+
+    const [first] = screen.getAllByText(/^(Del Valle|Polanco|Tijuana Río)/);
+    expect(first).toHaveTextContent('Tijuana Río · tu última visita');
   });
 
   it('goes back one step at a time and keeps the slot', async () => {
@@ -165,7 +175,7 @@ describe('slots', () => {
       branchId: 'del-valle',
     });
 
-    await pressRadio('7:30');
+    await pressControl('radio', '7:30');
 
     expect(
       screen.getByText(
@@ -176,7 +186,7 @@ describe('slots', () => {
 
   it('warns when the fast and the 2-hour limit have already started', async () => {
     await startBooking(GLUCOSE_AT_DEL_VALLE);
-    await pressRadio(/lunes 11 de enero/);
+    await pressControl('radio', /lunes 11 de enero/);
 
     await chooseSlot('9:30');
 
@@ -195,7 +205,7 @@ describe('slots', () => {
     jest.setSystemTime(Date.parse('2027-03-10T18:00:00Z'));
     const {server} = await startBooking({studyIds: ['glucosa'], branchId});
 
-    await pressRadio(day);
+    await pressControl('radio', day);
     await chooseSlot('7:00');
     await pressButton('Confirmar cita');
 
@@ -261,6 +271,21 @@ describe('payment', () => {
     ]);
   });
 
+  it('warns that a paid study outside the catalog may need a fast', async () => {
+    await startBooking(
+      {...GLUCOSE_AT_DEL_VALLE, date: '2027-01-12'},
+      device => {
+        addPurchase(device);
+        device.server.catalog.studies.find(({id}) => id === 'glucosa')!.active =
+          false;
+      },
+    );
+
+    await chooseSlot();
+
+    expect(screen.getByText(/puede requerir ayuno/)).toBeOnTheScreen();
+  });
+
   it('offers no day after the purchase expires', async () => {
     await startBooking(GLUCOSE_AT_DEL_VALLE, ({server}) =>
       server.purchases.purchases.push(
@@ -300,7 +325,7 @@ describe('confirmation', () => {
 
   it('refreshes the slots and keeps the other choices after a 409', async () => {
     const {server} = await startBooking(GLUCOSE_AT_DEL_VALLE);
-    await pressRadio(/jueves 14 de enero/);
+    await pressControl('radio', /jueves 14 de enero/);
     await chooseSlot();
     server.appointments.fullSlots.add('2027-01-14T13:30:00.000Z');
 

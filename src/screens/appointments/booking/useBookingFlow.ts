@@ -3,7 +3,7 @@ import {useMemo, useState} from 'react';
 
 import {useListBookingBranchesQuery} from '../../../api/appointments';
 import {useLanguage} from '../../../i18n';
-import {getItemName} from '../../../utils/purchases';
+import {getStudyName} from '../../../utils/studyName';
 import {joinDetails} from '../../../utils/text';
 import {usePeople} from '../../account/usePeople';
 import {useBranches} from '../../branches/useBranches';
@@ -53,17 +53,17 @@ export function useBookingFlow(params: BookingParams) {
   );
 
   /** A study that was paid for keeps its name after it leaves the catalog. */
-  function getStudyName(studyId: string) {
+  function findStudyName(studyId: string) {
     const item = purchases
       .flatMap(purchase => purchase.items)
       .find(purchased => purchased.studyId === studyId);
     return (
-      studiesById.get(studyId)?.name ?? (item && getItemName(item, language))
+      studiesById.get(studyId)?.name ?? (item && getStudyName(item, language))
     );
   }
 
   const person = findPerson(personId);
-  const studyNames = studyIds.flatMap(id => getStudyName(id) ?? []).join(', ');
+  const studyNames = studyIds.flatMap(id => findStudyName(id) ?? []).join(', ');
   const goToStep = (step: BookingStep) =>
     setHistory(current => pushStep(current, step));
 
@@ -85,7 +85,7 @@ export function useBookingFlow(params: BookingParams) {
       studyIds,
       draft.purchaseId,
     ),
-    getStudyName,
+    findStudyName,
     goToStep,
     updateDraft: (changes: Partial<BookingDraft>) =>
       setDraft(current => ({...current, ...changes})),

@@ -23,6 +23,6 @@ export function useStatusLabel(status: OrderStatus): string {
   return t(`results.badge.${status.kind}`, {replace: status});
 }
 
-export function StatusBadge({status}: {status: OrderStatus}) {
+export function OrderStatusBadge({status}: {status: OrderStatus}) {
   return <Badge label={useStatusLabel(status)} tone={TONES[status.kind]} />;
 }

@@ -11,7 +11,11 @@ const TONES = {
   no_show: 'warning',
 } as const;
 
-export function StatusBadge({appointment}: {appointment: Appointment}) {
+export function AppointmentStatusBadge({
+  appointment,
+}: {
+  appointment: Appointment;
+}) {
   const {t} = useTranslation();
   const {status, isPaid} = appointment;
   const kind = status === 'booked' && isPaid ? 'paid' : status;
