@@ -2,16 +2,11 @@ import {randomUUID} from 'node:crypto';
 
 import fc from 'fast-check';
 
-import type {
-  Dependent,
-  Purchase,
-  PurchasePage,
-  Voucher,
-} from '../src/api/types.generated';
+import type {Purchase, PurchasePage, Voucher} from '../src/api/types.generated';
 import {getTotalCentavos, mergeItems, toPurchaseItems} from '../src/utils/cart';
 import {toDecimalAmount} from '../src/utils/money';
 import {formatFolio} from '../src/utils/text';
-import {expect, labClient, test, type Account} from './support';
+import {addDependent, expect, labClient, test, type Account} from './support';
 import {
   createPaidPurchase,
   fillCart,
@@ -138,12 +133,7 @@ test('a redemption at a branch updates the open list', async ({
 
 test("the app's total equals the server's for any cart", async ({account}) => {
   const {api, patient} = account;
-  const dependent = await api.request<Dependent>('POST', '/dependents', {
-    fullName: 'Mateo Torres',
-    birthDate: '2015-06-12',
-    sex: 'M',
-    relation: 'child',
-  });
+  const dependent = await addDependent(account, 'Mateo Torres');
   const studyIds = Array.from({length: 6}, () => randomUUID());
   // Every way the lab can write a price: "95", "95.5" and "95.50".
   const prices = fc.array(

@@ -1,21 +1,11 @@
-import type {Dependent} from '../../src/api/types.generated';
 import {
+  addDependent,
   captureScreen,
   createEmailAddress,
   expect,
   signInByApi,
   test,
-  type Account,
 } from '../support';
-
-function addDependent(account: Account, fullName: string) {
-  return account.api.request<Dependent>('POST', '/dependents', {
-    fullName,
-    birthDate: '2016-04-12',
-    sex: 'F',
-    relation: 'child',
-  });
-}
 
 test('More and settings', async ({app, page, sampleAccount}) => {
   await app.launchAs(sampleAccount);

@@ -1,10 +1,16 @@
-import type {Dependent} from '../../src/api/types.generated';
-import {captureScreen, createAccount, expect, test} from '../support';
+import {
+  addDependent,
+  captureScreen,
+  createAccount,
+  expect,
+  test,
+} from '../support';
 import {
   bookAppointment,
   bookInOneHour,
   findFreeSlot,
 } from '../support/appointments';
+import {publishOrder} from '../support/orders';
 import {createPaidPurchase} from '../support/purchases';
 
 test('list and detail', async ({app, page, sampleAccount}) => {
@@ -56,15 +62,9 @@ test('list states', async ({app, page, account}) => {
 });
 
 test('late and past appointments', async ({app, page, account}) => {
-  const dependent = await account.api.request<Dependent>(
-    'POST',
-    '/dependents',
-    {
-      fullName: 'Maximiliano de la Concepción Torres Vega',
-      birthDate: '2015-06-12',
-      sex: 'M',
-      relation: 'child',
-    },
+  const dependent = await addDependent(
+    account,
+    'Maximiliano de la Concepción Torres Vega',
   );
   for (const clockTime of ['08:00', '09:00']) {
     const {id} = await bookAppointment(account, {
@@ -148,4 +148,26 @@ test('booking states', async ({app, page}) => {
 
   await app.getButton('Continuar').click();
   await captureScreen(page, 'booking-confirm-visitor');
+});
+
+test('a family purchase', async ({app, page, account}) => {
+  const child = await addDependent(account, 'Sofía Torres Vega');
+  await publishOrder(account.patient, {branchId: 'tijuana'});
+  const purchase = await createPaidPurchase(account, [
+    {studyId: 'perfil-lipidos'},
+    {studyId: 'biometria-hematica', forPersonId: child.id},
+  ]);
+  const {id} = await bookAppointment(account, {
+    purchaseId: purchase.id,
+    slotStart: await findFreeSlot(account, 'del-valle', 4, '09:30'),
+  });
+  await app.launchAs(account);
+  await app.openScreen('AppointmentDetail', {appointmentId: id});
+  await app.getButton(/Sofía ·/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'appointments-detail-family');
+
+  await app.getButton(/Sofía ·/).click();
+  await app.getButton('Cambiar sucursal').click();
+  await expect(app.getButton(/tu última visita/)).toBeVisible();
+  await captureScreen(page, 'booking-branch-selected');
 });

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {captureScreen, expect, labClient, test} from '../support';
+import {addDependent, captureScreen, expect, labClient, test} from '../support';
 import {
   createPaidPurchase,
   createPendingPurchase,
@@ -13,12 +13,7 @@ import {
 } from '../support/purchases';
 
 test('cart and checkout', async ({app, account, page}) => {
-  await account.api.request('POST', '/dependents', {
-    fullName: 'Mateo Torres',
-    birthDate: '2015-06-12',
-    sex: 'M',
-    relation: 'child',
-  });
+  await addDependent(account, 'Mateo Torres');
   await app.launchAs(account);
   await app.openScreen('Cart');
   await captureScreen(page, 'cart-empty');

@@ -1,6 +1,12 @@
 import type {Page} from '@playwright/test';
 
-import {captureScreen, expect, test, type PreviewApp} from '../support';
+import {
+  addDependent,
+  captureScreen,
+  expect,
+  test,
+  type PreviewApp,
+} from '../support';
 import {
   ACCESS_CODE,
   createFolio,
@@ -146,12 +152,7 @@ test('the locked form', async ({app, page}) => {
 });
 
 test('linking an order', async ({app, page, account}) => {
-  await account.api.request('POST', '/dependents', {
-    fullName: 'Diego Torres Vega',
-    birthDate: '2015-04-02',
-    sex: 'M',
-    relation: 'child',
-  });
+  await addDependent(account, 'Diego Torres Vega');
   const {folio} = await publishOrder(undefined, {birthDate: '1950-02-03'});
   await app.launchAs(account);
   await app.openScreen('LinkOrder');

@@ -4,6 +4,7 @@ import {expect} from '@playwright/test';
 
 import {fetchNewestMessage, findSignInCode} from '../../dev/preview/mailbox';
 import type {
+  Dependent,
   Patient,
   ProfileInput,
   SignInResult,
@@ -98,4 +99,14 @@ export async function createAccount(
     ...profile,
   });
   return {...account, patient};
+}
+
+/** Adds a child of the account holder. */
+export function addDependent({api}: Account, fullName: string) {
+  return api.request<Dependent>('POST', '/dependents', {
+    fullName,
+    birthDate: '2016-04-12',
+    sex: 'F',
+    relation: 'child',
+  });
 }
