@@ -79,6 +79,9 @@ var (
 // hasAmbiguousSeparator reports whether text holds a number like "1,020" and nothing that settles
 // its comma as a thousands separator, or holds a decimal comma that contradicts that reading.
 func hasAmbiguousSeparator(text string) bool {
+	if !strings.Contains(text, ",") {
+		return false
+	}
 	var hasSingleComma, hasGroupingProof, hasDecimalComma bool
 	for _, number := range numberFinder.FindAllString(text, -1) {
 		hasSingleComma = hasSingleComma || singleCommaPattern.MatchString(number)
