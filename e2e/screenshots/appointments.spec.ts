@@ -162,7 +162,7 @@ test('a family purchase', async ({app, page, account}) => {
     slotStart: await findFreeSlot(account, 'del-valle', 4, '09:30'),
   });
   await app.launchAs(account);
-  await app.openScreen('AppointmentDetail', {appointmentId: id});
+  await app.openScreen('AppointmentDetail', {appointmentId: id, isNew: true});
   await app.getButton(/Sofía ·/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'appointments-detail-family');
 

@@ -72,6 +72,7 @@ export function ConfirmProvider({children}: PropsWithChildren) {
           <View style={styles.scrim}>
             <View style={styles.dialog}>
               <ScrollView
+                persistentScrollbar
                 style={styles.scroll}
                 contentContainerStyle={styles.content}>
                 <Text role="heading" variant="heading">

@@ -20,10 +20,6 @@ const PATTERNS = {
   day: {es: 'd', en: 'd'},
   /** lun */
   weekday: {es: 'EEE', en: 'EEE'},
-  /** lunes */
-  longWeekday: {es: 'EEEE', en: 'EEEE'},
-  /** ene */
-  month: {es: 'MMM', en: 'MMM'},
   /** enero */
   longMonth: {es: 'MMMM', en: 'MMMM'},
   /** 2027 */

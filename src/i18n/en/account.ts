@@ -6,7 +6,6 @@ export const account = {
     invoices: 'Invoices',
     guide: 'Health guide',
     notifications: 'Notifications',
-    certifications: 'Certifications',
   },
   signOut: {
     label: 'Sign out',

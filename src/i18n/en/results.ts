@@ -108,7 +108,6 @@ export const results = {
   },
   folio: {
     label: 'Folio',
-    placeholder: '10 characters',
     codeLabel: 'Access code',
     codeShortLabel: 'Code',
     invalid: 'The folio has 10 letters and numbers.',

@@ -6,7 +6,6 @@ export const account = {
     invoices: 'Facturas',
     guide: 'Guía de salud',
     notifications: 'Notificaciones',
-    certifications: 'Certificaciones',
   },
   signOut: {
     label: 'Cerrar sesión',

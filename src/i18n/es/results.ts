@@ -110,7 +110,6 @@ export const results = {
   },
   folio: {
     label: 'Folio',
-    placeholder: '10 caracteres',
     codeLabel: 'Código de acceso',
     codeShortLabel: 'Código',
     invalid: 'El folio tiene 10 letras y números.',

@@ -75,7 +75,7 @@ export function MoreScreen({navigation}: TabScreenProps<'More'>) {
         />
         <ListRow
           icon="ribbon-outline"
-          title={t('account.more.certifications')}
+          title={t('guide.certifications.title')}
           onPress={() => navigation.navigate('Certifications')}
         />
       </ListGroup>

@@ -14,8 +14,17 @@ import {AppointmentStatusBadge} from './AppointmentStatusBadge';
 import {UnbookedRelatives} from './UnbookedRelatives';
 import {useAppointmentText} from './useAppointmentText';
 
+interface AppointmentContentProps {
+  appointment: Appointment;
+  /** Offers the purchase's next booking. Later, the QR code matters more. */
+  isNew?: boolean;
+}
+
 /** The cards of an appointment. They send no request, so they work offline. */
-export function AppointmentContent({appointment}: {appointment: Appointment}) {
+export function AppointmentContent({
+  appointment,
+  isNew,
+}: AppointmentContentProps) {
   const {t} = useTranslation();
   const openLink = useExternalLink();
   const isActive = isUpcoming(appointment, useNow());
@@ -36,7 +45,7 @@ export function AppointmentContent({appointment}: {appointment: Appointment}) {
         </SlotHeading>
         {isActive && <FastingNotice appointment={appointment} />}
       </Card>
-      {isActive && <UnbookedRelatives appointment={appointment} />}
+      {isActive && isNew && <UnbookedRelatives appointment={appointment} />}
       {isActive && <Payment appointment={appointment} />}
       {isActive && <PreparationCard studies={studies} />}
       <Card>

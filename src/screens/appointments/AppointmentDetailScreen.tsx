@@ -64,7 +64,10 @@ export function AppointmentDetailScreen({
         {appointment => (
           <>
             <OfflineBanner lastUpdatedAt={query.updatedAt} />
-            <AppointmentContent appointment={appointment} />
+            <AppointmentContent
+              appointment={appointment}
+              isNew={route.params.isNew}
+            />
           </>
         )}
       </QueryContent>

@@ -7,7 +7,8 @@ import type {BookingParams} from './rules/bookingFlow';
 
 export type AppointmentsRoutes = {
   BookAppointment: BookingParams | undefined;
-  AppointmentDetail: {appointmentId: string};
+  /** `isNew` follows a booking. */
+  AppointmentDetail: {appointmentId: string; isNew?: boolean};
   RescheduleAppointment: {appointmentId: string};
 };
 

@@ -56,7 +56,7 @@ export function FolioFields({
           onChange: clearError,
         }}
         label={t('results.folio.label')}
-        placeholder={t('results.folio.placeholder')}
+        placeholder="ABCDE 12345"
         icon="receipt-outline"
         autoCapitalize="characters"
         autoComplete="off"

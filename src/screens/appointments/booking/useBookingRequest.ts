@@ -41,7 +41,7 @@ export function useBookingRequest(onSlotRefused: () => void) {
     });
     const errorCode = getErrorCode(result.error);
     if (result.data) {
-      const params = {appointmentId: result.data.id};
+      const params = {appointmentId: result.data.id, isNew: true};
       navigation.dispatch(StackActions.replace('AppointmentDetail', params));
       showToast(t('appointments.confirm.booked'));
       requestPushPermission();
