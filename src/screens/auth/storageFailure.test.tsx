@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
+import {pressButton} from '../../../dev/testing/interactions';
+import {renderApp} from '../../../dev/testing/renderApp';
 
 /** Launches a signed-in app again, on a device that fails to read `key` until it is removed. */
 async function renderWithUnreadableKey(
@@ -24,12 +25,6 @@ async function renderWithUnreadableKey(
     });
   device.services.splash.isVisible = true;
   return {...(await renderApp({device})), getItem, storedItems};
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await advanceTime();
-  await advanceTime();
 }
 
 it.each([

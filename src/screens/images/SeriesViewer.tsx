@@ -15,8 +15,8 @@ import {useLanguage} from '../../i18n';
 import {useIsOnline} from '../../store/hooks';
 import {spacing} from '../../theme';
 import {toCalendarDate} from '../../utils/dates';
+import {getStudyName} from '../../utils/studyName';
 import {getFirstName, joinDetails} from '../../utils/text';
-import {getOrderStudyName} from '../results/studyName';
 import {ImageCarousel} from './ImageCarousel';
 import {ImageReport} from './ImageReport';
 import {ShareImageAction} from './ShareImageAction';
@@ -32,7 +32,7 @@ export function SeriesViewer({
   study: OrderStudy;
 }) {
   const {t} = useTranslation();
-  const name = getOrderStudyName(study, useLanguage());
+  const name = getStudyName(study, useLanguage());
   const paddingBottom = useBottomInset();
   const isOnline = useIsOnline();
   const [index, setIndex] = useState(0);
