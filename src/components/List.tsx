@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type {ReactNode, Ref} from 'react';
+import {useEffect, useState, type ReactNode, type Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {sizes, spacing} from '../theme';
@@ -32,6 +32,7 @@ export function List<Item>({
   ...props
 }: ListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
+  const requestNextPage = useNextPageRequest(paging);
   const paddingBottom =
     useBottomInset() + (hasFloatingButton ? sizes.control + spacing.xl : 0);
 
@@ -43,7 +44,7 @@ export function List<Item>({
         // FlashList would otherwise scroll past rows that are added at the top.
         maintainVisibleContentPosition={{disabled: true}}
         refreshControl={refreshControl}
-        onEndReached={() => paging?.hasNextPage && paging.fetchNextPage()}
+        onEndReached={paging && requestNextPage}
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={
@@ -59,6 +60,20 @@ export function List<Item>({
       />
     </IsScrollingScreenContext>
   );
+}
+
+/** RTK Query ignores `fetchNextPage` during a refresh, so the request waits for it to end. */
+function useNextPageRequest(paging: Paging | undefined) {
+  const [isRequested, setIsRequested] = useState(false);
+  useEffect(() => {
+    if (isRequested && paging && !paging.isFetching) {
+      setIsRequested(false);
+      if (paging.hasNextPage) {
+        paging.fetchNextPage();
+      }
+    }
+  }, [isRequested, paging]);
+  return () => setIsRequested(!paging?.isFetchingNextPage);
 }
 
 function Separator() {

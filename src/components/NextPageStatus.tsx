@@ -7,6 +7,7 @@ import {Notice} from './Notice';
 /** The part of an infinite query's result that loads the next page. */
 export interface Paging {
   hasNextPage: boolean;
+  isFetching: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: () => unknown;

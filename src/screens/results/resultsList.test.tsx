@@ -97,6 +97,20 @@ describe('My Results', () => {
     expect(server.getRequests('listOrders').at(-1)?.params.cursor).toBe('20');
   });
 
+  it('asks for the next page after a refresh that was running', async () => {
+    const {server, services} = await renderResults(publishTwoPages);
+    const releaseRefresh = server.holdNext('listOrders');
+    act(() => services.push.emit({kind: 'data_changed'}));
+    await advanceTime();
+    await reachEndOfList();
+
+    releaseRefresh();
+    await advanceTime();
+    await advanceTime();
+
+    expect(server.getRequests('listOrders').at(-1)?.params.cursor).toBe('20');
+  });
+
   it('offers a retry when the next page fails', async () => {
     const {server} = await renderResults(publishTwoPages);
     server.failNext('listOrders', 'internal_error');
