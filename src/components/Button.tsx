@@ -98,7 +98,7 @@ export function Button({
         variant={isSmall ? 'label' : 'body'}
         weight="bold"
         color={foreground}
-        align="center"
+        align={isFlush ? 'left' : 'center'}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}

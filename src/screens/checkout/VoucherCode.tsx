@@ -27,7 +27,12 @@ export function VoucherCode({folio}: {folio: string}) {
         />
       </View>
       <Text variant="caption">{t('checkout.voucher.folio')}</Text>
-      <Text selectable variant="figure" align="center" style={styles.folio}>
+      <Text
+        selectable
+        variant="figure"
+        maxFontSizeMultiplier={1.3}
+        align="center"
+        style={styles.folio}>
         {formatFolio(folio)}
       </Text>
     </View>

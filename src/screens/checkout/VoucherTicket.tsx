@@ -35,7 +35,11 @@ export function VoucherTicket({purchase, state}: VoucherTicketProps) {
       ) : (
         <View style={styles.stub}>
           <Text variant="caption">{t('checkout.voucher.folio')}</Text>
-          <Text selectable variant="figure" align="center">
+          <Text
+            selectable
+            variant="figure"
+            maxFontSizeMultiplier={1.3}
+            align="center">
             {formatFolio(folio)}
           </Text>
           <PurchaseBadge state={state} />
