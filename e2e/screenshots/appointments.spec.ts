@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {
   addDependent,
   captureScreen,
@@ -170,4 +172,11 @@ test('a family purchase', async ({app, page, account}) => {
   await app.getButton('Cambiar sucursal').click();
   await expect(app.getButton(/tu última visita/)).toBeVisible();
   await captureScreen(page, 'booking-branch-selected');
+});
+
+test('missing appointment', async ({account, app, page}) => {
+  await app.launchAs(account);
+  await app.openScreen('AppointmentDetail', {appointmentId: randomUUID()});
+  await expect(app.getByText('No encontramos esta cita')).toBeVisible();
+  await captureScreen(page, 'appointments-missing');
 });

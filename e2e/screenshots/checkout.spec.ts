@@ -178,3 +178,18 @@ test('purchases without content', async ({app, account, page}) => {
   await app.openScreen('Voucher', {purchaseId});
   await captureScreen(page, 'voucher-loading');
 });
+
+test('unpaid vouchers', async ({app, account, page}) => {
+  const lines = [{studyId: 'glucosa'}];
+  const pending = await createPendingPurchase(account, lines);
+  const failed = await createPurchase(account, lines, 'declined');
+  await app.launchAs(account);
+
+  await app.openScreen('Voucher', {purchaseId: pending.id});
+  await expect(app.getByText('Aún no recibimos')).toBeVisible();
+  await captureScreen(page, 'voucher-pending');
+
+  await app.openScreen('Voucher', {purchaseId: failed.id});
+  await expect(app.getByText('Glucosa en sangre')).toBeVisible();
+  await captureScreen(page, 'voucher-failed');
+});

@@ -12,6 +12,7 @@ import {
   createFolio,
   publishOrder,
   reviseOrder,
+  uploadFile,
 } from '../support/orders';
 
 async function waitForReport(page: Page) {
@@ -162,4 +163,16 @@ test('linking an order', async ({app, page, account}) => {
   await submitFolio(app, folio, ACCESS_CODE, 'Agregar a mi cuenta');
   await expect(app.getByText(/fecha de nacimiento/)).toBeVisible();
   await captureScreen(page, 'orders-link-mismatch');
+});
+
+test('unreadable report', async ({app, account, page}) => {
+  const truncatedPdf = Buffer.from('%PDF-1.4\n');
+  const resultFileKey = await uploadFile('application/pdf', truncatedPdf);
+  const order = await publishOrder(account.patient, {
+    studies: [{studyId: 'glucosa', status: 'validated', resultFileKey}],
+  });
+  await app.launchAs(account);
+  await app.openScreen('ResultDetail', {orderId: order.id});
+  await expect(app.getByText('No pudimos mostrar el PDF')).toBeVisible();
+  await captureScreen(page, 'orders-result-unreadable');
 });

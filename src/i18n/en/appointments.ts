@@ -118,6 +118,9 @@ export const appointments = {
   detail: {
     title: 'Your appointment',
     dependentTitle: '{{name}}’s appointment',
+    missingTitle: 'We couldn’t find this appointment',
+    missingMessage: 'It’s no longer in your account.',
+    missingAction: 'See my appointments',
     unbooked: 'Still to book',
     voucher: 'Show this code at the branch',
     unpaidTitle: 'Pay at the branch',

@@ -121,6 +121,9 @@ export const appointments = {
   detail: {
     title: 'Tu cita',
     dependentTitle: 'Cita de {{name}}',
+    missingTitle: 'No encontramos esta cita',
+    missingMessage: 'Ya no está en tu cuenta.',
+    missingAction: 'Ver mis citas',
     unbooked: 'Falta agendar',
     voucher: 'Muestra este código en la sucursal',
     unpaidTitle: 'Pagas en la sucursal',

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
+import {getErrorCode} from '../../api/apiError';
 import {
   Card,
+  EmptyState,
   Header,
   OfflineBanner,
   QueryContent,
@@ -11,6 +13,7 @@ import {
   SkeletonBlock,
   SkeletonCards,
 } from '../../components';
+import {openTab} from '../../navigation/navigationRef';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsSignedIn, selectPatient} from '../../store/sessionSlice';
@@ -41,6 +44,22 @@ export function AppointmentDetailScreen({
           icon="calendar-outline"
           title={t('appointments.list.signedOutTitle')}
           message={t('appointments.list.signedOutMessage')}
+        />
+      </Screen>
+    );
+  }
+  if (!query.data && getErrorCode(query.error) === 'not_found') {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="calendar-outline"
+          badgeIcon="search"
+          title={t('appointments.detail.missingTitle')}
+          message={t('appointments.detail.missingMessage')}
+          action={{
+            label: t('appointments.detail.missingAction'),
+            onPress: () => openTab('Appointments'),
+          }}
         />
       </Screen>
     );

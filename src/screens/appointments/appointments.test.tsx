@@ -215,3 +215,13 @@ describe('rescheduling', () => {
     expect(screen.getByLabelText('8:15, no disponible')).toBeDisabled();
   });
 });
+
+it('says so when an appointment is no longer in the account', async () => {
+  await renderApp({
+    isSignedIn: true,
+    screen: 'AppointmentDetail',
+    params: {appointmentId: 'unknown'},
+  });
+
+  expect(screen.getByText('No encontramos esta cita')).toBeOnTheScreen();
+});
