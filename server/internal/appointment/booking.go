@@ -145,7 +145,7 @@ func findRepeatedBooking(tx *gorm.DB, requested record, refusal error) (record, 
 		return record{}, refusal
 	}
 	if err == nil && !bytes.Equal(stored.RequestHash, requested.RequestHash) {
-		return record{}, newKeyReusedProblem()
+		return record{}, problem.IdempotencyKeyReused()
 	}
 	return stored, err
 }
@@ -156,8 +156,4 @@ func hashInput(input api.AppointmentInput) []byte {
 		input.ForPersonID, input.PurchaseID, input.SlotStart.UnixNano(), slices.Sorted(slices.Values(input.StudyIds)), input.BranchID,
 	))
 	return hash[:]
-}
-
-func newKeyReusedProblem() error {
-	return problem.Conflict(api.ErrorCodeIdempotencyKeyReused, "Idempotency-Key was already used with another body")
 }

@@ -104,7 +104,7 @@ func convertWriteError(err error) error {
 	case database.IsUniqueViolation(err, "appointments_person_slot_key"):
 		return problem.Conflict(api.ErrorCodeSlotAlreadyBooked, "the person already has an appointment at slotStart").WithField("slotStart")
 	case database.IsUniqueViolation(err, "appointments_pkey"):
-		return newKeyReusedProblem()
+		return problem.IdempotencyKeyReused()
 	default:
 		return fmt.Errorf("write appointment: %w", err)
 	}

@@ -53,6 +53,11 @@ func Conflict(code api.ErrorCode, format string, args ...any) *Error {
 	return New(http.StatusConflict, code, format, args...)
 }
 
+// IdempotencyKeyReused returns the 409 for a repeated Idempotency-Key whose body differs.
+func IdempotencyKeyReused() *Error {
+	return Conflict(api.ErrorCodeIdempotencyKeyReused, "Idempotency-Key was already used with another body")
+}
+
 // TooManyRequests returns a 429 with a Retry-After header.
 func TooManyRequests(code api.ErrorCode, retryAfter time.Duration) *Error {
 	return &Error{Status: http.StatusTooManyRequests, Code: code, Detail: "too many attempts", RetryAfter: retryAfter}

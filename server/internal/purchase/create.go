@@ -83,7 +83,7 @@ func (s *Service) resumePurchase(ctx context.Context, repeat record) (api.Purcha
 		return api.Purchase{}, err
 	}
 	if !bytes.Equal(existing.RequestHash, repeat.RequestHash) {
-		return api.Purchase{}, errIdempotencyKeyReused
+		return api.Purchase{}, problem.IdempotencyKeyReused()
 	}
 	return s.loadCurrentPurchase(ctx, existing)
 }

@@ -62,7 +62,7 @@ func recordRedemption(tx *gorm.DB, redemption redemptionRecord) (isRepeat bool, 
 	case len(earlier) == 0:
 		return false, tx.Create(&redemption).Error
 	case !bytes.Equal(earlier[0].RequestHash, redemption.RequestHash):
-		return false, errIdempotencyKeyReused
+		return false, problem.IdempotencyKeyReused()
 	}
 	return true, nil
 }

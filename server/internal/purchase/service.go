@@ -11,11 +11,9 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/catalog"
 	"aclara.mx/server/internal/live"
 	"aclara.mx/server/internal/payment"
-	"aclara.mx/server/internal/problem"
 	"aclara.mx/server/internal/ratelimit"
 )
 
@@ -66,5 +64,3 @@ func hashRequest(body any) ([]byte, error) {
 	}
 	return hash.Sum(nil), nil
 }
-
-var errIdempotencyKeyReused = problem.Conflict(api.ErrorCodeIdempotencyKeyReused, "the Idempotency-Key was used with another body")
