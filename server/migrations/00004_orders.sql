@@ -41,10 +41,15 @@ CREATE TABLE orders (
     study_summaries     jsonb NOT NULL,
     -- Holds a study's file keys, images and values only while its result is ready.
     studies             jsonb COMPRESSION lz4 NOT NULL,
+    -- An index entry holds at most 2,704 bytes, so this is NULL for an order with very many studies.
+    indexed_summaries   jsonb GENERATED ALWAYS AS (
+        CASE WHEN octet_length(study_summaries::text) <= 1400 THEN study_summaries END) STORED,
     CHECK ((patient_id IS NULL) = (for_person_id IS NULL))
 ) WITH (fillfactor = 85);
 
+-- Covers the order list, whose rows would otherwise cost one page read each.
 CREATE INDEX orders_patient_idx ON orders (patient_id, ordered_at DESC, id DESC)
+    INCLUDE (folio, for_person_id, person_name, branch_id, indexed_summaries)
     WHERE patient_id IS NOT NULL;
 
 -- Keyed by folio, not by order, so that an unknown folio locks like a real one.

@@ -21,6 +21,10 @@ const (
 	ownerCondition = "patient_id = ? AND " + principal.SessionCondition
 )
 
+// listColumns come from orders_patient_idx alone, unless an order's summaries are too long for it.
+const listColumns = headerColumns + `,
+	coalesce(indexed_summaries, (SELECT study_summaries FROM orders AS whole WHERE whole.id = orders.id)) AS study_summaries`
+
 // openOrderSQL reads an order and logs the opening in one round trip. Its placeholders are the order
 // ID, those of the viewer's condition (the %s), and the viewer, viewer ID and time of the opening.
 const openOrderSQL = `
@@ -61,7 +65,7 @@ func (s *Service) List(ctx context.Context, owner principal.Patient, params api.
 	if err != nil {
 		return api.OrderPage{}, err
 	}
-	query := s.DB.WithContext(ctx).Select(headerColumns+", study_summaries").Where(ownerCondition, owner.ID, owner.SessionID)
+	query := s.DB.WithContext(ctx).Select(listColumns).Where(ownerCondition, owner.ID, owner.SessionID)
 	if params.PersonID != nil {
 		query = query.Where("for_person_id = ?", *params.PersonID)
 	}
