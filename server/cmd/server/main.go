@@ -11,6 +11,7 @@ import (
 	"net/http/pprof"
 	"os"
 	"os/signal"
+	"runtime"
 	"strconv"
 	"syscall"
 	"time"
@@ -31,7 +32,14 @@ import (
 
 const metricsReadTimeout = 10 * time.Second
 
+// heapBallastBytes makes the collector run half as often while the live heap is small. Unlike a higher
+// GOGC, it does not multiply the memory of thousands of sockets. Its pages are never touched.
+const heapBallastBytes = 14 << 20
+
 func main() {
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
+	// Linking net/http/pprof turns on allocation sampling, whose profile is not served.
+	runtime.MemProfileRate = 0
 	if err := runServer(); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)

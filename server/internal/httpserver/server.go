@@ -14,6 +14,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/recover"
 	"github.com/prometheus/client_golang/prometheus"
+	"github.com/segmentio/encoding/json"
 	"github.com/valyala/fasthttp"
 )
 
@@ -48,6 +49,7 @@ func New(logger *slog.Logger, metrics prometheus.Registerer, trustedProxies []ne
 		TrustProxyConfig:   fiber.TrustProxyConfig{Proxies: proxies},
 		ProxyHeader:        fiber.HeaderXForwardedFor,
 		EnableIPValidation: true,
+		JSONEncoder:        json.Marshal,
 		ErrorHandler:       writeProblem,
 	})
 	router.Server().HeaderReceived = selectBodyLimit

@@ -1,6 +1,7 @@
 package order_test
 
 import (
+	"crypto/rand"
 	"net/http"
 	"testing"
 	"time"
@@ -69,6 +70,21 @@ func TestListOrders_NamesAStudyThatAnotherReplicaJustPublished(t *testing.T) {
 	actual := apitest.Decode[api.OrderPage](ana.WithServer(replica).Get("/orders"), http.StatusOK)
 
 	assert.Equal(t, "Estudio glucosa", actual.Items[0].Studies[0].Name)
+}
+
+func TestListOrders_HoldsEveryStudyOfAnOrderTooLongForTheIndex(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana := s.NewPatient()
+	studies := make([]api.OrderStudyInput, 100)
+	for index := range studies {
+		studies[index] = newStudy(rand.Text()+rand.Text(), api.StudyStatusInProcess)
+	}
+	s.PublishOrder(ana, studies...)
+
+	actual := apitest.Decode[api.OrderPage](ana.Get("/orders"), http.StatusOK)
+
+	assert.Len(t, actual.Items[0].Studies, len(studies))
 }
 
 func TestReadOrders_RunOneQuery(t *testing.T) {
