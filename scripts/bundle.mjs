@@ -47,6 +47,8 @@ function buildBundle(platform, directory) {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
+    // Metro's cache ignores babel.config.js.
+    '--reset-cache',
     // The native builds leave minification to Hermes too.
     '--minify=false',
     `--bundle-output=${bundlePath}`,
