@@ -34,6 +34,7 @@ export * from './Row';
 export * from './Screen';
 export * from './ScreenContent';
 export * from './SearchField';
+export * from './SearchScreen';
 export * from './SectionTitle';
 export * from './SegmentedControl';
 export * from './SelectField';

@@ -4,7 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import type {Branch} from '../../api/types.generated';
-import {EmptyState, List, OfflineBanner} from '../../components';
+import {
+  EmptyState,
+  List,
+  OfflineBanner,
+  type SearchListProps,
+} from '../../components';
 import {useScrollToTopOnChange} from '../../components/useScrollToTopOnChange';
 import {spacing, useIsLargeText} from '../../theme';
 import {BranchCard} from './BranchCard';
@@ -18,22 +23,17 @@ import type {useDeviceLocation} from './useDeviceLocation';
 /** The map's height as a fraction of the window's. */
 const MAP_HEIGHT_RATIO = 0.26;
 
-interface BranchFinderProps {
-  branches: WithDistance<Branch>[];
+interface BranchFinderProps extends SearchListProps<WithDistance<Branch>> {
   location: ReturnType<typeof useDeviceLocation>;
-  query: string;
-  updatedAt?: number;
-  onClearQuery: () => void;
-  onRefresh: () => unknown;
 }
 
 /** The map above the list. A pin and its card select each other. */
 export function BranchFinder({
-  branches,
+  items: branches,
   location,
-  query,
+  searchText,
   updatedAt,
-  onClearQuery,
+  onClearSearch,
   onRefresh,
 }: BranchFinderProps) {
   const {t} = useTranslation();
@@ -41,24 +41,25 @@ export function BranchFinder({
   const {height} = useWindowDimensions();
   // A pinned map would leave large text too little room for the list.
   const isMapPinned = !useIsLargeText();
-  const listRef = useScrollToTopOnChange<Branch>(query);
+  const listRef = useScrollToTopOnChange<Branch>(searchText);
   // An object, so that choosing the same branch again centers the map again.
   const [selection, setSelection] = useState<{
     branchId: string;
-    query: string;
+    searchText: string;
   }>();
 
-  const matches = useBranchSearch(branches, query);
-  const selectedId =
-    selection?.query === query ? selection.branchId : undefined;
+  const matches = useBranchSearch(branches, searchText);
+  const currentSelection =
+    selection?.searchText === searchText ? selection : undefined;
+  const selectedId = currentSelection?.branchId;
   const focus = useMemo(() => {
     const selected = matches.filter(
-      ({id}) => selection?.query === query && id === selection.branchId,
+      ({id}) => id === currentSelection?.branchId,
     );
     return selected.length > 0
       ? selected
       : chooseMapFocus(matches, location.position);
-  }, [location.position, matches, query, selection]);
+  }, [currentSelection, location.position, matches]);
 
   const openBranch = useCallback(
     (branchId: string) => navigation.navigate('BranchDetail', {branchId}),
@@ -66,16 +67,16 @@ export function BranchFinder({
   );
   const showOnMap = useCallback(
     (branchId: string) => {
-      setSelection({branchId, query});
+      setSelection({branchId, searchText});
       if (!isMapPinned) {
         listRef.current?.scrollToTop({animated: true});
       }
     },
-    [isMapPinned, listRef, query],
+    [isMapPinned, listRef, searchText],
   );
 
   function selectPin(branchId: string) {
-    setSelection({branchId, query});
+    setSelection({branchId, searchText});
     listRef.current?.scrollToIndex({
       index: matches.findIndex(branch => branch.id === branchId),
       animated: true,
@@ -89,7 +90,10 @@ export function BranchFinder({
         badgeIcon="search"
         title={t('branches.noMatches.title')}
         message={t('branches.noMatches.message')}
-        action={{label: t('branches.noMatches.showAll'), onPress: onClearQuery}}
+        action={{
+          label: t('branches.noMatches.showAll'),
+          onPress: onClearSearch,
+        }}
       />
     );
   }

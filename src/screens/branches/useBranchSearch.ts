@@ -7,15 +7,15 @@ const CITY_ALIASES: Record<string, string> = {
   'Ciudad de México': 'CDMX DF Mexico City',
 };
 
-/** Returns the `branches` whose name, city or address matches `query`, in their given order. */
+/** Returns the `branches` whose name, city or address matches `searchText`, in their given order. */
 export function useBranchSearch<Item extends Branch>(
   branches: Item[] | undefined,
-  query: string,
+  searchText: string,
 ): Item[] {
   return useMemo(() => {
     const index = createSearchIndex(branches ?? [], ({name, city, address}) => [
       [name, city, CITY_ALIASES[city], address].join(' '),
     ]);
-    return searchItems(index, query);
-  }, [branches, query]);
+    return searchItems(index, searchText);
+  }, [branches, searchText]);
 }

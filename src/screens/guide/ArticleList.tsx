@@ -2,7 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ChipRow, EmptyState, List, OfflineBanner} from '../../components';
+import {
+  ChipRow,
+  EmptyState,
+  List,
+  OfflineBanner,
+  type SearchListProps,
+} from '../../components';
 import {useScrollToTopOnChange} from '../../components/useScrollToTopOnChange';
 import {
   createSearchIndex,
@@ -13,24 +19,16 @@ import {
 import {ArticleCard} from './ArticleCard';
 import type {Article} from './useGuide';
 
-interface ArticleListProps {
-  articles: Article[];
-  query: string;
-  updatedAt?: number;
-  onClearQuery: () => void;
-  onRefresh: () => unknown;
-}
-
 export function ArticleList({
-  articles,
-  query,
+  items: articles,
+  searchText,
   updatedAt,
-  onClearQuery,
+  onClearSearch,
   onRefresh,
-}: ArticleListProps) {
+}: SearchListProps<Article>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const listRef = useScrollToTopOnChange<Article>(query);
+  const listRef = useScrollToTopOnChange<Article>(searchText);
   const [topic, setTopic] = useState<string>();
   const topics = sortByText(
     [
@@ -57,7 +55,7 @@ export function ArticleList({
   return (
     <List
       ref={listRef}
-      data={searchItems(index, query).filter(
+      data={searchItems(index, searchText).filter(
         article =>
           !topic || normalizeText(article.topic) === normalizeText(topic),
       )}
@@ -90,7 +88,7 @@ export function ArticleList({
             label: t('guide.noMatches.showAll'),
             onPress() {
               setTopic(undefined);
-              onClearQuery();
+              onClearSearch();
             },
           }}
         />

@@ -4,35 +4,33 @@ import {useTranslation} from 'react-i18next';
 
 import {enumValues} from '../../api/constraints.generated';
 import type {Study, StudyCategory} from '../../api/types.generated';
-import {ChipRow, EmptyState, List, OfflineBanner} from '../../components';
+import {
+  ChipRow,
+  EmptyState,
+  List,
+  OfflineBanner,
+  type SearchListProps,
+} from '../../components';
 import {useScrollToTopOnChange} from '../../components/useScrollToTopOnChange';
 import {StudyCard} from './StudyCard';
 import {useStudySearch} from './useStudies';
 
-interface StudyListProps {
-  studies: Study[];
-  query: string;
-  updatedAt?: number;
-  onClearQuery: () => void;
-  onRefresh: () => unknown;
-}
-
 export function StudyList({
-  studies,
-  query,
+  items: studies,
+  searchText,
   updatedAt,
-  onClearQuery,
+  onClearSearch,
   onRefresh,
-}: StudyListProps) {
+}: SearchListProps<Study>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [category, setCategory] = useState<StudyCategory>();
-  const matches = useStudySearch(studies, query);
+  const matches = useStudySearch(studies, searchText);
   const visibleStudies = useMemo(
     () => matches.filter(study => !category || study.category === category),
     [category, matches],
   );
-  const listRef = useScrollToTopOnChange<Study>(query);
+  const listRef = useScrollToTopOnChange<Study>(searchText);
   useScrollToTop(listRef);
   const openStudy = useCallback(
     (studyId: string) => navigation.navigate('StudyDetail', {studyId}),
@@ -61,7 +59,7 @@ export function StudyList({
           label: t('studies.noMatches.showAll'),
           onPress() {
             setCategory(undefined);
-            onClearQuery();
+            onClearSearch();
           },
         }}
       />

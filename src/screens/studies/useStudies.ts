@@ -32,14 +32,18 @@ export function useStudies() {
   return {...catalog, ...useCatalogRefresh('studies')};
 }
 
-/** Returns the `studies` that match `query`, best first. Launch does not pay for the index. */
-export function useStudySearch(studies: Study[] | undefined, query: string) {
+/** Returns the `studies` that match `searchText`, best first. Launch does not pay for the index. */
+export function useStudySearch(
+  studies: Study[] | undefined,
+  searchText: string,
+) {
   const getIndex = useMemo(() => {
     let index: ReturnType<typeof createStudyIndex> | undefined;
     return () => (index ??= createStudyIndex(studies ?? []));
   }, [studies]);
   return useMemo(
-    () => (query.trim() ? searchItems(getIndex(), query) : studies ?? []),
-    [getIndex, query, studies],
+    () =>
+      searchText.trim() ? searchItems(getIndex(), searchText) : studies ?? [],
+    [getIndex, searchText, studies],
   );
 }
