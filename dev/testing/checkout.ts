@@ -1,9 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
 
+import type {Purchase} from '../../src/api/types.generated';
 import type {PaymentPageResult} from '../../src/services/browser';
 import {itemAdded} from '../../src/store/cartSlice';
 import type {AppStore} from '../../src/store/createStore';
-import {buildCartItem} from '../api/purchases';
+import {buildCartItem, buildPurchase} from '../api/purchases';
 import {pressButton} from './interactions';
 import {advanceTime, renderApp, type RenderOptions} from './renderApp';
 import type {TestDevice} from './testDevice';
@@ -37,6 +38,23 @@ export async function renderCheckout(options?: RenderOptions<'Cart'>) {
   await pressButton('Pagar');
   await advanceTime();
   return app;
+}
+
+/** Opens the voucher of `buildPurchase(overrides)`. */
+export function renderVoucher(
+  overrides?: Partial<Purchase>,
+  arrange?: (device: TestDevice) => unknown,
+) {
+  const purchase = buildPurchase(overrides);
+  return renderApp({
+    isSignedIn: true,
+    screen: 'Voucher',
+    params: {purchaseId: purchase.id},
+    arrange(device) {
+      device.server.purchases.purchases.push(purchase);
+      return arrange?.(device);
+    },
+  });
 }
 
 export async function closeCardPage(

@@ -34,12 +34,20 @@ export function BuyAgainButton({
           quantity: 1,
         }));
 
+  /** Returns null for the account holder, who also takes a deleted dependent's studies. */
+  function getDependentId(personId: string | undefined) {
+    const person = findPerson(personId);
+    // A person is known to be deleted only once the dependents have loaded.
+    const isDeleted = isComplete && !person;
+    return !personId || person?.isSelf || isDeleted ? null : personId;
+  }
+
   function buyAgain() {
     const items = lines.flatMap(({studyId, forPersonId, quantity}) => {
       const study = studies?.find(({id}) => id === studyId);
-      const person = findPerson(forPersonId);
-      const dependentId = person && !person.isSelf ? person.id : null;
-      return study ? createCartItem(study, dependentId, quantity) : [];
+      return study
+        ? createCartItem(study, getDependentId(forPersonId), quantity)
+        : [];
     });
     if (items.length === 0) {
       showToast(t('checkout.buyAgain.unavailable'), 'info');
@@ -57,8 +65,7 @@ export function BuyAgainButton({
       variant={variant}
       icon="cart-outline"
       label={t('checkout.buyAgain.label')}
-      // While the dependents are unknown, their studies would go to the account holder.
-      disabled={!studies || !isComplete}
+      disabled={!studies}
       onPress={buyAgain}
     />
   );
