@@ -1,10 +1,7 @@
 import {Component, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createStyles} from '../theme';
-import {EmptyState} from './EmptyState';
+import {FailureScreen} from './FailureScreen';
 
 type ErrorBoundaryProps = PropsWithChildren<{onError: () => void}>;
 
@@ -31,23 +28,12 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
 
 function CrashScreen({onRestart}: {onRestart: () => void}) {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const {top} = useSafeAreaInsets();
   return (
-    <View style={styles.screen}>
-      <View style={[styles.statusBar, {height: top}]} />
-      <EmptyState
-        icon="construct-outline"
-        badgeIcon="refresh"
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-        action={{label: t('common.crash.restart'), onPress: onRestart}}
-      />
-    </View>
+    <FailureScreen
+      icon="construct-outline"
+      title={t('common.crash.title')}
+      message={t('common.crash.message')}
+      action={{label: t('common.crash.restart'), onPress: onRestart}}
+    />
   );
 }
-
-const useStyles = createStyles(({colors}) => ({
-  screen: {flex: 1, backgroundColor: colors.background},
-  statusBar: {backgroundColor: colors.header},
-}));

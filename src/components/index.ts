@@ -12,6 +12,7 @@ export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorBoundary';
 export * from './ErrorState';
+export * from './FailureScreen';
 export * from './Field';
 export * from './FileActions';
 export * from './FloatingButton';

@@ -3,14 +3,16 @@ import {useTranslation} from 'react-i18next';
 
 import {getErrorCode} from '../../api/apiError';
 import {signIn, useRequestSignInCodeMutation} from '../../api/auth';
-import {getErrorMessage} from '../../api/errorMessage';
 import type {Patient} from '../../api/types.generated';
 import {CODE_LENGTH, showToast} from '../../components';
 import {useLanguage} from '../../i18n';
 import {useAppDispatch} from '../../store/hooks';
 import {useRequestStatus} from './useRequestStatus';
 
-const REFUSED_CODE_ERRORS = ['invalid_sign_in_code', 'sign_in_code_expired'];
+type FieldErrorKey =
+  | 'auth.code.incomplete'
+  | 'errors.codes.invalid_sign_in_code'
+  | 'errors.codes.sign_in_code_expired';
 
 /** The state of the code form. A complete code is submitted as soon as it is typed or pasted. */
 export function useSignInCode(
@@ -24,7 +26,7 @@ export function useSignInCode(
   const [code, setCode] = useState('');
   const [sentAt, setSentAt] = useState(Date.now);
   const [isVerifying, setIsVerifying] = useState(false);
-  const [fieldError, setFieldError] = useState<string>();
+  const [fieldErrorKey, setFieldErrorKey] = useState<FieldErrorKey>();
   const [requestError, setRequestError] = useState<unknown>();
   const {isUnreachable, shouldOfferRetry} = useRequestStatus(requestError);
 
@@ -33,7 +35,7 @@ export function useSignInCode(
       return;
     }
     if (candidate.length < CODE_LENGTH) {
-      setFieldError(t('auth.code.incomplete'));
+      setFieldErrorKey('auth.code.incomplete');
       return;
     }
     setRequestError(undefined);
@@ -41,12 +43,14 @@ export function useSignInCode(
     try {
       onSignedIn(await dispatch(signIn({email, code: candidate})));
     } catch (error) {
+      const errorCode = getErrorCode(error);
       if (
-        REFUSED_CODE_ERRORS.some(errorCode => errorCode === getErrorCode(error))
+        errorCode === 'invalid_sign_in_code' ||
+        errorCode === 'sign_in_code_expired'
       ) {
         // An empty field takes the next paste or autofill; a full one would ignore it.
         setCode('');
-        setFieldError(getErrorMessage(error, t));
+        setFieldErrorKey(`errors.codes.${errorCode}`);
       } else {
         setRequestError(error);
       }
@@ -57,7 +61,7 @@ export function useSignInCode(
 
   function changeCode(nextCode: string) {
     setCode(nextCode);
-    setFieldError(undefined);
+    setFieldErrorKey(undefined);
     if (nextCode.length === CODE_LENGTH) {
       verifyCode(nextCode);
     }
@@ -76,7 +80,7 @@ export function useSignInCode(
   return {
     code,
     sentAt,
-    fieldError,
+    fieldError: fieldErrorKey && t(fieldErrorKey),
     requestError,
     isVerifying,
     isUnreachable,
