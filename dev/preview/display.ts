@@ -1,3 +1,4 @@
+import {useLayoutEffect, useRef, type Ref} from 'react';
 import {
   Dimensions,
   StyleSheet,
@@ -61,14 +62,32 @@ function useScaledProps(props: TextProps): TextProps {
   };
 }
 
+/** Implements `adjustsFontSizeToFit` for one line of text. */
+function useFittedTextRef(isEnabled: boolean | undefined) {
+  const textRef = useRef<HTMLElement>(null);
+  useLayoutEffect(() => {
+    const element = textRef.current;
+    if (isEnabled && element) {
+      element.style.zoom = '';
+      const {clientWidth, scrollWidth} = element;
+      if (scrollWidth > clientWidth) {
+        // Both widths are rounded, so the ratio keeps a margin of one pixel.
+        element.style.zoom = String(clientWidth / (scrollWidth + 1));
+      }
+    }
+  });
+  return isEnabled ? textRef : undefined;
+}
+
 /** Scales a text component as a phone does, which react-native-web does not implement. */
 function emulateFontScaling(component: unknown) {
   const forwardRefComponent = component as {
-    render(props: TextProps, ref: unknown): unknown;
+    render(props: TextProps, ref: Ref<HTMLElement>): unknown;
   };
   const {render} = forwardRefComponent;
   forwardRefComponent.render = function ScaledText(props, ref) {
-    return render(useScaledProps(props), ref);
+    const fittedTextRef = useFittedTextRef(props.adjustsFontSizeToFit);
+    return render(useScaledProps(props), fittedTextRef ?? ref);
   };
 }
 

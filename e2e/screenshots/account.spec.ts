@@ -1,5 +1,6 @@
 import {
   addDependent,
+  captureAfterPress,
   captureScreen,
   createEmailAddress,
   expect,
@@ -12,9 +13,11 @@ test('More and settings', async ({app, page, sampleAccount}) => {
   await app.openTab('More');
   await expect(app.getByText('2 de 5')).toBeVisible();
   await captureScreen(page, 'account-more');
-  await app.getButton('Cerrar sesión').click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreen(page, 'account-sign-out');
+  await captureAfterPress(
+    page,
+    'account-sign-out',
+    app.getButton('Cerrar sesión'),
+  );
   await app.getButton('Cancelar').click();
 
   for (const [screen, name] of [
@@ -58,9 +61,11 @@ test('signed out', async ({app, page}) => {
 test('profile setup', async ({app, page}) => {
   await app.launchAs(await signInByApi(createEmailAddress()));
   await captureScreen(page, 'account-setup');
-  await app.getButton('Continuar').click();
-  await app.getByText(/Necesitamos tu autorización/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'account-setup-errors');
+  await captureAfterPress(
+    page,
+    'account-setup-errors',
+    app.getButton('Continuar'),
+  );
 });
 
 test('dependents', async ({app, page, sampleAccount}) => {

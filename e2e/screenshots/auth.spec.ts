@@ -1,4 +1,5 @@
 import {
+  captureAfterPress,
   captureScreen,
   createEmailAddress,
   expect,
@@ -25,15 +26,21 @@ test('the email step', async ({app, page}) => {
   await captureScreen(page, 'auth-email');
 
   await app.getField('Correo electrónico').fill('ana@example');
-  await app.getButton('Enviar código').click();
+  await captureAfterPress(
+    page,
+    'auth-email-invalid',
+    app.getButton('Enviar código'),
+  );
+
+  await app.getField('Correo electrónico').fill('ana@example.com');
   await app.setOffline(true);
   await expect(app.getByText('Sin conexión')).toBeVisible();
-  await captureScreen(page, 'auth-email-invalid-offline');
+  await captureScreen(page, 'auth-email-offline');
 });
 
 test('the email step after a timeout', async ({app, page}) => {
   await app.launch();
-  await app.holdRequests('/auth/request-code');
+  await app.timeOutRequests('/auth/request-code');
   await requestCodeInApp(app, createEmailAddress());
   await expect(app.getButton('Reintentar')).toBeVisible({timeout: 20_000});
   await captureScreen(page, 'auth-email-timeout');

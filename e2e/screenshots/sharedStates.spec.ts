@@ -1,4 +1,4 @@
-import {captureScreen, expect, test} from '../support';
+import {captureAfterPress, captureScreen, expect, test} from '../support';
 import {publishOrder} from '../support/orders';
 
 const LOADING_SCREENS = [
@@ -52,8 +52,11 @@ test('a form with unsaved text', async ({app, page, account}) => {
   await app.openScreen('DependentForm');
   await captureScreen(page, 'account-dependent-new');
   await app.getField('Nombre completo').fill('Sofía');
-  await app.getButton('Regresar').click();
-  await captureScreen(page, 'account-discard-changes');
+  await captureAfterPress(
+    page,
+    'account-discard-changes',
+    app.getButton('Regresar'),
+  );
 });
 
 test('actions that need a connection', async ({app, page, account}) => {
@@ -68,6 +71,22 @@ test('actions that need a connection', async ({app, page, account}) => {
   await captureScreen(page, 'orders-quick-results-offline');
   await app.openScreen('BookAppointment');
   await captureScreen(page, 'booking-offline');
+});
+
+test('failures that replace the app', async ({app, page}) => {
+  await app.launch();
+  // The screen throws without its required parameters.
+  await app.openScreen('SignInCode');
+  await expect(app.getByText('Algo salió mal')).toBeVisible();
+  await captureScreen(page, 'app-crash');
+
+  await page.evaluate(() => {
+    window.aclara.services.secureStorage.getItem = key =>
+      Promise.reject(new Error(`${key} is unreadable`));
+  });
+  await app.getButton('Reiniciar').click();
+  await expect(app.getByText('No pudimos abrir tus datos')).toBeVisible();
+  await captureScreen(page, 'app-storage-failure');
 });
 
 test('a next page that fails', async ({app, page, sampleAccount}) => {

@@ -1,11 +1,18 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 
 import {PHONE_VIEWPORT} from './environment';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
+
+interface Variant {
+  colorScheme: 'light' | 'dark';
+  language: 'es' | 'en';
+  viewport: {width: number; height: number};
+  fontScale: number;
+}
 
 const VARIANTS = {
   light: {
@@ -26,9 +33,17 @@ const VARIANTS = {
     viewport: {width: 320, height: 720},
     fontScale: 2,
   },
-} as const;
+} satisfies Record<string, Variant>;
 
-type Variant = (typeof VARIANTS)[keyof typeof VARIANTS];
+async function waitForLayout(page: Page) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    // Lists measure their rows and lay them out over several frames.
+    for (let frameCount = 0; frameCount < 8; frameCount++) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
+}
 
 async function applyVariant(page: Page, variant: Variant) {
   await page.emulateMedia({colorScheme: variant.colorScheme});
@@ -36,12 +51,8 @@ async function applyVariant(page: Page, variant: Variant) {
   await page.evaluate(async ({language, fontScale}) => {
     window.aclara.fontScale.setValue(fontScale);
     await window.aclara.i18n.changeLanguage(language);
-    await document.fonts.ready;
-    // Lists measure their rows and lay them out over several frames.
-    for (let frameCount = 0; frameCount < 8; frameCount++) {
-      await new Promise(requestAnimationFrame);
-    }
   }, variant);
+  await waitForLayout(page);
 }
 
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
@@ -58,13 +69,13 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/**
- * Saves the current screen as `build/screenshots/<name>.<variant>.png` in
- * every variant, and fails the test on an accessibility violation.
- */
-export async function captureScreen(page: Page, name: string) {
+async function captureVariants(
+  page: Page,
+  name: string,
+  showVariant: (variant: Variant) => Promise<void>,
+) {
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
-    await applyVariant(page, variant);
+    await showVariant(variant);
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`),
       animations: 'disabled',
@@ -77,4 +88,39 @@ export async function captureScreen(page: Page, name: string) {
     }
   }
   await applyVariant(page, VARIANTS.light);
+}
+
+/**
+ * Saves the current screen as `build/screenshots/<name>.<variant>.png` in
+ * every variant, and fails the test on an accessibility violation.
+ */
+export async function captureScreen(page: Page, name: string) {
+  await captureVariants(page, name, variant => applyVariant(page, variant));
+}
+
+/**
+ * Like `captureScreen`, for the confirmation dialog or the field errors that
+ * pressing `control` shows. Their text is translated at the press, so every
+ * variant presses `control` again. They are still showing on return.
+ */
+export async function captureAfterPress(
+  page: Page,
+  name: string,
+  control: Locator,
+) {
+  const dialog = page.getByRole('dialog');
+  await captureVariants(page, name, async variant => {
+    await expect(async () => {
+      // A modal ignores the key until it has faded in.
+      await page.keyboard.press('Escape');
+      await expect(dialog).toBeHidden({timeout: 1000});
+    }).toPass();
+    // `control` matches a Spanish label.
+    await applyVariant(page, {...variant, language: 'es'});
+    const element = await control.elementHandle();
+    await applyVariant(page, variant);
+    await element!.click();
+    await dialog.or(page.getByRole('alert')).first().waitFor();
+    await waitForLayout(page);
+  });
 }

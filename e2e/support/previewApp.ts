@@ -73,14 +73,26 @@ export class PreviewApp {
     );
   }
 
-  /** Leaves requests to `pathname` unanswered, which keeps a skeleton on screen. */
-  async holdRequests(pathname: string) {
+  /** Leaves requests to `pathname` unanswered, until the app's timeout ends them. */
+  async timeOutRequests(pathname: string) {
     await this.page.route(matchApiPath(pathname), () => {});
+  }
+
+  /** Leaves requests to `pathname` pending with no timeout, which keeps a skeleton on screen. */
+  async holdRequests(pathname: string) {
+    await this.page.addInitScript(disableRequestTimeouts);
+    await this.page.evaluate(disableRequestTimeouts);
+    await this.timeOutRequests(pathname);
   }
 
   async restoreRequests() {
     await this.page.unrouteAll({behavior: 'ignoreErrors'});
   }
+}
+
+/** Runs in the page, where axios leaves its timeout to `XMLHttpRequest`. */
+function disableRequestTimeouts() {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', {set() {}});
 }
 
 function matchApiPath(pathname: string) {
