@@ -28,6 +28,7 @@ export * from './Logo';
 export type {Paging} from './NextPageStatus';
 export * from './Notice';
 export * from './OfflineBanner';
+export * from './PagedList';
 export * from './PdfViewer';
 export * from './QueryContent';
 export * from './RadioList';

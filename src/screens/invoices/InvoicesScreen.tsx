@@ -1,9 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useInvoicePagesInfiniteQuery} from '../../api/invoices';
-import {flattenPages} from '../../api/paging';
 import type {Invoice} from '../../api/types.generated';
 import {
   Card,
@@ -11,18 +9,14 @@ import {
   EmptyState,
   Header,
   IconTile,
-  List,
-  OfflineBanner,
-  QueryContent,
+  PagedList,
   Row,
   Screen,
   SignedOutState,
-  Skeleton,
-  SkeletonCards,
   Text,
   useBrowseStudiesAction,
 } from '../../components';
-import {useAppSelector, useIsOnline} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {selectIsSignedIn} from '../../store/sessionSlice';
 import {useIsLargeText} from '../../theme';
 import {formatMoney} from '../../utils/money';
@@ -49,44 +43,22 @@ export function InvoicesScreen() {
 function InvoiceList() {
   const {t} = useTranslation();
   const browseStudiesAction = useBrowseStudiesAction();
-  const isOnline = useIsOnline();
   const query = useInvoicePagesInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
-  const invoices = useMemo(() => flattenPages(query.data), [query.data]);
-
   return (
-    <QueryContent
+    <PagedList
       query={query}
-      skeleton={
-        <Skeleton>
-          <SkeletonCards />
-        </Skeleton>
-      }>
-      {() =>
-        invoices.length === 0 ? (
-          <EmptyState
-            icon="receipt-outline"
-            title={t('invoices.empty.title')}
-            message={t('invoices.empty.message')}
-            action={browseStudiesAction}
-          />
-        ) : (
-          <List
-            data={invoices}
-            keyExtractor={invoice => invoice.id}
-            renderItem={({item}) => <InvoiceCard invoice={item} />}
-            header={
-              !isOnline && (
-                <OfflineBanner lastUpdatedAt={query.fulfilledTimeStamp} />
-              )
-            }
-            onRefresh={query.refetch}
-            paging={query}
-          />
-        )
+      renderItem={invoice => <InvoiceCard invoice={invoice} />}
+      emptyState={
+        <EmptyState
+          icon="receipt-outline"
+          title={t('invoices.empty.title')}
+          message={t('invoices.empty.message')}
+          action={browseStudiesAction}
+        />
       }
-    </QueryContent>
+    />
   );
 }
 

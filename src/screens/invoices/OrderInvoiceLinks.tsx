@@ -3,16 +3,13 @@ import {useTranslation} from 'react-i18next';
 
 import {useListInvoicesQuery} from '../../api/invoices';
 import {IconTile, ListGroup, ListRow} from '../../components';
-import {useAppSelector} from '../../store/hooks';
-import {selectIsSignedIn} from '../../store/sessionSlice';
 import {formatMoney} from '../../utils/money';
 
-/** Links to an order's invoices. It shows nothing to a guest, or when there are none. */
+/** Links to an order's invoices. It renders nothing when there are none. */
 export function OrderInvoiceLinks({orderId}: {orderId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isSignedIn = useAppSelector(selectIsSignedIn);
-  const {currentData} = useListInvoicesQuery({orderId}, {skip: !isSignedIn});
+  const {currentData} = useListInvoicesQuery({orderId});
 
   if (!currentData?.items.length) {
     return null;

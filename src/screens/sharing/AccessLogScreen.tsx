@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {flattenPages} from '../../api/paging';
 import {useAccessLogPagesInfiniteQuery} from '../../api/sharing';
 import type {AccessLogEntry} from '../../api/types.generated';
 import {
@@ -12,15 +11,11 @@ import {
   Header,
   Icon,
   IconTile,
-  List,
   Notice,
-  OfflineBanner,
-  QueryContent,
+  PagedList,
   Row,
   Screen,
   SignedOutState,
-  Skeleton,
-  SkeletonCards,
   Text,
 } from '../../components';
 import {openTab} from '../../navigation/navigationRef';
@@ -66,48 +61,29 @@ function AccessLog() {
   const query = useAccessLogPagesInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
-  const entries = flattenPages(query.data);
-
   return (
-    <QueryContent
+    <PagedList
       query={query}
-      skeleton={
-        <Skeleton>
-          <SkeletonCards count={6} />
-        </Skeleton>
-      }>
-      {() =>
-        entries.length === 0 ? (
-          <EmptyState
-            icon="eye-outline"
-            badgeIcon="shield-checkmark"
-            title={t('sharing.accessLog.emptyTitle')}
-            message={t('sharing.accessLog.emptyMessage')}
-            action={{
-              label: t('sharing.accessLog.openResults'),
-              onPress: () => openTab('Results'),
-            }}
-          />
-        ) : (
-          <List
-            data={entries}
-            keyExtractor={entry => entry.id}
-            renderItem={({item}) => <EntryCard entry={item} />}
-            header={
-              <>
-                <OfflineBanner lastUpdatedAt={query.fulfilledTimeStamp} />
-                <Notice
-                  icon="shield-checkmark-outline"
-                  message={t('sharing.accessLog.advice')}
-                />
-              </>
-            }
-            onRefresh={query.refetch}
-            paging={query}
-          />
-        )
+      renderItem={entry => <EntryCard entry={entry} />}
+      header={
+        <Notice
+          icon="shield-checkmark-outline"
+          message={t('sharing.accessLog.advice')}
+        />
       }
-    </QueryContent>
+      emptyState={
+        <EmptyState
+          icon="eye-outline"
+          badgeIcon="shield-checkmark"
+          title={t('sharing.accessLog.emptyTitle')}
+          message={t('sharing.accessLog.emptyMessage')}
+          action={{
+            label: t('sharing.accessLog.openResults'),
+            onPress: () => openTab('Results'),
+          }}
+        />
+      }
+    />
   );
 }
 
