@@ -1,7 +1,14 @@
 import type {Page} from '@playwright/test';
 
 import type {Order} from '../src/api/types.generated';
-import {expect, labClient, test, type PreviewApp} from './support';
+import {
+  createEmailAddress,
+  expect,
+  labClient,
+  test,
+  waitForSignInCode,
+  type PreviewApp,
+} from './support';
 import {
   ACCESS_CODE,
   buildPdf,
@@ -107,6 +114,32 @@ test('a guest sees the timeline while no study is ready', async ({app}) => {
 
   await expect(app.getByText('Muestra tomada')).toBeVisible();
   await expect(app.getButton(/^En proceso/)).toBeDisabled();
+});
+
+test('a guest creates an account and saves the order without typing the code again', async ({
+  app,
+  page,
+}) => {
+  const {folio} = await publishOrder();
+  const email = createEmailAddress();
+  await consultAsGuest(app, folio);
+
+  await app.getButton('Guardar en mi cuenta').click();
+  await app.getField('Correo electrónico').fill(email);
+  await app.getButton('Enviar código').click();
+  await app
+    .getField('Código de 6 dígitos')
+    .fill(await waitForSignInCode(email));
+  await app.getField('Nombre completo').fill('Elena Torres Vega');
+  await app.getField('Fecha de nacimiento').pressSequentially('15061985');
+  await page.getByRole('radio', {name: 'Femenino'}).click();
+  await app.getField('Teléfono').fill('5512345678');
+  await page.getByRole('checkbox', {name: /aviso de privacidad/}).click();
+  await app.getButton('Continuar').click();
+  await app.getButton('Guardar').click();
+
+  await app.getButton(/^Química sanguínea.*Listo/).click();
+  await expect(app.getButton(/^Compartir con tu médico/)).toBeVisible();
 });
 
 test('a patient adds an order to the account with its folio', async ({

@@ -9,6 +9,7 @@ import {ANA} from './auth';
 import {ProblemError} from './problem';
 import type {FakeApiServer} from './server';
 
+export const FOLIO = 'H4T8R2WN6C';
 export const ACCESS_CODE = '482910';
 const PAGE_SIZE = 20;
 
@@ -58,7 +59,7 @@ export function registerOrdersRoutes(server: FakeApiServer) {
   function publishOrder(overrides: Partial<Order> = {}): Order {
     const order: Order = {
       id: 'order-1',
-      folio: 'H4T8R2WN6C',
+      folio: FOLIO,
       forPersonId: ANA.id,
       personName: ANA.fullName,
       branchId: 'del-valle',

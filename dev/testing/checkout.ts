@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 
 import type {Purchase} from '../../src/api/types.generated';
 import type {PaymentPageResult} from '../../src/services/browser';
@@ -9,8 +9,7 @@ import {pressButton} from './interactions';
 import {advanceTime, renderApp, type RenderOptions} from './renderApp';
 import type {TestDevice} from './testDevice';
 
-export const getButton = (name: string | RegExp) =>
-  screen.getByRole('button', {name});
+export {getButton, setIsConnected} from './interactions';
 
 export async function addToCart(store: AppStore, studyId: string) {
   act(() => {
@@ -62,10 +61,5 @@ export async function closeCardPage(
   result: PaymentPageResult = 'returned',
 ) {
   act(() => services.browser.page.getValue()!.close(result));
-  await advanceTime();
-}
-
-export async function setIsConnected({services}: TestDevice, value: boolean) {
-  act(() => services.network.isConnected.setValue(value));
   await advanceTime();
 }

@@ -1,12 +1,5 @@
 import {isAnyOf} from '@reduxjs/toolkit';
-import {
-  delay,
-  put,
-  race,
-  take,
-  takeEvery,
-  takeLatest,
-} from 'redux-saga/effects';
+import {delay, put, race, take, takeLatest} from 'redux-saga/effects';
 import {api} from '../api/endpoints.generated';
 import {guestSessionEnded, selectGuestSession} from './guestSlice';
 import {appForegrounded} from './lifecycle';
@@ -31,16 +24,8 @@ function* dropGuestData(): Saga {
   yield put(api.util.resetApiState());
 }
 
-function* endGuestSessionOfLinkedOrder(action: {payload: {id: string}}): Saga {
-  const session = yield* selectState(selectGuestSession);
-  if (session?.orderId === action.payload.id) {
-    yield put(guestSessionEnded());
-  }
-}
-
 export function* guestSaga(): Saga {
-  const {createGuestSession, linkOrder} = api.endpoints;
+  const {createGuestSession} = api.endpoints;
   yield takeLatest(createGuestSession.matchFulfilled, expireGuestSession);
   yield takeLatest(createGuestSession.matchFulfilled, dropGuestData);
-  yield takeEvery(linkOrder.matchFulfilled, endGuestSessionOfLinkedOrder);
 }

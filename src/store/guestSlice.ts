@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {api} from '../api/endpoints.generated';
-import type {Order} from '../api/types.generated';
+import type {Order, QuickResultsInput} from '../api/types.generated';
 import {guestSessionExpired, signedOut} from './sessionActions';
 
 export const GUEST_SESSION_MS = 30 * 60_000;
@@ -10,6 +10,8 @@ export interface GuestState {
     orderId: string;
     /** Null once the session has expired. */
     token: string | null;
+    /** The folio and access code, for linking the order. Null once the session has expired. */
+    credentials: QuickResultsInput | null;
     /** Epoch milliseconds on the device's clock, which may differ from the server's. */
     expiresAt: number;
     /** The order's files, which are requested with the guest token too. */
@@ -41,6 +43,7 @@ export const guestSlice = createSlice({
       .addCase(guestSessionExpired, ({session}) => {
         if (session) {
           session.token = null;
+          session.credentials = null;
         }
       })
       .addMatcher(
@@ -49,6 +52,7 @@ export const guestSlice = createSlice({
           state.session = {
             orderId: payload.orderId,
             token: payload.guestToken,
+            credentials: meta.arg.originalArgs.quickResultsInput,
             expiresAt: meta.fulfilledTimeStamp + GUEST_SESSION_MS,
             fileKeys: [],
           };
@@ -64,6 +68,7 @@ export const guestSlice = createSlice({
       ),
   selectors: {
     selectGuestSession: state => state.session,
+    selectGuestCredentials: state => state.session?.credentials,
     selectGuestStatus: ({session}, orderId: string): GuestStatus => {
       if (session?.orderId !== orderId) {
         return 'none';
@@ -74,4 +79,5 @@ export const guestSlice = createSlice({
 });
 
 export const {guestSessionEnded} = guestSlice.actions;
-export const {selectGuestSession, selectGuestStatus} = guestSlice.selectors;
+export const {selectGuestCredentials, selectGuestSession, selectGuestStatus} =
+  guestSlice.selectors;

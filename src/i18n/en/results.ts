@@ -55,6 +55,7 @@ export const results = {
     pending: 'In process',
     shareWithDoctor: 'Share with your doctor',
     shareWithDoctorHint: 'A link that you can turn off at any time',
+    callFailed: 'We couldn’t start the call. Dial {{phone}}.',
     missingTitle: 'We couldn’t find this order',
     missingMessage:
       'It’s no longer in your account. If you have the receipt, you can view it with its folio.',
@@ -121,6 +122,11 @@ export const results = {
     receiptMessage:
       'The folio and code are at the bottom. You don’t need an account.',
     submit: 'View results',
+  },
+  save: {
+    title: 'Save to my account',
+    benefit: 'Get updates, and see your results without the folio and code',
+    birthDateRule: 'Their date of birth must be the one given at the branch.',
   },
   link: {
     title: 'Add a study',

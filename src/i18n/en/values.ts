@@ -21,7 +21,6 @@ export const values = {
     title_other: 'The lab marked {{count}} values as critical',
     message: 'Contact the branch or your doctor now.',
     call: 'Call {{branch}}',
-    callFailed: 'We couldn’t start the call. Dial {{phone}}.',
   },
   reference: 'Reference: {{range}}',
   historyHint: 'Opens the history',

@@ -55,6 +55,7 @@ export const results = {
     pending: 'En proceso',
     shareWithDoctor: 'Compartir con tu médico',
     shareWithDoctorHint: 'Un enlace que puedes desactivar cuando quieras',
+    callFailed: 'No pudimos iniciar la llamada. Marca al {{phone}}.',
     missingTitle: 'No encontramos esta orden',
     missingMessage:
       'Ya no está en tu cuenta. Si tienes el recibo, puedes consultarla con su folio.',
@@ -125,12 +126,18 @@ export const results = {
       'El folio y el código están al pie. No necesitas una cuenta.',
     submit: 'Ver resultados',
   },
+  save: {
+    title: 'Guardar en mi cuenta',
+    benefit: 'Recibe avisos y consulta tus resultados sin folio ni código',
+    birthDateRule:
+      'Su fecha de nacimiento debe ser la que diste en la sucursal.',
+  },
   link: {
     title: 'Agregar un estudio',
     receiptMessage:
       'El folio y el código están al pie. El estudio se guardará en tu cuenta.',
     person: '¿De quién es el estudio?',
-    addDependent: 'Es de otro familiar',
+    addDependent: 'Es de otra persona',
     viewOnly: 'Consultar sin agregarlo',
     submit: 'Agregar a mi cuenta',
     added: 'Agregamos el estudio a tu cuenta',

@@ -21,7 +21,6 @@ export const values = {
     title_other: 'El laboratorio marcó {{count}} valores como críticos',
     message: 'Comunícate ahora con la sucursal o con tu médico.',
     call: 'Llamar a {{branch}}',
-    callFailed: 'No pudimos iniciar la llamada. Marca al {{phone}}.',
   },
   reference: 'Referencia: {{range}}',
   historyHint: 'Abre el historial',

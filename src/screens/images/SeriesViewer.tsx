@@ -14,9 +14,9 @@ import {
 import {useLanguage} from '../../i18n';
 import {useIsOnline} from '../../store/hooks';
 import {spacing} from '../../theme';
-import {toCalendarDate} from '../../utils/dates';
 import {getStudyName} from '../../utils/studyName';
-import {getFirstName, joinDetails} from '../../utils/text';
+import {joinDetails} from '../../utils/text';
+import {buildResultBaseName} from '../results/resultFileName';
 import {ImageCarousel} from './ImageCarousel';
 import {ImageReport} from './ImageReport';
 import {ShareImageAction} from './ShareImageAction';
@@ -48,12 +48,7 @@ export function SeriesViewer({
     image.label,
   );
   useAnnouncement(subtitle);
-  const baseName = [
-    getFirstName(order.personName),
-    toCalendarDate(order.date, order.timeZone),
-    name,
-    index + 1,
-  ].join(' ');
+  const baseName = `${buildResultBaseName(order, study)} ${index + 1}`;
   const toneControls = <ToneControls tone={tone} onChange={setTone} />;
 
   function showImage(nextIndex: number) {

@@ -1,7 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {Platform, StyleSheet} from 'react-native';
 
 import {buildOrderStudy} from '../../../dev/api/orders';
+import {setIsConnected} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../dev/testing/testDevice';
 import type {ImageItem, OrderStudy} from '../../api/types.generated';
@@ -150,10 +151,9 @@ describe('ImageViewer', () => {
     const {services} = await openViewer({}, ({server}) =>
       server.failNext('getFileLink', 'offline'),
     );
-    act(() => services.network.isConnected.setValue(false));
-    await advanceTime();
+    await setIsConnected({services}, false);
 
-    act(() => services.network.isConnected.setValue(true));
+    await setIsConnected({services}, true);
 
     expect(await screen.findByRole('img', {name: /Vista 1/})).toBeOnTheScreen();
   });

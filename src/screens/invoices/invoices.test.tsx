@@ -1,7 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {getButton} from '../../../dev/testing/checkout';
-import {pressButton} from '../../../dev/testing/interactions';
+import {getButton, pressButton} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../dev/testing/testDevice';
 import type {Invoice} from '../../api/types.generated';

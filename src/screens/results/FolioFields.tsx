@@ -1,33 +1,23 @@
-import type {PropsWithChildren} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {getErrorCode} from '../../api/apiError';
-import {useErrorMessage} from '../../api/errorMessage';
-import {CodeField, FormTextField, Notice} from '../../components';
-import {CODE_LENGTH} from '../../components/CodeField';
-import {fonts, useIsLargeText} from '../../theme';
-import {formatCountdown} from '../../utils/useRemainingSeconds';
-import {ReceiptHint} from './ReceiptHint';
+import {CODE_LENGTH, CodeField, FormTextField} from '../../components';
+import {fonts} from '../../theme';
 import {normalizeFolio, type FolioForm} from './useFolioForm';
 
 const FOLIO_LENGTH = 10;
 
-interface FolioFieldsProps extends PropsWithChildren {
+interface FolioFieldsProps {
   form: FolioForm;
-  receiptMessage: string;
+  onSubmit: () => void;
 }
 
-/** `children`, the folio and the access code, followed by the lock's countdown or the last refusal. */
-export function FolioFields({
-  form,
-  receiptMessage,
-  children,
-}: FolioFieldsProps) {
+export function FolioFields({form, onSubmit}: FolioFieldsProps) {
   const {t} = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const {control, error, lockSeconds, clearError} = form;
+  const {control} = form;
+  const {error, lockSeconds, clearError} = form.attempts;
   const {field, fieldState} = useController({
     control,
     name: 'accessCode',
@@ -38,14 +28,9 @@ export function FolioFields({
     },
   });
   const isRefused = getErrorCode(error) === 'invalid_folio_or_code';
-  // With large text the hint goes last, or it would push the refusal off the screen.
-  const isLargeText = useIsLargeText();
-  const hint = <ReceiptHint message={receiptMessage} />;
 
   return (
     <>
-      {!isLargeText && hint}
-      {children}
       <FormTextField
         control={control}
         name="folio"
@@ -72,25 +57,10 @@ export function FolioFields({
         label={t('results.folio.codeLabel')}
         value={field.value}
         onChangeText={field.onChange}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={onSubmit}
         error={fieldState.error?.message}
         invalid={fieldState.invalid || isRefused || lockSeconds > 0}
       />
-      {lockSeconds > 0 ? (
-        <Notice
-          tone="error"
-          icon="lock-closed-outline"
-          title={t('results.folio.lockedTitle')}
-          message={t('results.folio.lockedMessage', {
-            time: formatCountdown(lockSeconds),
-          })}
-        />
-      ) : (
-        error !== undefined && (
-          <Notice tone="error" message={getErrorMessage(error)} />
-        )
-      )}
-      {isLargeText && hint}
     </>
   );
 }

@@ -1,96 +1,72 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getErrorCode} from '../../api/apiError';
-import {useLinkOrderMutation} from '../../api/orders';
-import {
-  Button,
-  ChipRow,
-  Column,
-  Header,
-  OfflineBanner,
-  Screen,
-  showToast,
-  Text,
-} from '../../components';
+import type {QuickResultsInput} from '../../api/types.generated';
+import {Button, ChipRow, Column, Text} from '../../components';
 import type {ScreenProps} from '../../navigation/types';
-import {useAddDependent} from '../account/useAddDependent';
-import {MAX_DEPENDENT_COUNT, usePeople} from '../account/usePeople';
-import {FolioFields} from './FolioFields';
+import {FolioFormScreen} from './FolioFormScreen';
 import {useFolioForm} from './useFolioForm';
+import {useOpenAsGuest} from './useOpenAsGuest';
+import {useOrderLink} from './useOrderLink';
 
 export function LinkOrderScreen({navigation}: ScreenProps<'LinkOrder'>) {
   const {t} = useTranslation();
-  const {people} = usePeople();
-  const [selectedPersonId, setSelectedPersonId] = useState<string>();
-  const forPersonId = selectedPersonId ?? people.at(0)?.id ?? '';
-  const [linkOrder] = useLinkOrderMutation();
+  const form = useFolioForm();
+  const link = useOrderLink(form.attempts);
+  const openAsGuest = useOpenAsGuest(form);
+  const errorCode = getErrorCode(form.attempts.error);
+  const isWrongPerson = errorCode === 'birth_date_mismatch';
 
-  const form = useFolioForm(async input => {
-    const order = await linkOrder({
-      orderLinkInput: {...input, forPersonId},
-    }).unwrap();
-    showToast(t('results.link.added'));
+  async function linkAndOpenOrder(credentials: QuickResultsInput) {
+    const order = await link.linkOrder(credentials);
     if (navigation.isFocused()) {
       navigation.replace('OrderDetail', {orderId: order.id});
     }
-  });
-
-  function selectPerson(personId: string) {
-    setSelectedPersonId(personId);
-    form.clearError();
   }
 
-  const addDependent = useAddDependent(selectPerson);
-  const errorCode = getErrorCode(form.error);
-  const isWrongPerson = errorCode === 'birth_date_mismatch';
-  const canAddDependent = people.length <= MAX_DEPENDENT_COUNT;
-
   return (
-    <Screen
-      header={<Header title={t('results.link.title')} />}
-      footer={
-        <Button
-          label={t('results.link.submit')}
-          disabled={!form.canSubmit}
-          loading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }>
-      <OfflineBanner />
-      <FolioFields
-        form={form}
-        receiptMessage={t('results.link.receiptMessage')}>
-        {people.length > 1 && (
+    <FolioFormScreen
+      form={form}
+      title={t('results.link.title')}
+      receiptMessage={t('results.link.receiptMessage')}
+      submitLabel={t('results.link.submit')}
+      onSubmit={linkAndOpenOrder}
+      extraFields={
+        link.people.length > 1 && (
           <Column gap="xs">
             <Text variant="bodyStrong">{t('results.link.person')}</Text>
             <ChipRow
               label={t('results.link.person')}
-              options={people.map(({id, firstName}) => ({
+              options={link.people.map(({id, firstName}) => ({
                 value: id,
                 label: firstName,
               }))}
-              value={forPersonId}
-              onChange={selectPerson}
+              value={link.forPersonId}
+              onChange={link.selectPerson}
             />
           </Column>
-        )}
-      </FolioFields>
-      {isWrongPerson && canAddDependent && (
-        <Button
-          variant="text"
-          icon="person-add-outline"
-          label={t('results.link.addDependent')}
-          onPress={addDependent}
-        />
-      )}
-      {(isWrongPerson || errorCode === 'order_already_linked') && (
-        <Button
-          variant="text"
-          label={t('results.link.viewOnly')}
-          onPress={() => navigation.navigate('QuickResults')}
-        />
-      )}
-    </Screen>
+        )
+      }
+      refusalActions={
+        <>
+          {isWrongPerson && link.canAddDependent && (
+            <Button
+              variant="secondary"
+              icon="person-add-outline"
+              label={t('results.link.addDependent')}
+              onPress={link.addDependent}
+            />
+          )}
+          {(isWrongPerson || errorCode === 'order_already_linked') && (
+            <Button
+              variant="text"
+              label={t('results.link.viewOnly')}
+              disabled={!form.attempts.canAttempt}
+              onPress={() => form.submitForm(openAsGuest)}
+            />
+          )}
+        </>
+      }
+    />
   );
 }

@@ -1,9 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import type {Order} from '../../api/types.generated';
 import {
-  Avatar,
   Card,
   Column,
   Header,
@@ -15,25 +13,26 @@ import {
   Screen,
   Skeleton,
   SkeletonBlock,
-  Text,
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
-import {radii, sizes, useIsLargeText} from '../../theme';
-import {formatFolio, joinDetails} from '../../utils/text';
-import {useDateFormat} from '../../utils/useDateFormat';
+import {radii, sizes} from '../../theme';
+import {formatFolio} from '../../utils/text';
 import {BuyAgainButton} from '../checkout/BuyAgainButton';
 import {OrderInvoiceLinks} from '../invoices/OrderInvoiceLinks';
 import {OrderContent} from './OrderContent';
+import {OrderHeading} from './OrderHeading';
 import {StudyCard} from './StudyCard';
 import {isStudyReady} from './studyStatus';
 import {useGuestSubtitle} from './useGuestSubtitle';
 import {useOrder} from './useOrder';
+import {useOrderAction} from './useOrderAction';
 
 export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
   const {t} = useTranslation();
   const {orderId} = route.params;
   const query = useOrder(orderId);
   const subtitle = useGuestSubtitle(orderId);
+  const action = useOrderAction(orderId, query.isGuest);
   const title = query.order
     ? t('results.order.titleWithFolio', {folio: formatFolio(query.order.folio)})
     : t('results.order.title');
@@ -46,8 +45,27 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
         {order => (
           <>
             <OfflineBanner />
+            <OrderHeading order={order} />
             <OrderStudies order={order} />
-            {!query.isGuest && <OwnerActions order={order} />}
+            {(query.isGuest || order.studies.some(isStudyReady)) && (
+              <ListGroup>
+                <ListRow
+                  leading={<IconTile icon={action.icon} />}
+                  title={action.label}
+                  subtitle={action.description}
+                  onPress={action.onPress}
+                />
+              </ListGroup>
+            )}
+            {!query.isGuest && (
+              <>
+                <OrderInvoiceLinks orderId={order.id} />
+                <BuyAgainButton
+                  studyIds={order.studies.map(study => study.studyId)}
+                  forPersonId={order.forPersonId}
+                />
+              </>
+            )}
           </>
         )}
       </OrderContent>
@@ -56,61 +74,17 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
 }
 
 function OrderStudies({order}: {order: Order}) {
-  const {formatDate} = useDateFormat();
-  const isLargeText = useIsLargeText();
   const firstUnreadyStudy = order.studies.find(study => !isStudyReady(study));
-  return (
-    <>
-      <Row>
-        {!isLargeText && <Avatar name={order.personName} />}
-        <Column fill>
-          <Text variant="bodyStrong">{order.personName}</Text>
-          <Text variant="secondary">
-            {joinDetails(
-              formatDate(order.date, 'longDate', order.timeZone),
-              order.branchName,
-            )}
-          </Text>
-        </Column>
-      </Row>
-      {order.studies.map(study => (
-        <StudyCard
-          key={study.studyId}
-          order={order}
-          study={study}
-          isExpandedByDefault={
-            study === firstUnreadyStudy || order.studies.length === 1
-          }
-        />
-      ))}
-    </>
-  );
-}
-
-function OwnerActions({order}: {order: Order}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <>
-      {order.studies.some(isStudyReady) && (
-        <ListGroup>
-          <ListRow
-            leading={<IconTile icon="link-outline" />}
-            title={t('results.order.shareWithDoctor')}
-            subtitle={t('results.order.shareWithDoctorHint')}
-            onPress={() =>
-              navigation.navigate('DoctorLinks', {orderId: order.id})
-            }
-          />
-        </ListGroup>
-      )}
-      <OrderInvoiceLinks orderId={order.id} />
-      <BuyAgainButton
-        studyIds={order.studies.map(study => study.studyId)}
-        forPersonId={order.forPersonId}
-      />
-    </>
-  );
+  return order.studies.map(study => (
+    <StudyCard
+      key={study.studyId}
+      order={order}
+      study={study}
+      isExpandedByDefault={
+        study === firstUnreadyStudy || order.studies.length === 1
+      }
+    />
+  ));
 }
 
 function OrderSkeleton() {

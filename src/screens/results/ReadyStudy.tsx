@@ -16,10 +16,10 @@ import {
 import {useLanguage} from '../../i18n';
 import {spacing} from '../../theme';
 import {getStudyName} from '../../utils/studyName';
-import {useExternalLink} from '../branches/useExternalLink';
 import {ResultValues} from '../values/ResultValues';
 import {countBySeverity} from '../values/valueRules';
 import {StudyNotice} from './StudyNotice';
+import {useCallBranch} from './useCallBranch';
 
 const TABS = ['report', 'values'] as const;
 
@@ -33,7 +33,7 @@ interface ReadyStudyProps {
 export function ReadyStudy({order, study, download}: ReadyStudyProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const openExternalLink = useExternalLink();
+  const callBranch = useCallBranch(order);
   const name = getStudyName(study, useLanguage());
   const [selectedTab, setSelectedTab] =
     useState<(typeof TABS)[number]>('report');
@@ -65,13 +65,7 @@ export function ReadyStudy({order, study, download}: ReadyStudyProps) {
             tone="error"
             icon="warning"
             title={t('results.result.criticalTitle')}
-            action={{
-              label: t('common.callBranch'),
-              onPress: () =>
-                openExternalLink(browser =>
-                  browser.dialPhone(order.branchPhone),
-                ),
-            }}
+            action={{label: t('common.callBranch'), onPress: callBranch}}
           />
         )}
         <StudyNotice order={order} study={study} />

@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getErrorCode} from '../../api/apiError';
-import type {Order, OrderStudy} from '../../api/types.generated';
+import type {Order} from '../../api/types.generated';
 import {useTemporaryFile} from '../../api/useTemporaryFile';
 import {
   Button,
@@ -17,16 +17,16 @@ import {
 import {useLanguage} from '../../i18n';
 import type {ScreenProps} from '../../navigation/types';
 import {useIsLargeText} from '../../theme';
-import {toCalendarDate} from '../../utils/dates';
 import {getStudyName} from '../../utils/studyName';
-import {getFirstName} from '../../utils/text';
 import {OrderContent} from './OrderContent';
 import {ReadyStudy} from './ReadyStudy';
+import {buildResultBaseName} from './resultFileName';
 import {StudyCard} from './StudyCard';
 import {isStudyReady} from './studyStatus';
 import {StudySwitcher} from './StudySwitcher';
 import {useGuestSubtitle} from './useGuestSubtitle';
 import {useOrder} from './useOrder';
+import {useOrderAction} from './useOrderAction';
 
 /** Falls back to the first ready study when `studyId` is absent or no longer in the order. */
 function selectStudy({studies}: Order, studyId: string | undefined) {
@@ -35,14 +35,6 @@ function selectStudy({studies}: Order, studyId: string | undefined) {
     studies.find(isStudyReady) ??
     studies[0]
   );
-}
-
-function buildBaseName(order: Order, study: OrderStudy) {
-  return [
-    getFirstName(order.personName),
-    toCalendarDate(order.date, order.timeZone),
-    study.name,
-  ].join(' ');
 }
 
 export function ResultDetailScreen({
@@ -58,15 +50,11 @@ export function ResultDetailScreen({
   const study = order && selectStudy(order, studyId);
   const download = useTemporaryFile(
     study?.resultFileKey,
-    order && study ? buildBaseName(order, study) : '',
+    order && study ? buildResultBaseName(order, study) : '',
   );
   const isReady = study !== undefined && isStudyReady(study);
   const isLargeText = useIsLargeText();
-  const canShareLink = isReady && !isGuest;
-  const doctorLinkAction = {
-    label: t('results.order.shareWithDoctor'),
-    onPress: () => navigation.navigate('DoctorLinks', {orderId}),
-  };
+  const action = useOrderAction(orderId, isGuest);
 
   // A file that is gone was corrected or withdrawn after the order was loaded.
   const isFileGone = hasAccess && getErrorCode(download.error) === 'not_found';
@@ -85,12 +73,7 @@ export function ResultDetailScreen({
             study ? getStudyName(study, language) : t('results.result.title')
           }
           subtitle={subtitle}
-          actions={
-            canShareLink &&
-            isLargeText && (
-              <HeaderAction icon="link-outline" {...doctorLinkAction} />
-            )
-          }
+          actions={isReady && isLargeText && <HeaderAction {...action} />}
         />
       }
       footer={
@@ -98,14 +81,7 @@ export function ResultDetailScreen({
           <>
             <FileActions file={download.file} />
             {/* With large text, a third button would leave the result no room. */}
-            {canShareLink && !isLargeText && (
-              <Button
-                variant="text"
-                size="small"
-                icon="link-outline"
-                {...doctorLinkAction}
-              />
-            )}
+            {!isLargeText && <Button variant="text" size="small" {...action} />}
           </>
         )
       }>

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import type {Order, OrderStudy} from '../../api/types.generated';
 import {Notice} from '../../components';
 import {useDateFormat} from '../../utils/useDateFormat';
-import {useExternalLink} from '../branches/useExternalLink';
 import {isInterrupted} from './studyStatus';
+import {useCallBranch} from './useCallBranch';
 
 interface StudyNoticeProps {
   order: Order;
@@ -14,7 +14,7 @@ interface StudyNoticeProps {
 /** Explains an interruption or a correction, with the lab's own note when it sent one. */
 export function StudyNotice({order, study}: StudyNoticeProps) {
   const {t} = useTranslation();
-  const openExternalLink = useExternalLink();
+  const callBranch = useCallBranch(order);
   const {formatDate} = useDateFormat();
   const {status, statusNote, correctedAt} = study;
   const appendToNote = (message: string) =>
@@ -26,11 +26,7 @@ export function StudyNotice({order, study}: StudyNoticeProps) {
         tone={status === 'cancelled' ? 'info' : 'warning'}
         title={t(`results.interruption.${status}.title`)}
         message={appendToNote(t(`results.interruption.${status}.message`))}
-        action={{
-          label: t('common.callBranch'),
-          onPress: () =>
-            openExternalLink(browser => browser.dialPhone(order.branchPhone)),
-        }}
+        action={{label: t('common.callBranch'), onPress: callBranch}}
       />
     );
   }

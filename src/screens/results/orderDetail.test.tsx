@@ -1,10 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildOrderStudy} from '../../../dev/api/orders';
-import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
+import {getButton, setIsConnected} from '../../../dev/testing/interactions';
+import {renderApp} from '../../../dev/testing/renderApp';
 import type {OrderStudy} from '../../api/types.generated';
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', {name});
 
 function renderOrder(study: Partial<OrderStudy> = {}) {
   return renderApp({
@@ -82,8 +81,7 @@ describe('Order Detail', () => {
   it('disables a ready result offline', async () => {
     const {services} = await renderOrder();
 
-    act(() => services.network.isConnected.setValue(false));
-    await advanceTime();
+    await setIsConnected({services}, false);
 
     expect(screen.getByText('Sin conexión')).toBeOnTheScreen();
     expect(getButton(/^Abrir resultados/)).toBeDisabled();

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildOrderStudy} from '../../../dev/api/orders';
-import {pressButton} from '../../../dev/testing/interactions';
+import {pressButton, setIsConnected} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../dev/testing/testDevice';
 import type {OrderStudy, ResultValue} from '../../api/types.generated';
@@ -222,9 +222,8 @@ describe('Result Detail', () => {
       arrange: ({server}) => server.failNext('getFileLink', 'offline'),
     });
 
-    act(() => services.network.isConnected.setValue(false));
-    await advanceTime();
-    act(() => services.network.isConnected.setValue(true));
+    await setIsConnected({services}, false);
+    await setIsConnected({services}, true);
 
     expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
   });

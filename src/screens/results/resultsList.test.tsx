@@ -1,19 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {MATEO} from '../../../dev/api/account';
 import {buildOrderStudy} from '../../../dev/api/orders';
-import type {TestDevice} from '../../../dev/testing/testDevice';
+import {getButton, setIsConnected} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
-import type {Dependent} from '../../api/types.generated';
-
-const MATEO: Dependent = {
-  id: '00000000-0000-4000-8000-0000000000d1',
-  fullName: 'Mateo Ramírez',
-  birthDate: '2016-05-14',
-  sex: 'M',
-  relation: 'child',
-};
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', {name});
+import type {TestDevice} from '../../../dev/testing/testDevice';
 
 function renderResults(arrange?: (device: TestDevice) => unknown) {
   return renderApp({isSignedIn: true, screen: 'Results', arrange});
@@ -73,7 +64,7 @@ describe('My Results', () => {
 
   it('filters the orders by person', async () => {
     await renderResults(({server}) => {
-      server.handle('listDependents', () => [MATEO]);
+      server.account.dependents.push(MATEO);
       server.orders.publishOrder();
       server.orders.publishOrder({
         id: 'order-2',
@@ -148,8 +139,7 @@ describe('My Results', () => {
       server.orders.publishOrder(),
     );
 
-    act(() => services.network.isConnected.setValue(false));
-    await advanceTime();
+    await setIsConnected({services}, false);
 
     expect(screen.getByText(/^Última actualización/)).toBeOnTheScreen();
     expect(screen.getByText('Química sanguínea')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildOrderStudy} from '../../../dev/api/orders';
-import {pressButton} from '../../../dev/testing/interactions';
-import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
+import {pressButton, setIsConnected} from '../../../dev/testing/interactions';
+import {renderApp} from '../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../dev/testing/testDevice';
 import type {AccessLogEntry, DoctorLink} from '../../api/types.generated';
 import {i18n} from '../../i18n';
@@ -113,8 +113,7 @@ describe('DoctorLinks', () => {
   it('disables creating a link while offline', async () => {
     const {services} = await openLinks();
 
-    act(() => services.network.isConnected.setValue(false));
-    await advanceTime();
+    await setIsConnected({services}, false);
 
     expect(screen.getByRole('button', {name: CREATE_LABEL})).toBeDisabled();
   });

@@ -8,13 +8,11 @@ import {
   ListGroup,
   Notice,
   ScreenContent,
-  showToast,
   Text,
 } from '../../components';
-import {useServices} from '../../context/ServicesContext';
-import {formatPhone} from '../../utils/phone';
 import {getFirstName, joinDetails} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
+import {useCallBranch} from '../results/useCallBranch';
 import {ValueRow} from './ValueRow';
 import {countBySeverity, sortBySeverity} from './valueRules';
 
@@ -91,8 +89,7 @@ function Summary({values, details}: {values: ResultValue[]; details: string}) {
 
 function CriticalNotice({order, count}: {order: Order; count: number}) {
   const {t} = useTranslation();
-  const {browser} = useServices();
-  const phone = order.branchPhone;
+  const callBranch = useCallBranch(order);
   return (
     <Column gap="sm">
       <Notice
@@ -105,16 +102,7 @@ function CriticalNotice({order, count}: {order: Order; count: number}) {
         variant="destructive"
         icon="call"
         label={t('values.critical.call', {branch: order.branchName})}
-        onPress={() =>
-          browser
-            .dialPhone(phone)
-            .catch(() =>
-              showToast(
-                t('values.critical.callFailed', {phone: formatPhone(phone)}),
-                'error',
-              ),
-            )
-        }
+        onPress={callBranch}
       />
     </Column>
   );
