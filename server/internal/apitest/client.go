@@ -153,3 +153,10 @@ func SendParallel(requestCount int, send func(index int) *Response) map[int]int 
 	}
 	return countsByStatus
 }
+
+// StartRequest calls send in a goroutine, and returns a function that waits for its response.
+func StartRequest(send func() *Response) (getResponse func() *Response) {
+	getResponse = sync.OnceValue(send)
+	go getResponse()
+	return getResponse
+}

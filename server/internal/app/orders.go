@@ -46,6 +46,7 @@ func (a *areas) wireOrders(d *Dependencies) {
 		files:        files,
 	}
 
-	d.Jobs.Register("archive-revoked-files", 15*time.Second, files.ArchivePending)
+	d.Jobs.Register(file.ArchiveJobName, 15*time.Second, files.ArchivePending)
+	d.Jobs.Register(file.UnattachedJobName, time.Hour, files.DeleteUnattached)
 	d.Jobs.Register("delete-expired-folio-attempts", time.Hour, orders.DeleteExpiredAttempts)
 }

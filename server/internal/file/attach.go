@@ -84,6 +84,8 @@ func (s *Service) verifyFile(ctx context.Context, owner Owner, reference Referen
 		return reference.Reject("must be a key from POST /lab/files")
 	case !slices.Contains(reference.ContentTypes, row.ContentType):
 		return reference.Reject("must be a file of type %v, got %s", reference.ContentTypes, row.ContentType)
+	case row.RevokedAt != nil && row.OwnerID == nil:
+		return reference.Reject("names an upload that expired before it was published; upload it again")
 	case row.RevokedAt != nil:
 		return reference.Reject("names a file that was replaced or withdrawn; upload it again")
 	case row.OwnerID != nil && owner != Owner{Type: *row.OwnerType, ID: *row.OwnerID}:
@@ -113,8 +115,8 @@ func hasSignature(header []byte, contentType api.FileContentType) bool {
 	return bytes.HasPrefix(header, []byte(signatures[contentType]))
 }
 
-// Attach gives verified files to owner, from which point they are served. It fails if a parallel
-// request has taken or revoked one since Verify.
+// Attach gives verified files to owner, from which point they are served. It fails if one has
+// been attached elsewhere or revoked since Verify.
 func Attach(tx *gorm.DB, owner Owner, references ...Reference) error {
 	if len(references) == 0 {
 		return nil
@@ -130,7 +132,7 @@ func Attach(tx *gorm.DB, owner Owner, references ...Reference) error {
 	}
 	for _, reference := range references {
 		if !slices.Contains(attachedKeys, reference.Key) {
-			return reference.Reject("names a file that another request has used")
+			return reference.Reject("names a file that has expired or that another request has used")
 		}
 	}
 	return nil

@@ -12,6 +12,7 @@ import (
 	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/apitest"
 	"aclara.mx/server/internal/config"
+	"aclara.mx/server/internal/file"
 )
 
 func createUpload(s *apitest.Server) api.FileUpload {
@@ -23,9 +24,9 @@ func getLink(patient *apitest.Patient, order *apitest.Order) api.FileLink {
 	return apitest.Decode[api.FileLink](patient.Get("/files/"+*order.Studies[0].ResultFileKey), http.StatusOK)
 }
 
-// startReplicaWithoutStorage returns the lab's client on a replica whose bucket refuses every request.
-func startReplicaWithoutStorage(s *apitest.Server) *apitest.Client {
-	return s.StartReplica(func(settings *config.Config) { settings.S3.SecretKey = "revoked-secret" }).Lab
+// startReplicaWithoutStorage returns a replica whose bucket refuses every request.
+func startReplicaWithoutStorage(s *apitest.Server) *apitest.Server {
+	return s.StartReplica(func(settings *config.Config) { settings.S3.SecretKey = "revoked-secret" })
 }
 
 func sendNextRevision(lab *apitest.Client, order *apitest.Order) *apitest.Response {
@@ -124,7 +125,7 @@ func TestVerify_AcceptsAPDFAfterAByteOrderMark(t *testing.T) {
 func TestVerify_NeedsTheBucketOnlyForNewFiles(t *testing.T) {
 	t.Parallel()
 	s := apitest.New(t)
-	lab := startReplicaWithoutStorage(s)
+	lab := startReplicaWithoutStorage(s).Lab
 	order := s.PublishOrder(nil)
 
 	order.Studies[0].Status = api.StudyStatusDelivered
@@ -155,11 +156,11 @@ func TestArchivePending_EndsTheLinksThatAnOutageLeftWorking(t *testing.T) {
 	order := s.PublishOrder(ana)
 	key, link := *order.Studies[0].ResultFileKey, getLink(ana, order)
 	order.Studies[0].Status = api.StudyStatusWithdrawn
-	sendNextRevision(startReplicaWithoutStorage(s), order).RequireStatus(http.StatusOK)
+	sendNextRevision(startReplicaWithoutStorage(s).Lab, order).RequireStatus(http.StatusOK)
 	ana.Get("/files/" + key).RequireStatus(http.StatusNotFound)
 	s.Anonymous.Get(link.URL).RequireStatus(http.StatusOK)
 
-	s.RunJob("archive-revoked-files")
+	s.RunJob(file.ArchiveJobName)
 
 	s.Anonymous.Get(link.URL).RequireStatus(http.StatusNotFound)
 	archived, err := s.App.Bucket.Head(t.Context(), "revoked/"+key)
@@ -175,7 +176,7 @@ func TestArchivePending_FinishesAMoveThatWasNotRecorded(t *testing.T) {
 	order.Publish()
 	require.NoError(t, s.DB.Exec(`UPDATE files SET archived_at = NULL`).Error)
 
-	s.RunJob("archive-revoked-files")
+	s.RunJob(file.ArchiveJobName)
 
 	var pendingCount int64
 	require.NoError(t, s.DB.Table("files").Where("archived_at IS NULL").Count(&pendingCount).Error)

@@ -12,6 +12,12 @@ import (
 	"aclara.mx/server/internal/storage"
 )
 
+// ArchiveJobName names the periodic job that runs ArchivePending.
+const ArchiveJobName = "archive-revoked-files"
+
+// pendingRemovalCondition selects the revoked files whose object is still at GetObjectKey.
+const pendingRemovalCondition = "revoked_at IS NOT NULL AND archived_at IS NULL"
+
 const (
 	archivePrefix    = "revoked/"
 	archiveBatchSize = 500
@@ -43,10 +49,10 @@ func (s *Service) ArchiveRevoked(ctx context.Context, keys ...string) {
 	}
 }
 
-// ArchivePending archives the revoked files whose objects have not moved yet.
+// ArchivePending archives the revoked files of orders and invoices whose objects have not moved yet.
 func (s *Service) ArchivePending(ctx context.Context) error {
 	var keys []string
-	err := s.DB.WithContext(ctx).Model(&file{}).Where("revoked_at IS NOT NULL AND archived_at IS NULL").
+	err := s.DB.WithContext(ctx).Model(&file{}).Where(pendingRemovalCondition).Where("owner_id IS NOT NULL").
 		Order("revoked_at").Limit(archiveBatchSize).Pluck("key", &keys).Error
 	if err != nil {
 		return fmt.Errorf("select revoked files: %w", err)
@@ -69,6 +75,11 @@ func (s *Service) archiveFile(ctx context.Context, key string) error {
 	if err := s.Bucket.Copy(ctx, GetObjectKey(key), archivePrefix+key); err != nil && !errors.Is(err, storage.ErrNotFound) {
 		return err
 	}
+	return s.deleteObject(ctx, key)
+}
+
+// deleteObject removes a revoked file from GetObjectKey, and records that in archived_at.
+func (s *Service) deleteObject(ctx context.Context, key string) error {
 	if err := s.Bucket.Delete(ctx, GetObjectKey(key)); err != nil {
 		return err
 	}

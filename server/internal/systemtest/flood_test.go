@@ -6,7 +6,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/apitest"
@@ -25,14 +24,8 @@ func runBlockedFlood(t *testing.T, table string, send func(client *apitest.Clien
 	f := newFixture(observer)
 	order := f.publishOrder()
 	server := observer.StartReplica()
-	lock := observer.DB.Begin()
-	defer lock.Rollback()
-	require.NoError(t, lock.Exec("LOCK TABLE "+table).Error)
-	countBlockedConnections := func() (count int) {
-		assert.NoError(t, observer.DB.Raw(`
-			SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`).Scan(&count).Error)
-		return count
-	}
+	unlock := observer.BlockWrites(table)
+	defer unlock()
 
 	statuses := make(chan map[int]int, 1)
 	go func() {
@@ -40,13 +33,13 @@ func runBlockedFlood(t *testing.T, table string, send func(client *apitest.Clien
 			return send(server.Anonymous.WithIP(fmt.Sprintf("203.0.113.%d", index)))
 		})
 	}()
-	require.Eventually(t, func() bool { return countBlockedConnections() >= ratelimit.MaxConnections }, appTimeout, pollInterval)
+	observer.WaitForBlockedConnections(ratelimit.MaxConnections)
 	for range floodReadCount {
 		order.GetAs(f.owner.WithServer(server))
 	}
 
-	assert.Equal(t, ratelimit.MaxConnections, countBlockedConnections())
-	require.NoError(t, lock.Rollback().Error)
+	assert.Equal(t, ratelimit.MaxConnections, observer.CountBlockedConnections())
+	unlock()
 	return <-statuses
 }
 
