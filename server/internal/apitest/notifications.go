@@ -25,15 +25,22 @@ type Socket struct {
 	conn   *websocket.Conn
 }
 
-// DialSocket opens the websocket and sends accessToken.
-func (s *Server) DialSocket(accessToken string) *Socket {
+// OpenSocket opens the websocket and sends nothing.
+func (s *Server) OpenSocket() *Socket {
 	s.t.Helper()
 	conn, response, err := websocket.DefaultDialer.Dial(strings.Replace(s.URL, "http", "ws", 1)+"/live", nil)
 	require.NoError(s.t, err)
 	require.NoError(s.t, response.Body.Close())
 	s.t.Cleanup(func() { _ = conn.Close() })
-	require.NoError(s.t, conn.WriteJSON(Object{"accessToken": accessToken}))
 	return &Socket{server: s, conn: conn}
+}
+
+// DialSocket opens the websocket and sends accessToken.
+func (s *Server) DialSocket(accessToken string) *Socket {
+	s.t.Helper()
+	socket := s.OpenSocket()
+	require.NoError(s.t, socket.conn.WriteJSON(Object{"accessToken": accessToken}))
+	return socket
 }
 
 // ConnectSocket opens the patient's websocket and waits until it receives signals.

@@ -66,6 +66,7 @@ func New(t testing.TB, configure ...func(*config.Config)) *Server {
 	s.Config = config.Config{
 		DatabaseURL:            CreateDatabase(t).GetURL(),
 		DatabaseMaxConnections: connectionsPerReplica,
+		MaxSockets:             100,
 		RedisURL:               "redis://" + s.Redis.Addr(),
 		TrustedProxies:         []netip.Prefix{netip.MustParsePrefix("127.0.0.1/32")},
 		TokenSecrets:           []string{"test-token-secret-0123456789abcdef012"},

@@ -19,6 +19,7 @@ type Config struct {
 	MetricsAddress string     `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9090"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	RunJobs        bool       `env:"RUN_JOBS" envDefault:"true"`
+	MaxSockets     int        `env:"MAX_SOCKETS" envDefault:"20000"`
 	// PublicURL is the origin at which phones and browsers reach this server, without a trailing slash.
 	PublicURL string `env:"PUBLIC_URL,notEmpty"`
 
@@ -66,6 +67,13 @@ type SMTP struct {
 	From     string `env:"FROM,notEmpty"`
 }
 
+// Payment locates the payment provider.
+type Payment struct {
+	ProviderURL   string `env:"PROVIDER_URL,notEmpty"`
+	APIKey        string `env:"API_KEY,notEmpty"`
+	WebhookSecret string `env:"WEBHOOK_SECRET,notEmpty"`
+}
+
 // Parse reads and validates the settings in environment. The error lists every invalid variable.
 func Parse(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
@@ -91,8 +99,10 @@ func (c Config) validate() error {
 		validateSecrets("CODE_SECRETS", c.CodeSecrets...),
 		validateSecrets("LAB_API_KEYS", c.LabAPIKeys...),
 		validateMinimum("DATABASE_MAX_CONNECTIONS", c.DatabaseMaxConnections, 2),
+		validateMinimum("MAX_SOCKETS", c.MaxSockets, 1),
 		validateChoice("SMTP_TLS", c.SMTP.TLS, SMTPStartTLS, SMTPImplicitTLS, SMTPNoTLS),
 		validateAddress("SMTP_FROM", c.SMTP.From),
-		c.Payment.validate(),
+		validateURL("PAYMENT_PROVIDER_URL", c.Payment.ProviderURL),
+		validateSecrets("PAYMENT_WEBHOOK_SECRET", c.Payment.WebhookSecret),
 	)
 }

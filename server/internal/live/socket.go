@@ -16,16 +16,15 @@ import (
 )
 
 const (
-	maxSocketsPerReplica = 20_000
-	maxMessageBytes      = 2 << 10
-	authenticateTimeout  = 5 * time.Second
-	writeTimeout         = 5 * time.Second
-	heartbeatInterval    = 25 * time.Second
-	pongTimeout          = 2*heartbeatInterval + writeTimeout
-
-	// closeTokenRejected asks the app to refresh its token before it reconnects.
-	closeTokenRejected = 4401
+	maxMessageBytes     = 2 << 10
+	authenticateTimeout = 5 * time.Second
+	writeTimeout        = 5 * time.Second
+	heartbeatInterval   = 25 * time.Second
+	pongTimeout         = 2*heartbeatInterval + writeTimeout
 )
+
+// CloseTokenRejected is the close code that asks the app to refresh its token before it reconnects.
+const CloseTokenRejected = 4401
 
 var (
 	connectedMessage   = []byte(`{"kind":"connected"}`)
@@ -47,13 +46,13 @@ type Sockets struct {
 	shutdown    chan struct{}
 }
 
-// NewSockets returns Sockets that receive the signals of publisher.
-func NewSockets(publisher *Publisher, verifyToken TokenVerifier, now func() time.Time) *Sockets {
+// NewSockets returns Sockets that receive the signals of publisher, and accept maxSockets at once.
+func NewSockets(publisher *Publisher, verifyToken TokenVerifier, maxSockets int, now func() time.Time) *Sockets {
 	return &Sockets{
 		registry:    publisher.registry,
 		verifyToken: verifyToken,
 		now:         now,
-		openSockets: make(chan struct{}, maxSocketsPerReplica),
+		openSockets: make(chan struct{}, maxSockets),
 		shutdown:    make(chan struct{}),
 	}
 }
@@ -121,7 +120,7 @@ func (s *Sockets) serveConnection(conn *websocket.Conn, token string, patientID 
 			_, _, err = s.authenticate(token)
 		case <-heartbeat.C:
 			if s.now().After(expiresAt) {
-				return closeTokenRejected
+				return CloseTokenRejected
 			}
 			err = writeHeartbeat(conn)
 		case <-peerGone:
@@ -141,7 +140,7 @@ func (s *Sockets) authenticate(token string) (principal.Patient, time.Time, erro
 
 func getCloseCode(err error) int {
 	if problem.HasCode(err, api.ErrorCodeUnauthorized) {
-		return closeTokenRejected
+		return CloseTokenRejected
 	}
 	return websocket.CloseTryAgainLater
 }

@@ -8,10 +8,11 @@ import (
 	"github.com/fasthttp/websocket"
 	"github.com/stretchr/testify/require"
 
+	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/apitest"
+	"aclara.mx/server/internal/config"
+	"aclara.mx/server/internal/live"
 )
-
-const closeTokenRejected = 4401
 
 // startSubscribedReplica returns a second replica once both listen to Redis.
 func startSubscribedReplica(t *testing.T, server *apitest.Server) *apitest.Server {
@@ -25,7 +26,7 @@ func startSubscribedReplica(t *testing.T, server *apitest.Server) *apitest.Serve
 
 func TestSocket_RejectsAnInvalidToken(t *testing.T) {
 	t.Parallel()
-	apitest.New(t).DialSocket("invalid").RequireClose(closeTokenRejected)
+	apitest.New(t).DialSocket("invalid").RequireClose(live.CloseTokenRejected)
 }
 
 func TestSocket_ClosesOnSignOutAtAnotherReplica(t *testing.T) {
@@ -36,7 +37,7 @@ func TestSocket_ClosesOnSignOutAtAnotherReplica(t *testing.T) {
 
 	ana.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
 
-	socket.RequireClose(closeTokenRejected)
+	socket.RequireClose(live.CloseTokenRejected)
 }
 
 func TestSocket_StaysOpenWhenAnotherSessionSignsOut(t *testing.T) {
@@ -86,13 +87,34 @@ func TestSocket_RefusesAnEleventhSocketOfOnePatient(t *testing.T) {
 	server.DialSocket(ana.AccessToken).RequireClose(websocket.CloseTryAgainLater)
 }
 
-func TestSocket_ReceivesAResultPublishedOnAnotherReplica(t *testing.T) {
+func TestSocket_RefusesASocketPastMaxSocketsBeforeReadingItsToken(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t, func(settings *config.Config) { settings.MaxSockets = 1 })
+	server.ConnectSocket(server.NewPatient())
+
+	// A server that waited for the token would close with ClosePolicyViolation.
+	server.OpenSocket().RequireClose(websocket.CloseTryAgainLater)
+}
+
+func TestSocket_StopsCountingAClosedSocket(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t, func(settings *config.Config) { settings.MaxSockets = 1 })
+	server.DialSocket("invalid").RequireClose(live.CloseTokenRejected)
+
+	server.DialSocket(server.NewPatient().AccessToken).RequireMessage("connected")
+}
+
+func TestSocket_ReceivesAResultValidatedOnAnotherReplica(t *testing.T) {
 	t.Parallel()
 	server := apitest.New(t)
 	ana := server.NewPatient()
+	order := server.NewOrder(ana, api.OrderStudyInput{StudyID: apitest.OrderStudyID, Status: api.StudyStatusInProcess})
 	socket := startSubscribedReplica(t, server).ConnectSocket(ana)
+	order.Publish()
+	socket.RequireMessage("data_changed")
 
-	server.PublishOrder(ana)
+	order.Studies[0] = server.NewReadyStudy(apitest.OrderStudyID)
+	order.Publish()
 
 	socket.RequireMessage("data_changed")
 }
