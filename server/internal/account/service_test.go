@@ -12,9 +12,8 @@ import (
 	"aclara.mx/server/dev/fakepayment"
 	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/apitest"
+	"aclara.mx/server/internal/live"
 )
-
-const closeTokenRejected = 4401
 
 // household is an account with a row in every table that can refer to a patient.
 type household struct {
@@ -138,7 +137,7 @@ func TestDeleteAccount_EndsTokensAndSocketsAtOnce(t *testing.T) {
 
 	tablet.Get("/me").RequireProblem(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
 	server.Anonymous.Post("/auth/refresh", api.RefreshRequest{RefreshToken: tablet.RefreshToken}).RequireStatus(http.StatusUnauthorized)
-	socket.RequireClose(closeTokenRejected)
+	socket.RequireClose(live.CloseTokenRejected)
 }
 
 func TestDeleteAccount_CancelsAppointments(t *testing.T) {
@@ -229,6 +228,25 @@ func TestDeleteAccount_FailsNoParallelRequestWithAServerError(t *testing.T) {
 		assert.Less(t, status, http.StatusInternalServerError)
 	}
 	assert.Equal(t, []string{"purchase_units"}, findTables(t, ana.server, ana.ID.String()))
+}
+
+func TestDeleteAccount_DoesNotDeadlockWithAResultBeingPublished(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	ana := server.NewPatient()
+	order := server.PublishOrder(ana, api.OrderStudyInput{StudyID: apitest.OrderStudyID, Status: api.StudyStatusInProcess})
+	order.Studies[0] = server.NewReadyStudy(apitest.OrderStudyID)
+	// The deletion writes to appointments after it locks the account and before it locks the order.
+	unlock := server.BlockWrites("appointments")
+	getDeletion := apitest.StartRequest(func() *apitest.Response { return ana.Delete("/me") })
+	server.WaitForBlockedConnections(1)
+	getPublication := apitest.StartRequest(order.SendNextRevision)
+	server.WaitForBlockedConnections(2)
+
+	unlock()
+
+	getDeletion().RequireStatus(http.StatusNoContent)
+	assert.False(t, apitest.Decode[api.PublishedOrder](getPublication(), http.StatusOK).IsLinked)
 }
 
 func TestDeleteDependent_IsRefusedUntilTheirAppointmentIsCancelled(t *testing.T) {
