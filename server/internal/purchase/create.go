@@ -5,6 +5,7 @@ import (
 	"context"
 	"crypto/rand"
 	"encoding/base32"
+	"errors"
 	"fmt"
 	"net/http"
 	"time"
@@ -105,7 +106,8 @@ func (s *Service) openSession(ctx context.Context, purchase *record, locale *api
 		Locale: string(*locale), ReturnURL: returnURL, ExpiresAt: purchase.PaymentDeadline,
 	})
 	if err != nil {
-		return newProviderProblem(err)
+		// Retries during an outage of the provider must not lock the patient out of checkout.
+		return errors.Join(newProviderProblem(err), s.Limiter.Refund(ctx, sessionRateLimit, purchase.PatientID.String()))
 	}
 	purchase.SessionID, purchase.PaymentURL = session.ID, session.URL
 	return nil

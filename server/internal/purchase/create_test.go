@@ -14,6 +14,8 @@ import (
 	"aclara.mx/server/internal/apitest"
 )
 
+const maxCardPagesPerHour = 60
+
 func TestCreatePurchase_IsPendingFor15Minutes(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
@@ -181,9 +183,22 @@ func TestCreatePurchase_StoresNothingDuringAProviderOutage(t *testing.T) {
 func TestCreatePurchase_LimitsCardPagesPerHour(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	for range 60 {
+	for range maxCardPagesPerHour {
 		f.postPurchase(f.newInput()).RequireStatus(http.StatusCreated)
 	}
 
 	f.postPurchase(f.newInput()).RequireProblem(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+}
+
+func TestCreatePurchase_DoesNotCountRetriesDuringAProviderOutage(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.Payments.SetUnavailable(true)
+	for range maxCardPagesPerHour {
+		f.postPurchase(f.newInput()).RequireStatus(http.StatusServiceUnavailable)
+	}
+
+	f.Payments.SetUnavailable(false)
+
+	f.postPurchase(f.newInput()).RequireStatus(http.StatusCreated)
 }
