@@ -22,6 +22,7 @@ var codeLinePattern = regexp.MustCompile(`(?m)^([0-9]{6})\r?$`)
 
 // Message is a received email, decoded.
 type Message struct {
+	ID      string `json:"id"`
 	To      string `json:"to"`
 	Subject string `json:"subject"`
 	// Code is the 6-digit code of the message, if it has one.
@@ -34,10 +35,11 @@ type Message struct {
 type Server struct {
 	Port int
 
-	server   *smtp.Server
-	listener net.Listener
-	mutex    sync.Mutex
-	messages map[string][]Message
+	server    *smtp.Server
+	listener  net.Listener
+	mutex     sync.Mutex
+	messages  map[string][]Message
+	onReceive func()
 }
 
 // Start listens on a free loopback port.
@@ -46,7 +48,7 @@ func Start() (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
-	fake := &Server{Port: listener.Addr().(*net.TCPAddr).Port, listener: listener, messages: map[string][]Message{}}
+	fake := &Server{Port: listener.Addr().(*net.TCPAddr).Port, listener: listener, messages: map[string][]Message{}, onReceive: func() {}}
 	fake.server = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &session{server: fake}, nil
 	}))
@@ -59,6 +61,13 @@ func Start() (*Server, error) {
 func (s *Server) Close() {
 	_ = s.listener.Close()
 	_ = s.server.Close()
+}
+
+// SetReceiveHook makes the server call hook after it has stored a message, and before it answers the client.
+func (s *Server) SetReceiveHook(hook func()) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.onReceive = hook
 }
 
 // ListMessages returns the messages sent to an address, oldest first.
@@ -104,6 +113,7 @@ func (s *session) Data(reader io.Reader) error {
 	for _, message.To = range s.recipients {
 		s.server.messages[message.To] = append(s.server.messages[message.To], message)
 	}
+	s.server.onReceive()
 	return nil
 }
 
@@ -112,7 +122,7 @@ func decodeMessage(reader io.Reader) (Message, error) {
 	if err != nil {
 		return Message{}, err
 	}
-	var message Message
+	message := Message{ID: email.GetMessageID()}
 	if message.Subject, err = new(mime.WordDecoder).DecodeHeader(strings.Join(email.GetGenHeader(gomail.HeaderSubject), " ")); err != nil {
 		return Message{}, err
 	}

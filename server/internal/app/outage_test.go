@@ -11,12 +11,12 @@ import (
 
 func TestDatabaseOutage_Answers503AndSignsNobodyOut(t *testing.T) {
 	t.Parallel()
-	proxy := apitest.NewDatabaseProxy(t)
-	server := apitest.New(t, proxy.Configure)
+	proxy := apitest.NewProxy(t)
+	server := apitest.New(t, proxy.ConfigureDatabase)
 	ana := server.NewPatient()
 	refresh := api.RefreshRequest{RefreshToken: ana.RefreshToken}
 
-	proxy.SetDown(true)
+	proxy.SetState(apitest.ProxyDown)
 	for _, response := range []*apitest.Response{
 		ana.Get("/me"),
 		ana.Get("/orders/order-1"),
@@ -25,7 +25,7 @@ func TestDatabaseOutage_Answers503AndSignsNobodyOut(t *testing.T) {
 	} {
 		response.RequireProblem(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 	}
-	proxy.SetDown(false)
+	proxy.SetState(apitest.ProxyUp)
 
 	ana.Get("/me").RequireStatus(http.StatusOK)
 	server.Anonymous.Post("/auth/refresh", refresh).RequireStatus(http.StatusOK)
@@ -33,11 +33,11 @@ func TestDatabaseOutage_Answers503AndSignsNobodyOut(t *testing.T) {
 
 func TestDatabaseOutage_FailsReadinessButNotLiveness(t *testing.T) {
 	t.Parallel()
-	proxy := apitest.NewDatabaseProxy(t)
-	server := apitest.New(t, proxy.Configure)
+	proxy := apitest.NewProxy(t)
+	server := apitest.New(t, proxy.ConfigureDatabase)
 	server.Anonymous.Get("/readyz").RequireStatus(http.StatusOK)
 
-	proxy.SetDown(true)
+	proxy.SetState(apitest.ProxyDown)
 
 	server.Anonymous.Get("/readyz").RequireStatus(http.StatusServiceUnavailable)
 	server.Anonymous.Get("/healthz").RequireStatus(http.StatusOK)

@@ -36,12 +36,14 @@ const (
 type cluster struct {
 	t *testing.T
 	// db does not pass through databaseProxy.
-	db            *gorm.DB
-	databaseURL   string
-	databaseProxy *apitest.DatabaseProxy
-	mailbox       *fakesmtp.Server
-	payments      *fakepayment.Provider
-	labKey        string
+	db          *gorm.DB
+	databaseURL string
+	// The replicas reach each service through its proxy. File links and card pages bypass them.
+	databaseProxy, storageProxy, smtpProxy, paymentProxy *apitest.Proxy
+
+	mailbox  *fakesmtp.Server
+	payments *fakepayment.Provider
+	labKey   string
 
 	redisPort    string
 	redis        *exec.Cmd
@@ -55,8 +57,9 @@ type cluster struct {
 func startCluster(t *testing.T) *cluster {
 	c := &cluster{
 		t: t, binaryPath: apitest.BuildServer(t), labKey: apitest.GenerateSecret(), redisPort: apitest.FindFreePort(t),
-		replicaPorts: [replicaCount]string{apitest.FindFreePort(t), apitest.FindFreePort(t)},
-		databaseURL:  apitest.CreateDatabase(t).GetURL(), databaseProxy: apitest.NewDatabaseProxy(t),
+		replicaPorts:  [replicaCount]string{apitest.FindFreePort(t), apitest.FindFreePort(t)},
+		databaseURL:   apitest.CreateDatabase(t).GetURL(),
+		databaseProxy: apitest.NewProxy(t), storageProxy: apitest.NewProxy(t), smtpProxy: apitest.NewProxy(t), paymentProxy: apitest.NewProxy(t),
 	}
 	var err error
 	c.db, err = database.Open(c.databaseURL, 2)
@@ -67,7 +70,7 @@ func startCluster(t *testing.T) *cluster {
 	t.Cleanup(c.reportErrorLogs)
 
 	proxied := config.Config{DatabaseURL: c.databaseURL}
-	c.databaseProxy.Configure(&proxied)
+	c.databaseProxy.ConfigureDatabase(&proxied)
 	c.variables = map[string]any{
 		"HOST":                       "127.0.0.1",
 		"METRICS_ADDRESS":            "127.0.0.1:0",
@@ -94,14 +97,15 @@ func (c *cluster) startStandIns() {
 	c.mailbox, err = fakesmtp.Start()
 	require.NoError(t, err)
 	t.Cleanup(c.mailbox.Close)
-	c.variables["SMTP_HOST"], c.variables["SMTP_PORT"] = "127.0.0.1", c.mailbox.Port
+	c.variables["SMTP_HOST"], c.variables["SMTP_PORT"] = "127.0.0.1", c.smtpProxy.Listen("tcp", fmt.Sprint("127.0.0.1:", c.mailbox.Port)).Port
 	c.variables["SMTP_TLS"], c.variables["SMTP_FROM"] = config.SMTPNoTLS, "Aclara <no-responder@aclara.example>"
 
 	objects, err := fakes3.New("", time.Now)
 	require.NoError(t, err)
 	store := httptest.NewServer(objects)
 	t.Cleanup(store.Close)
-	c.variables["S3_ENDPOINT"], c.variables["S3_REGION"], c.variables["S3_BUCKET"] = store.URL, fakes3.Region, fakes3.Bucket
+	c.variables["S3_ENDPOINT"], c.variables["S3_PUBLIC_ENDPOINT"] = listenForHTTP(c.storageProxy, store), store.URL
+	c.variables["S3_REGION"], c.variables["S3_BUCKET"] = fakes3.Region, fakes3.Bucket
 	c.variables["S3_ACCESS_KEY"], c.variables["S3_SECRET_KEY"] = fakes3.AccessKey, fakes3.SecretKey
 
 	// The provider never retries a webhook, so a fault of the first replica loses some.
@@ -113,8 +117,13 @@ func (c *cluster) startStandIns() {
 	t.Cleanup(c.payments.Close)
 	provider := httptest.NewServer(c.payments)
 	t.Cleanup(provider.Close)
-	c.variables["PAYMENT_PROVIDER_URL"] = provider.URL
+	c.variables["PAYMENT_PROVIDER_URL"] = listenForHTTP(c.paymentProxy, provider)
 	c.variables["PAYMENT_API_KEY"], c.variables["PAYMENT_WEBHOOK_SECRET"] = options.APIKey, options.WebhookSecret
+}
+
+// listenForHTTP returns the URL that leads to target through proxy.
+func listenForHTTP(proxy *apitest.Proxy, target *httptest.Server) string {
+	return "http://" + proxy.Listen("tcp", target.Listener.Addr().String()).String()
 }
 
 func (c *cluster) getReplicaURL(index int) string {

@@ -9,6 +9,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"aclara.mx/server/internal/apitest"
 )
 
 // A fault between the relay's acceptance and its record repeats an email, and a replica sends 4 at once.
@@ -61,10 +63,15 @@ func (tr *traffic) restartPostgreSQL() {
 		tr.runCommand("sh", "-c", command)
 		return
 	}
-	initialRetryCount := tr.anonymous.retryCount.Load()
-	tr.databaseProxy.SetDown(true)
-	defer tr.databaseProxy.SetDown(false)
-	tr.waitUntil("requests fail", func() bool { return tr.anonymous.retryCount.Load() >= initialRetryCount+2*patientCount })
+	tr.databaseProxy.SetState(apitest.ProxyDown)
+	defer tr.databaseProxy.SetState(apitest.ProxyUp)
+	tr.waitForFailedRequests()
+}
+
+// waitForFailedRequests returns once there has been a new failure for each patient.
+func (tr *traffic) waitForFailedRequests() {
+	expectedRetryCount := tr.anonymous.retryCount.Load() + patientCount
+	tr.waitUntil("requests fail", func() bool { return tr.anonymous.retryCount.Load() >= expectedRetryCount })
 }
 
 func TestRedisFlushAndStop_FailNoRequestAndLoseNoJob(t *testing.T) {

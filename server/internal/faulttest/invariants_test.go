@@ -32,10 +32,13 @@ func (tr *traffic) assertInvariants(maxRepeatedEmailCount int) {
 		tr.assertRows(p.purchaseIDs, `SELECT target_ref FROM notifications WHERE patient_id = ? AND event = 'payment_confirmed'`, p.id)
 		tr.assertRows(p.orderIDs, `SELECT target_ref FROM notifications WHERE patient_id = ? AND event <> 'payment_confirmed'`, p.id)
 
+		messages, messageIDs := tr.mailbox.ListMessages(p.email), map[string]bool{}
+		for _, message := range messages {
+			messageIDs[message.ID] = true
+		}
 		// The first email is the sign-in code.
-		expected, actual := 1+len(p.purchaseIDs)+len(p.orderIDs), len(tr.mailbox.ListMessages(p.email))
-		assert.GreaterOrEqual(tr.t, actual, expected, "emails to %s", p.email)
-		repeatedEmailCount += actual - expected
+		assert.Len(tr.t, messageIDs, 1+len(p.purchaseIDs)+len(p.orderIDs), "Message-IDs of the emails to %s", p.email)
+		repeatedEmailCount += len(messages) - len(messageIDs)
 	}
 	assert.LessOrEqual(tr.t, repeatedEmailCount, maxRepeatedEmailCount, "repeated emails")
 

@@ -113,7 +113,7 @@ func (tr *traffic) runVisit(p *patient) error {
 	// The other payments are confirmed only by their webhook or by reconciliation.
 	if visitIndex%2 == 0 {
 		booking.PurchaseID = &purchaseID
-		if err := p.client.call(http.MethodGet, "/purchases/"+purchaseID.String(), nil, nil); err != nil {
+		if err := p.waitForPayment(purchaseID); err != nil {
 			return err
 		}
 	}
@@ -135,6 +135,18 @@ func (tr *traffic) buyStudy(p *patient) (uuid.UUID, error) {
 	}
 	p.purchaseIDs = append(p.purchaseIDs, purchase.ID.String())
 	return purchase.ID, tr.payments.SubmitCard(apitest.GetSessionID(purchase), fakepayment.CardApproved)
+}
+
+// waitForPayment polls the purchase, which stays pending while the provider is unavailable.
+func (p *patient) waitForPayment(purchaseID uuid.UUID) error {
+	return p.client.retry(func(ctx context.Context, client *sample.Client) error {
+		var purchase api.Purchase
+		err := client.Call(ctx, http.MethodGet, "/purchases/"+purchaseID.String(), nil, &purchase)
+		if err == nil && purchase.Status != api.PurchaseStatusPaid {
+			return fmt.Errorf("purchase status is %s", purchase.Status)
+		}
+		return err
+	})
 }
 
 // publishResult uses the order's folio as its ID too.

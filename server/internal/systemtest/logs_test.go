@@ -46,9 +46,9 @@ func (s sensitiveTexts) collect(field string, value any) {
 func TestLogs_HoldNoPatientDataOrCredentialAfterAFullRun(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
-	proxy := apitest.NewDatabaseProxy(t)
-	disconnected := server.StartReplica(proxy.Configure, func(settings *config.Config) { settings.DatabaseMaxConnections = 2 })
-	proxy.SetDown(true)
+	proxy := apitest.NewProxy(t)
+	disconnected := server.StartReplica(proxy.ConfigureDatabase, func(settings *config.Config) { settings.DatabaseMaxConnections = 2 })
+	proxy.SetState(apitest.ProxyDown)
 	texts := sensitiveTexts{"apiKey": {server.Config.LabAPIKeys[0], server.Config.Payment.APIKey}}
 
 	// Each request fails with a 503, fails with a 400 and succeeds, since each outcome logs differently.
