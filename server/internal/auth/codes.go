@@ -20,6 +20,8 @@ import (
 const (
 	codeLifetime    = 10 * time.Minute
 	maxCodeAttempts = 5
+	// deliveryTimeout leaves the request time to answer before its own deadline.
+	deliveryTimeout = 6 * time.Second
 )
 
 // Purpose is what a code authorizes. A code is valid for no other purpose.
@@ -136,7 +138,9 @@ func DeleteCodes(tx *gorm.DB, email string) error {
 }
 
 func (c *Codes) deliverCode(ctx context.Context, message mail.Message) error {
-	err := c.sender.Send(ctx, message)
+	deliveryContext, cancel := context.WithTimeout(ctx, deliveryTimeout)
+	defer cancel()
+	err := c.sender.Send(deliveryContext, message)
 	if errors.Is(err, mail.ErrRecipientRejected) {
 		return problem.Invalid("email", "was rejected by the mail server")
 	}

@@ -22,6 +22,8 @@ const (
 	queueName   = "aclara"
 	workerCount = 4
 	runTimeout  = 5 * time.Minute
+	// shutdownTimeout is how long Run waits for the jobs in progress after it has cancelled their context.
+	shutdownTimeout = 20 * time.Second
 )
 
 type job struct {
@@ -84,12 +86,18 @@ func (s *Scheduler) Run(ctx context.Context) error {
 	}
 
 	worker := asynq.NewServer(s.redis, asynq.Config{
-		Concurrency: workerCount,
-		Queues:      map[string]int{queueName: 1},
-		BaseContext: func() context.Context { return ctx },
-		Logger:      logger,
+		Concurrency:     workerCount,
+		Queues:          map[string]int{queueName: 1},
+		ShutdownTimeout: shutdownTimeout,
+		Logger:          logger,
 	})
-	if err := worker.Start(asynq.HandlerFunc(s.handleTask)); err != nil {
+	// ctx is not the worker's BaseContext, because asynq stops waiting for a task once that has ended.
+	handler := func(_ context.Context, task *asynq.Task) error {
+		s.runJob(ctx, task.Type())
+		// asynq would archive a task that fails, and the next run is the retry.
+		return nil
+	}
+	if err := worker.Start(asynq.HandlerFunc(handler)); err != nil {
 		return fmt.Errorf("start job worker: %w", err)
 	}
 	defer worker.Shutdown()
@@ -102,15 +110,16 @@ func (s *Scheduler) Run(ctx context.Context) error {
 	return nil
 }
 
-// handleTask reports no failure to asynq, which would archive the task: the next run is the retry.
-func (s *Scheduler) handleTask(ctx context.Context, task *asynq.Task) error {
+// runJob logs and counts the outcome of one run.
+func (s *Scheduler) runJob(ctx context.Context, name string) {
+	ctx, cancel := context.WithTimeout(ctx, runTimeout)
+	defer cancel()
 	outcome := "success"
-	if err := s.RunOnce(ctx, task.Type()); err != nil && !errors.Is(err, context.Canceled) {
+	if err := s.RunOnce(ctx, name); err != nil && !errors.Is(err, context.Canceled) {
 		outcome = "failure"
-		s.logger.Error("job failed", "job", task.Type(), "error", err)
+		s.logger.Error("job failed", "job", name, "error", err)
 	}
-	s.runCount.WithLabelValues(task.Type(), outcome).Inc()
-	return nil
+	s.runCount.WithLabelValues(name, outcome).Inc()
 }
 
 // redisConnector gives asynq clients of its own, which it closes on shutdown.

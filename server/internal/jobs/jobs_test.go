@@ -9,9 +9,11 @@ import (
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
+	"github.com/hibiken/asynq"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"aclara.mx/server/internal/jobs"
 )
@@ -54,4 +56,26 @@ func TestRun_ResumesAfterRedisRestartsEmpty(t *testing.T) {
 	assert.NoError(t, scheduler.Run(ctx))
 
 	assert.Greater(t, runCount.Load(), int64(1))
+}
+
+func TestRun_WaitsForAJobInProgress(t *testing.T) {
+	t.Parallel()
+	address := miniredis.RunT(t).Addr()
+	scheduler := jobs.NewScheduler(redis.Options{Addr: address}, slog.New(slog.DiscardHandler), prometheus.NewRegistry())
+	ctx, stop := context.WithTimeout(t.Context(), time.Minute)
+	defer stop()
+	scheduler.Register("interrupted", time.Second, func(jobContext context.Context) error {
+		stop()
+		<-jobContext.Done()
+		return nil
+	})
+
+	require.NoError(t, scheduler.Run(ctx))
+
+	// asynq archives a task whose result it did not wait for.
+	inspector := asynq.NewInspector(asynq.RedisClientOpt{Addr: address})
+	defer inspector.Close()
+	archived, err := inspector.ListArchivedTasks("aclara")
+	require.NoError(t, err)
+	assert.Empty(t, archived)
 }

@@ -2,11 +2,15 @@
 package mail
 
 import (
+	"cmp"
 	"context"
+	"crypto/rand"
 	_ "embed"
 	"errors"
 	"fmt"
 	htmltemplate "html/template"
+	netmail "net/mail"
+	"strings"
 	texttemplate "text/template"
 	"time"
 
@@ -17,8 +21,8 @@ import (
 	"aclara.mx/server/internal/problem"
 )
 
-// smtpTimeout bounds a whole delivery, and leaves its request time to answer before its own deadline.
-const smtpTimeout = 6 * time.Second
+// stepTimeout bounds each step of a delivery: connection, greeting, handshake and transfer.
+const stepTimeout = 10 * time.Second
 
 // ErrRecipientRejected means that the relay refuses the address permanently, so a retry is useless.
 var ErrRecipientRejected = errors.New("mail relay rejected the recipient")
@@ -35,6 +39,9 @@ var (
 
 // Message is one email. Every field is plain text, and none may name a study or a value.
 type Message struct {
+	// ID is the local part of Message-ID, and random when empty. A repeat of an email has the same ID, so
+	// that the mailbox can discard it.
+	ID         string
 	To         string
 	Locale     api.Locale
 	Subject    string
@@ -48,11 +55,18 @@ type Message struct {
 type Sender struct {
 	client *gomail.Client
 	from   string
+	// domain is that of from, and completes each Message-ID.
+	domain string
 }
 
 // NewSender makes no connection, so the server starts while the relay is down.
 func NewSender(settings config.SMTP) (*Sender, error) {
-	options := []gomail.Option{gomail.WithPort(settings.Port), gomail.WithTimeout(smtpTimeout)}
+	from, err := netmail.ParseAddress(settings.From)
+	if err != nil {
+		return nil, fmt.Errorf("parse the sender's address: %w", err)
+	}
+	// Without RSET, a delivery ends at the relay's acceptance, and no later failure can cause a retry.
+	options := []gomail.Option{gomail.WithPort(settings.Port), gomail.WithTimeout(stepTimeout), gomail.WithoutRset()}
 	switch settings.TLS {
 	case config.SMTPImplicitTLS:
 		options = append(options, gomail.WithSSL())
@@ -72,15 +86,17 @@ func NewSender(settings config.SMTP) (*Sender, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create SMTP client: %w", err)
 	}
-	return &Sender{client: client, from: settings.From}, nil
+	return &Sender{client: client, from: settings.From, domain: from.Address[strings.LastIndex(from.Address, "@")+1:]}, nil
 }
 
 // Send returns once the relay has accepted the message. A failure is ErrRecipientRejected or a 503 problem.
+// If ctx ends first, the message may still be delivered.
 func (s *Sender) Send(ctx context.Context, message Message) error {
 	email := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	if email.To(message.To) != nil {
 		return ErrRecipientRejected
 	}
+	email.SetMessageIDWithValue(cmp.Or(message.ID, rand.Text()) + "@" + s.domain)
 	email.Subject(message.Subject)
 	email.SetGenHeader("Auto-Submitted", "auto-generated")
 	err := errors.Join(
@@ -92,9 +108,7 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 		return fmt.Errorf("build email: %w", err)
 	}
 
-	// The client heeds ctx only while it dials, and restarts its own timeout at each later step.
-	ctx, cancel := context.WithTimeout(ctx, smtpTimeout)
-	defer cancel()
+	// The client heeds ctx only while it dials.
 	outcome := make(chan error, 1)
 	go s.deliverEmail(ctx, email, outcome)
 	select {
@@ -105,7 +119,7 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 	return translateError(err)
 }
 
-// deliverEmail ignores a failure after the relay has accepted email, since a retry would repeat it.
+// deliverEmail reports the outcome before QUIT, whose failure does not undo an acceptance.
 func (s *Sender) deliverEmail(ctx context.Context, email *gomail.Msg, outcome chan<- error) {
 	connection, err := s.client.DialToSMTPClientWithContext(ctx)
 	if err != nil {
@@ -113,10 +127,7 @@ func (s *Sender) deliverEmail(ctx context.Context, email *gomail.Msg, outcome ch
 		return
 	}
 	defer connection.Close()
-	if err = s.client.SendWithSMTPClient(connection, email); email.IsDelivered() {
-		err = nil
-	}
-	outcome <- err
+	outcome <- s.client.SendWithSMTPClient(connection, email)
 	_ = connection.Quit()
 }
 

@@ -54,6 +54,13 @@ func TestSend_WritesTheFooterInTheMessagesLanguage(t *testing.T) {
 	}
 }
 
+func TestSend_CompletesTheMessageIDWithTheSendersDomain(t *testing.T) {
+	received, err := sendMessage(t, config.SMTPNoTLS, mail.Message{ID: "notification-1", To: recipient})
+
+	require.NoError(t, err)
+	assert.Equal(t, "<notification-1@example.com>", received[0].ID)
+}
+
 func TestSend_RefusesARelayWithoutTLS(t *testing.T) {
 	received, err := sendMessage(t, config.SMTPStartTLS, mail.Message{To: recipient})
 

@@ -22,11 +22,14 @@ const (
 
 	emailBatchSize   = 20
 	emailConcurrency = 4
+	emailTimeout     = time.Minute
 )
 
 // pendingEmail stands for every due notification of one patient with the same event and target, so
 // an order whose five studies are validated together sends one email.
 type pendingEmail struct {
+	// ID is that of the newest notification: the same for a repeat, and another for a later study.
+	ID        uuid.UUID
 	PatientID uuid.UUID
 	Event     api.NotificationEvent
 	TargetRef string
@@ -74,10 +77,11 @@ func (e *Emailer) claimBatch(ctx context.Context, retryAt time.Time) ([]pendingE
 			UPDATE notifications SET email_due_at = @retryAt
 			WHERE email_due_at <= @now AND patient_id IN (
 				SELECT patient_id FROM notifications WHERE email_due_at <= @now ORDER BY email_due_at LIMIT @limit)
-			RETURNING patient_id, event, target_ref
+			RETURNING id, patient_id, event, target_ref
 		)
-		SELECT DISTINCT claimed.*, patients.email, patients.locale
-		FROM claimed JOIN patients ON patients.id = claimed.patient_id`,
+		SELECT DISTINCT ON (patient_id, event, target_ref) claimed.*, patients.email, patients.locale
+		FROM claimed JOIN patients ON patients.id = claimed.patient_id
+		ORDER BY patient_id, event, target_ref, claimed.id DESC`,
 		map[string]any{"now": e.now(), "retryAt": retryAt, "limit": emailBatchSize}).Find(&batch).Error
 	if err != nil {
 		return nil, fmt.Errorf("claim due emails: %w", err)
@@ -86,14 +90,17 @@ func (e *Emailer) claimBatch(ctx context.Context, retryAt time.Time) ([]pendingE
 }
 
 func (e *Emailer) sendEmail(ctx context.Context, pending pendingEmail, retryAt time.Time) error {
-	db := e.db.WithContext(ctx)
-	settings, err := findSettings(db, pending.PatientID)
+	settings, err := findSettings(e.db.WithContext(ctx), pending.PatientID)
 	if err != nil {
 		return err
 	}
+	// A shutdown between the delivery and its record would repeat the email, so it interrupts neither.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), emailTimeout)
+	defer cancel()
 	if isEmailEnabled(settings, pending.Event) {
 		text := emailTexts[pending.Event][pending.Locale]
 		err := e.sender.Send(ctx, mail.Message{
+			ID:         pending.ID.String(),
 			To:         pending.Email,
 			Locale:     pending.Locale,
 			Subject:    text.subject,
@@ -105,7 +112,7 @@ func (e *Emailer) sendEmail(ctx context.Context, pending pendingEmail, retryAt t
 			return fmt.Errorf("send %s email: %w", pending.Event, err)
 		}
 	}
-	return db.Model(&record{}).
+	return e.db.WithContext(ctx).Model(&record{}).
 		Where("patient_id = ? AND event = ? AND target_ref = ? AND email_due_at = ?", pending.PatientID, pending.Event, pending.TargetRef, retryAt).
 		Update("email_due_at", nil).Error
 }

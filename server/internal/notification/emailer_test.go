@@ -1,6 +1,7 @@
 package notification_test
 
 import (
+	"context"
 	"net/http"
 	"testing"
 
@@ -132,4 +133,58 @@ func TestSendDueEmails_RetriesAfterAnSMTPFailure(t *testing.T) {
 	server.RunJob(notification.EmailJobName)
 
 	assert.Len(t, listSubjects(server, ana), 1)
+}
+
+func TestSendDueEmails_RecordsADeliveryDuringWhichTheReplicaShutsDown(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	ana := server.NewPatient()
+	insertEntries(t, server, ana, api.NotificationEventResultReady, "order-1")
+	ctx, shutDown := context.WithCancel(t.Context())
+	server.Mailbox.SetReceiveHook(shutDown)
+	require.ErrorIs(t, server.App.Jobs.RunOnce(ctx, notification.EmailJobName), context.Canceled)
+
+	server.Clock.Advance(notification.EmailRetryDelay)
+	server.RunJob(notification.EmailJobName)
+
+	assert.Len(t, listSubjects(server, ana), 1)
+}
+
+// sendUnrecordedEmail makes a replica lose PostgreSQL just after the relay has received its email.
+func sendUnrecordedEmail(t *testing.T, server *apitest.Server) {
+	proxy := apitest.NewProxy(t)
+	replica := server.StartReplica(proxy.ConfigureDatabase)
+	server.Mailbox.SetReceiveHook(func() { proxy.SetState(apitest.ProxyDown) })
+	require.Error(t, replica.App.Jobs.RunOnce(t.Context(), notification.EmailJobName))
+}
+
+func TestSendDueEmails_RepeatsAnUnrecordedEmailWithTheSameMessageID(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	ana := server.NewPatient()
+	insertEntries(t, server, ana, api.NotificationEventResultReady, "order-1", "order-1")
+	sendUnrecordedEmail(t, server)
+
+	server.Clock.Advance(notification.EmailRetryDelay)
+	server.RunJob(notification.EmailJobName)
+
+	actual := server.Mailbox.ListMessages(ana.Email)
+	require.Len(t, actual, 2)
+	assert.Equal(t, actual[0].ID, actual[1].ID)
+}
+
+func TestSendDueEmails_UsesANewMessageIDWhenALaterStudyJoinsARepeat(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	ana := server.NewPatient()
+	insertEntries(t, server, ana, api.NotificationEventResultReady, "order-1")
+	sendUnrecordedEmail(t, server)
+
+	server.Clock.Advance(notification.EmailRetryDelay)
+	insertEntries(t, server, ana, api.NotificationEventResultReady, "order-1")
+	server.RunJob(notification.EmailJobName)
+
+	actual := server.Mailbox.ListMessages(ana.Email)
+	require.Len(t, actual, 2)
+	assert.NotEqual(t, actual[0].ID, actual[1].ID)
 }
