@@ -1,9 +1,7 @@
 package main
 
 import (
-	"net/http"
 	"strings"
-	"sync/atomic"
 
 	"github.com/gofiber/fiber/v3"
 
@@ -14,7 +12,7 @@ import (
 	"aclara.mx/server/internal/problem"
 )
 
-// registerAccountRoutes adds the routes that stand in for an inbox.
+// registerAccountRoutes adds the routes that sign in without a real mailbox.
 func registerAccountRoutes(application *app.App, mailbox *fakesmtp.Server) {
 	if mailbox != nil {
 		application.Router.Get("/dev/mailbox", func(c fiber.Ctx) error {
@@ -43,14 +41,4 @@ func registerAccountRoutes(application *app.App, mailbox *fakesmtp.Server) {
 		}
 		return c.JSON(result)
 	})
-}
-
-// delayReadiness fails the health routes until the sample data is complete.
-func delayReadiness(hasSamples *atomic.Bool) fiber.Handler {
-	return func(c fiber.Ctx) error {
-		if !hasSamples.Load() && (c.Path() == "/readyz" || c.Path() == "/healthz") {
-			return c.Status(http.StatusServiceUnavailable).SendString("loading sample data")
-		}
-		return c.Next()
-	}
 }

@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/http"
 	"os"
 	"os/signal"
 	"path/filepath"
@@ -122,6 +123,16 @@ func serveApplication(ctx context.Context, settings config.Config, listener net.
 	return group.Wait()
 }
 
+// delayReadiness fails the health routes until the sample data is complete.
+func delayReadiness(hasSamples *atomic.Bool) fiber.Handler {
+	return func(c fiber.Ctx) error {
+		if !hasSamples.Load() && (c.Path() == "/readyz" || c.Path() == "/healthz") {
+			return c.Status(http.StatusServiceUnavailable).SendString("loading sample data")
+		}
+		return c.Next()
+	}
+}
+
 func getDataDirectory(target devdb.Database) string {
 	return filepath.Join(dataRoot, target.Name)
 }
@@ -154,7 +165,7 @@ Aclara development server
   Lab key      X-API-Key: %[2]s
   Test login   %[3]s has the sample history; any other address starts empty
   Sign-in code %[1]s/dev/mailbox?to=%[3]s
-  Folio        H4T8R2WN6C with access code 482910
+  Folio        %[4]s with access code %[5]s
 
-`, settings.PublicURL, settings.LabAPIKeys[0], sample.AnaEmail)
+`, settings.PublicURL, settings.LabAPIKeys[0], sample.AnaEmail, sample.GuestFolio, sample.AccessCode)
 }

@@ -15,11 +15,10 @@ import (
 
 const (
 	invoicedOrderCount = 4
+	// An invoice's folio number follows from its age, so that the two have the same order.
 	newestInvoiceFolio = 10482
+	invoicesPerDay     = 37
 )
-
-// issuerTimeZone is Mexico City's, which has no daylight saving time.
-var issuerTimeZone = time.FixedZone("CST", -6*60*60)
 
 // loadInvoices invoices the purchase and Ana's newest orders.
 func (l *loader) loadInvoices(ctx context.Context, studies studiesByID, purchase api.Voucher) error {
@@ -28,7 +27,7 @@ func (l *loader) loadInvoices(ctx context.Context, studies studiesByID, purchase
 		purchased = append(purchased, studies[unit.StudyID])
 	}
 	input := api.InvoiceInput{PurchaseID: &purchase.ID, IssuedAt: *purchase.PaidAt}
-	if err := l.publishInvoice(ctx, newestInvoiceFolio, input, purchased); err != nil {
+	if err := l.publishInvoice(ctx, purchase.Folio, input, purchased); err != nil {
 		return err
 	}
 
@@ -36,13 +35,13 @@ func (l *loader) loadInvoices(ctx context.Context, studies studiesByID, purchase
 	if err := l.ana.Call(ctx, http.MethodGet, fmt.Sprintf("/orders?limit=%d", invoicedOrderCount), nil, &orders); err != nil {
 		return err
 	}
-	for index, order := range orders.Items {
+	for _, order := range orders.Items {
 		var ordered []api.Study
 		for _, study := range order.Studies {
 			ordered = append(ordered, studies[study.StudyID])
 		}
 		input := api.InvoiceInput{OrderID: &order.ID, IssuedAt: order.Date}
-		if err := l.publishInvoice(ctx, newestInvoiceFolio-137*(index+1), input, ordered); err != nil {
+		if err := l.publishInvoice(ctx, order.ID, input, ordered); err != nil {
 			return err
 		}
 	}
@@ -50,9 +49,10 @@ func (l *loader) loadInvoices(ctx context.Context, studies studiesByID, purchase
 }
 
 // publishInvoice completes input, which holds the invoice's subject and date.
-func (l *loader) publishInvoice(ctx context.Context, folioNumber int, input api.InvoiceInput, studies []api.Study) error {
+func (l *loader) publishInvoice(ctx context.Context, invoiceID string, input api.InvoiceInput, studies []api.Study) error {
+	folioNumber := newestInvoiceFolio - invoicesPerDay*int(l.now.Sub(input.IssuedAt)/(24*time.Hour))
 	input.Folio, input.UUIDFiscal = fmt.Sprintf("A-%d", folioNumber), uuid.New()
-	invoice := cfdi.Invoice{Folio: input.Folio, UUIDFiscal: input.UUIDFiscal, IssuedAt: input.IssuedAt.In(issuerTimeZone), Recipient: anaBillingDetails}
+	invoice := cfdi.Invoice{Folio: input.Folio, UUIDFiscal: input.UUIDFiscal, IssuedAt: input.IssuedAt.In(mexicoCity), Recipient: anaBillingDetails}
 	for _, study := range studies {
 		price, err := money.ParseAmount(study.PriceMXN)
 		if err != nil {
@@ -76,5 +76,5 @@ func (l *loader) publishInvoice(ctx context.Context, folioNumber int, input api.
 	if input.XMLKey, err = l.lab.UploadFile(ctx, api.FileContentTypeApplicationXML, xml); err != nil {
 		return err
 	}
-	return l.lab.Call(ctx, http.MethodPut, "/lab/invoices/sample-"+input.Folio, input, nil)
+	return l.lab.Call(ctx, http.MethodPut, "/lab/invoices/"+invoiceID, input, nil)
 }

@@ -16,13 +16,11 @@ import (
 
 // The development server and the preview show these as test logins.
 const (
-	guestFolio    = "H4T8R2WN6C"
-	unlinkedFolio = "P3N7D5XK2M"
-	accessCode    = "482910"
+	GuestFolio = "H4T8R2WN6C"
+	AccessCode = "482910"
 )
 
-// Mexico City has no daylight saving time.
-var mexicoCity = time.FixedZone("CST", -6*60*60)
+const unlinkedFolio = "P3N7D5XK2M"
 
 type person struct {
 	// id is nil for an order that no account holds.
@@ -60,7 +58,7 @@ var timeline = []struct {
 	{api.StudyStatusDelivered, 6 * time.Hour},
 }
 
-// listOrders returns the history oldest first, so that the inbox ends with today's result.
+// listOrders returns the history, oldest first.
 func (l *loader) listOrders() []sampleOrder {
 	ana := person{&l.anaProfile.ID, *l.anaProfile.FullName, *l.anaProfile.BirthDate}
 	mateo := person{&l.mateo.ID, l.mateo.FullName, l.mateo.BirthDate}
@@ -93,7 +91,7 @@ func (l *loader) listOrders() []sampleOrder {
 			id: "examen-general-orina", status: api.StudyStatusSampleRejected, note: new("La muestra fue insuficiente."),
 		}}},
 		{"sample-in-process", "Q9F7J5TU3V", "coyoacan", mateo, 2, []sampleStudy{{id: "biometria-hematica", status: api.StudyStatusInProcess}}},
-		{"sample-today", guestFolio, "del-valle", ana, 0, []sampleStudy{
+		{"sample-today", GuestFolio, "del-valle", ana, 0, []sampleStudy{
 			{id: "quimica-sanguinea", status: api.StudyStatusValidated},
 			{id: "hemoglobina-glucosilada", status: api.StudyStatusInProcess},
 		}},
@@ -116,9 +114,12 @@ func (l *loader) loadOrders(ctx context.Context) error {
 // publishHistory publishes one revision for each step that the order's studies have gone through.
 func (l *loader) publishHistory(ctx context.Context, uploader *ResultUploader, order sampleOrder) error {
 	input := l.buildOrderInput(order)
-	publishRevision := func() error {
+	publishRevision := func(eventTime time.Time) error {
 		input.Revision++
-		return l.lab.Call(ctx, http.MethodPut, "/lab/orders/"+order.id, input, nil)
+		if err := l.lab.Call(ctx, http.MethodPut, "/lab/orders/"+order.id, input, nil); err != nil {
+			return err
+		}
+		return l.backdateNotifications(ctx, order.id, eventTime)
 	}
 
 	for _, step := range timeline {
@@ -139,7 +140,7 @@ func (l *loader) publishHistory(ctx context.Context, uploader *ResultUploader, o
 				}
 			}
 		}
-		if err := publishRevision(); err != nil {
+		if err := publishRevision(input.Date.Add(step.delay)); err != nil {
 			return err
 		}
 	}
@@ -153,12 +154,11 @@ func (l *loader) publishHistory(ctx context.Context, uploader *ResultUploader, o
 	if err := uploader.addContent(ctx, input, study, *order.studies[index].correction); err != nil {
 		return err
 	}
-	return publishRevision()
+	return publishRevision(*study.UpdatedAt)
 }
 
 func (l *loader) buildOrderInput(order sampleOrder) api.OrderInput {
-	year, month, day := l.now.In(mexicoCity).Date()
-	date := time.Date(year, month, day-order.daysAgo, 7, 22, 0, 0, mexicoCity)
+	date := l.getPastTime(order.daysAgo, 7, 22)
 	// Early in the morning, today's result would otherwise be validated in the future.
 	if latest := l.now.Add(-2 * time.Hour); date.After(latest) {
 		date = latest
@@ -167,7 +167,7 @@ func (l *loader) buildOrderInput(order sampleOrder) api.OrderInput {
 		// A load that failed halfway runs again, and must continue above the revisions that it left.
 		Revision:   l.now.UnixMilli(),
 		Folio:      order.folio,
-		AccessCode: new(accessCode),
+		AccessCode: new(AccessCode),
 		PersonName: order.person.fullName,
 		BirthDate:  order.person.birthDate,
 		BranchID:   order.branchID,

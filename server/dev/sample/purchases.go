@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -33,7 +34,7 @@ func (l *loader) loadPurchases(ctx context.Context) error {
 		studies[study.ID] = study
 	}
 
-	used, err := l.buyStudies(ctx, "sample-used", api.PurchaseInput{
+	used, err := l.buyStudies(ctx, "sample-used", l.getPastTime(6, 20, 41), api.PurchaseInput{
 		Items:        []api.PurchaseItemInput{studies.newItem("biometria-hematica", l.lucia.ID, 1), studies.newItem("examen-general-orina", l.lucia.ID, 1)},
 		WantsInvoice: true, BillingDetails: &anaBillingDetails,
 	})
@@ -44,7 +45,7 @@ func (l *loader) loadPurchases(ctx context.Context) error {
 		return err
 	}
 
-	current, err := l.buyStudies(ctx, "sample-current", api.PurchaseInput{
+	current, err := l.buyStudies(ctx, "sample-current", l.getPastTime(3, 13, 5), api.PurchaseInput{
 		Items: []api.PurchaseItemInput{studies.newItem("perfil-lipidos", l.anaProfile.ID, 1), studies.newItem("glucosa", l.mateo.ID, 2)},
 	})
 	if err != nil {
@@ -57,7 +58,7 @@ func (l *loader) loadPurchases(ctx context.Context) error {
 }
 
 // buyStudies pays through the hosted card page. A repeat of idempotencyKey buys nothing more.
-func (l *loader) buyStudies(ctx context.Context, idempotencyKey string, input api.PurchaseInput) (api.Voucher, error) {
+func (l *loader) buyStudies(ctx context.Context, idempotencyKey string, paidAt time.Time, input api.PurchaseInput) (api.Voucher, error) {
 	var purchase api.Purchase
 	if err := l.ana.WithHeader("Idempotency-Key", idempotencyKey).Call(ctx, http.MethodPost, "/purchases", input, &purchase); err != nil {
 		return api.Voucher{}, err
@@ -71,6 +72,9 @@ func (l *loader) buyStudies(ctx context.Context, idempotencyKey string, input ap
 	}
 	// Reading the purchase confirms it without waiting for the webhook.
 	if err := l.ana.Call(ctx, http.MethodGet, "/purchases/"+purchase.ID.String(), nil, nil); err != nil {
+		return api.Voucher{}, err
+	}
+	if err := l.backdatePurchase(ctx, purchase.ID, paidAt); err != nil {
 		return api.Voucher{}, err
 	}
 	var voucher api.Voucher

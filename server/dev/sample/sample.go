@@ -14,6 +14,7 @@ import (
 
 // loader holds what the loading steps share.
 type loader struct {
+	db  *gorm.DB
 	now time.Time
 	// anonymous, lab and ana call the API without credentials, with the lab's key and as Ana.
 	anonymous, lab, ana *Client
@@ -53,7 +54,7 @@ func Load(ctx context.Context, db *gorm.DB, baseURL, labKey string, now time.Tim
 	}
 
 	anonymous := NewClient(baseURL)
-	l := &loader{now: now, anonymous: anonymous, lab: anonymous.WithLabKey(labKey)}
+	l := &loader{db: db, now: now, anonymous: anonymous, lab: anonymous.WithLabKey(labKey)}
 	if err := l.loadAccount(ctx); err != nil {
 		return fmt.Errorf("load sample account: %w", err)
 	}
