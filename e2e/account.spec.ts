@@ -7,6 +7,7 @@ import {
   test,
   waitForSignInCode,
 } from './support';
+import {requestCodeInApp} from './support/auth';
 
 test('acceptance 2: a new patient signs in, completes the profile and has no studies yet', async ({
   app,
@@ -14,9 +15,7 @@ test('acceptance 2: a new patient signs in, completes the profile and has no stu
 }) => {
   const email = createEmailAddress();
   await app.launch();
-  await app.getButton('Iniciar sesión').click();
-  await app.getField('Correo electrónico').fill(email);
-  await app.getButton('Enviar código').click();
+  await requestCodeInApp(app, email);
   await app
     .getField('Código de 6 dígitos')
     .fill(await waitForSignInCode(email));
@@ -69,6 +68,28 @@ test('shows the server’s refusal of a phone number beside the field', async ({
 
   await expect(app.getByText(/Escribe los 10 dígitos/)).toBeVisible();
   await expect(app.getField('Teléfono')).toHaveValue('55 1234');
+});
+
+test.describe('with large text on a small phone', () => {
+  test.use({viewport: {width: 320, height: 640}});
+
+  test('scrolls to a missing choice that is off the screen', async ({
+    app,
+    account,
+    page,
+  }) => {
+    await app.launchAs(account);
+    await page.evaluate(() => window.aclara.fontScale.setValue(2));
+    await app.openScreen('DependentForm');
+    await page.getByRole('radio', {name: 'Masculino'}).click();
+    await app.getField('Fecha de nacimiento').fill('29/02/2016');
+    await app.getField('Nombre completo').fill('Diego Torres Vega');
+    await expect(app.getButton(/^Parentesco/)).not.toBeInViewport();
+
+    await app.getButton('Guardar').click();
+
+    await expect(page.getByRole('alert')).toBeInViewport({ratio: 1});
+  });
 });
 
 test('adds, edits and deletes a dependent', async ({app, account, page}) => {

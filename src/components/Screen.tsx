@@ -1,5 +1,7 @@
 import {
   createContext,
+  useCallback,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -8,9 +10,11 @@ import {View} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
 import {createStyles, spacing, useTheme, type ColorName} from '../theme';
+import {ScrollToViewContext} from './ScrollTarget';
 import {useBottomInset} from './useBottomInset';
 import {useRefreshControl} from './useRefreshControl';
 
@@ -40,6 +44,7 @@ export function Screen({
   const {colors} = useTheme();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const {scrollRef, contentRef, scrollToView} = useScrollToView();
   const [footerHeight, setFooterHeight] = useState(0);
   const backgroundColor = colors[background ?? 'background'];
 
@@ -49,14 +54,22 @@ export function Screen({
       <IsScrollingScreenContext value={scroll}>
         {scroll ? (
           <KeyboardAwareScrollView
+            ref={scrollRef}
             bottomOffset={footerHeight + spacing.lg}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[
-              styles.content,
-              !footer && {paddingBottom: bottomInset + spacing.lg},
-            ]}>
-            {children}
+            contentContainerStyle={styles.grow}>
+            <View
+              ref={contentRef}
+              collapsable={false}
+              style={[
+                styles.content,
+                !footer && {paddingBottom: bottomInset + spacing.lg},
+              ]}>
+              <ScrollToViewContext value={scrollToView}>
+                {children}
+              </ScrollToViewContext>
+            </View>
           </KeyboardAwareScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
@@ -80,8 +93,22 @@ export function Screen({
   );
 }
 
+function useScrollToView() {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const scrollToView = useCallback((view: View) => {
+    if (contentRef.current) {
+      view.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({y: y - spacing.lg}),
+      );
+    }
+  }, []);
+  return {scrollRef, contentRef, scrollToView};
+}
+
 const useStyles = createStyles(({colors}) => ({
   fill: {flex: 1},
+  grow: {flexGrow: 1},
   content: {flexGrow: 1, gap: spacing.md, padding: spacing.lg},
   footer: {
     gap: spacing.sm,

@@ -10,6 +10,7 @@ import Animated, {
 
 import {radii, spacing, useTheme} from '../theme';
 import {Card} from './Card';
+import {ListGroup} from './ListRow';
 import {Column, Row} from './Row';
 import {ScreenContent} from './ScreenContent';
 
@@ -91,6 +92,27 @@ export function SkeletonCards({
   ));
 }
 
+/** Placeholders for a section title above a `ListGroup` with icons. */
+export function SkeletonRows({count}: {count: number}) {
+  return (
+    <>
+      <SkeletonBlock width="40%" height={22} />
+      <ListGroup hasIcons>
+        {Array.from({length: count}, (_, index) => (
+          <Row key={index} style={styles.row}>
+            <SkeletonBlock width={22} height={22} />
+            <Column fill gap="sm">
+              <SkeletonBlock width="60%" height={16} />
+              <SkeletonBlock width="80%" height={12} />
+            </Column>
+          </Row>
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: {gap: spacing.md},
+  row: {paddingVertical: spacing.lg},
 });

@@ -35,6 +35,7 @@ export * from './RadioList';
 export * from './Row';
 export * from './Screen';
 export * from './ScreenContent';
+export * from './ScrollTarget';
 export * from './SearchField';
 export * from './SearchScreen';
 export * from './SectionTitle';

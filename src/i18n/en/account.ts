@@ -35,7 +35,7 @@ export const account = {
     phone: 'Phone',
     phonePlaceholder: '10 digits',
     phoneInvalid:
-      'Enter all 10 digits. For a number outside Mexico, start with +.',
+      'Enter all 10 digits. Outside Mexico, start with + and the country code.',
     rfc: 'RFC tax ID (optional)',
     rfcHint: 'Only if you need invoices.',
     rfcInvalid:
@@ -51,7 +51,6 @@ export const account = {
     consent:
       'I have read the privacy notice and consent to the use of my health data.',
     consentMissing: 'We need your consent to create your profile.',
-    consentReminder: 'Just check the privacy notice box to finish.',
     leaveTitle: 'Leave without finishing?',
     leaveMessage:
       'We’ll sign you out and what you typed will be lost. You can complete your profile when you come back.',
@@ -66,6 +65,7 @@ export const account = {
     title: 'Who is it for?',
     self: 'For me',
     unknown: 'A family member',
+    loadFailed: 'We couldn’t load your family',
     signIn: 'Sign in to choose a family member',
   },
   dependents: {
@@ -73,7 +73,7 @@ export const account = {
     add: 'Add family member',
     edit: 'Edit family member',
     usage: '{{used}} of {{limit}}',
-    introduction: 'Buy studies, book appointments and see results for them.',
+    footnote: 'Buy studies, book appointments and see results for them.',
     emptyTitle: 'No family members yet',
     emptyMessage:
       'Add up to {{limit}} people to manage their appointments and results from your account.',
@@ -85,6 +85,7 @@ export const account = {
     authorization:
       'By saving, you confirm that you are their parent or guardian, or have their permission to see their health data.',
     missing: 'This family member is no longer in your account',
+    duplicate: '{{name}} is already in your account.',
     saved: '{{name}} was saved',
     age_one: '{{count}} year old',
     age_other: '{{count}} years old',
@@ -173,10 +174,11 @@ export const account = {
     warningTitle: 'This can’t be undone',
     warningMessage:
       'If you come back with the same email, your account will start empty.',
-    lossesTitle: 'What you will lose',
+    lossesTitle: 'What you’ll lose',
     unusedUnits_one: '{{count}} paid, unused study',
     unusedUnits_other: '{{count}} paid, unused studies',
-    unusedUnitsDetail: 'Use them or talk to the lab first.',
+    unusedUnitsDetail_one: 'Use it or talk to the lab first.',
+    unusedUnitsDetail_other: 'Use them or talk to the lab first.',
     appointments_one: '{{count}} upcoming appointment',
     appointments_other: '{{count}} upcoming appointments',
     appointmentsDetail: 'We’ll cancel everything you have booked.',

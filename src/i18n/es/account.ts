@@ -35,7 +35,7 @@ export const account = {
     phone: 'Teléfono',
     phonePlaceholder: '10 dígitos',
     phoneInvalid:
-      'Escribe los 10 dígitos. Si el número es de otro país, empieza con +.',
+      'Escribe los 10 dígitos. Si es de otro país, empieza con + y su clave.',
     rfc: 'RFC (opcional)',
     rfcHint: 'Solo si vas a pedir facturas.',
     rfcInvalid:
@@ -51,7 +51,6 @@ export const account = {
     consent:
       'Leí el aviso de privacidad y autorizo el uso de mis datos de salud.',
     consentMissing: 'Necesitamos tu autorización para crear tu perfil.',
-    consentReminder: 'Solo falta marcar la casilla del aviso de privacidad.',
     leaveTitle: '¿Salir sin terminar?',
     leaveMessage:
       'Cerraremos tu sesión y se perderá lo que escribiste. Puedes completar tu perfil cuando vuelvas.',
@@ -66,6 +65,7 @@ export const account = {
     title: '¿Para quién es?',
     self: 'Para mí',
     unknown: 'Un familiar',
+    loadFailed: 'No pudimos cargar a tus familiares',
     signIn: 'Inicia sesión para elegir a un familiar',
   },
   dependents: {
@@ -73,7 +73,7 @@ export const account = {
     add: 'Agregar familiar',
     edit: 'Editar familiar',
     usage: '{{used}} de {{limit}}',
-    introduction:
+    footnote:
       'Compra estudios, agenda citas y consulta resultados a su nombre.',
     emptyTitle: 'Aún no agregas familiares',
     emptyMessage:
@@ -86,6 +86,7 @@ export const account = {
     authorization:
       'Al guardar, confirmas que eres su madre, padre o tutor, o que tienes su permiso para ver sus datos de salud.',
     missing: 'Este familiar ya no está en tu cuenta',
+    duplicate: '{{name}} ya está en tu cuenta.',
     saved: 'Guardamos a {{name}}',
     age_one: '{{count}} año',
     age_other: '{{count}} años',
@@ -177,7 +178,10 @@ export const account = {
     lossesTitle: 'Lo que perderás',
     unusedUnits_one: '{{count}} estudio pagado sin usar',
     unusedUnits_other: '{{count}} estudios pagados sin usar',
-    unusedUnitsDetail: 'Úsalos o habla con el laboratorio antes de continuar.',
+    unusedUnitsDetail_one:
+      'Úsalo o habla con el laboratorio antes de continuar.',
+    unusedUnitsDetail_other:
+      'Úsalos o habla con el laboratorio antes de continuar.',
     appointments_one: '{{count}} cita próxima',
     appointments_other: '{{count}} citas próximas',
     appointmentsDetail: 'Cancelaremos todo lo que tengas agendado.',

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../api/types.generated';
-import {Avatar, Column, Row, Text, Touchable} from '../../components';
+import {Avatar, Column, Icon, Row, Text, Touchable} from '../../components';
 
 /** The patient's name in the header of More, or an invitation to sign in. */
 export function AccountLink({patient}: {patient: Patient | null}) {
@@ -12,7 +12,7 @@ export function AccountLink({patient}: {patient: Patient | null}) {
     <Touchable
       onPress={() => navigation.navigate(patient ? 'Profile' : 'SignIn')}>
       <Row>
-        <Avatar name={patient?.fullName} size="large" />
+        <Avatar name={patient?.fullName} variant="header" />
         <Column fill>
           <Text
             variant="heading"
@@ -30,6 +30,7 @@ export function AccountLink({patient}: {patient: Patient | null}) {
               : t('account.more.signInMessage')}
           </Text>
         </Column>
+        <Icon name="chevron-forward" size={18} color="onHeader" />
       </Row>
     </Touchable>
   );

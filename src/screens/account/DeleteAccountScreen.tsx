@@ -18,12 +18,14 @@ import {
   SectionTitle,
   showToast,
   Skeleton,
-  SkeletonCards,
+  SkeletonBlock,
+  SkeletonRows,
   Text,
   useConfirm,
 } from '../../components';
 import {useAppSelector, useIsOnline} from '../../store/hooks';
 import {selectPatient} from '../../store/sessionSlice';
+import {radii} from '../../theme';
 import {SignedOutScreen} from './SignedOutScreen';
 
 export function DeleteAccountScreen() {
@@ -69,7 +71,8 @@ export function DeleteAccountScreen() {
         query={query}
         skeleton={
           <Skeleton>
-            <SkeletonCards leading="none" />
+            <SkeletonBlock height={84} radius={radii.card} />
+            <SkeletonRows count={3} />
           </Skeleton>
         }>
         {summary => (
@@ -101,7 +104,9 @@ function LossList({summary}: {summary: DeletionSummary}) {
         <ListRow
           icon="bag-check-outline"
           title={t('account.deletion.unusedUnits', {count: unusedUnitCount})}
-          subtitle={t('account.deletion.unusedUnitsDetail')}
+          subtitle={t('account.deletion.unusedUnitsDetail', {
+            count: unusedUnitCount,
+          })}
         />
       )}
       {futureAppointmentCount > 0 && (

@@ -91,10 +91,10 @@ function DependentList({dependents}: {dependents: Dependent[]}) {
   }
   return (
     <>
-      <Text color="textSecondary">{t('account.dependents.introduction')}</Text>
       {dependents.map(dependent => (
         <DependentCard key={dependent.id} dependent={dependent} />
       ))}
+      <Text variant="secondary">{t('account.dependents.footnote')}</Text>
       {dependents.length >= limit && (
         <Notice message={t('account.dependents.limitReached', {limit})} />
       )}

@@ -3,7 +3,14 @@ import {useTranslation} from 'react-i18next';
 
 import {enumValues, fieldLimits} from '../../api/constraints.generated';
 import type {ProfileInput} from '../../api/types.generated';
-import {Chip, DateField, Field, FormTextField, Row} from '../../components';
+import {
+  Chip,
+  DateField,
+  Field,
+  FormTextField,
+  Row,
+  ScrollTarget,
+} from '../../components';
 import {toCalendarDate} from '../../utils/dates';
 import {findBirthDateError, MIN_BIRTH_DATE} from './birthDate';
 
@@ -12,7 +19,7 @@ type Identity = Pick<ProfileInput, 'fullName' | 'birthDate' | 'sex'>;
 /** The fields that a profile and a dependent share, inside a `FormProvider`. */
 export function IdentityFields({isSelf}: {isSelf: boolean}) {
   const {t} = useTranslation();
-  const {control} = useFormContext<Identity>();
+  const {control, setFocus} = useFormContext<Identity>();
   const today = toCalendarDate(Date.now());
 
   function validateBirthDate(value: string) {
@@ -35,6 +42,9 @@ export function IdentityFields({isSelf}: {isSelf: boolean}) {
         autoCapitalize="words"
         autoComplete={isSelf ? 'name' : 'off'}
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('birthDate')}
       />
       <Controller
         control={control}
@@ -58,24 +68,26 @@ export function IdentityFields({isSelf}: {isSelf: boolean}) {
         name="sex"
         rules={{required: t('account.fields.optionMissing')}}
         render={({field, fieldState}) => (
-          <Field
-            label={t('account.fields.sex')}
-            error={fieldState.error?.message}>
-            <Row
-              wrap
-              gap="sm"
-              role="radiogroup"
-              aria-label={t('account.fields.sex')}>
-              {enumValues.Sex.map(sex => (
-                <Chip
-                  key={sex}
-                  label={t(`account.fields.sexes.${sex}`)}
-                  selected={field.value === sex}
-                  onPress={() => field.onChange(sex)}
-                />
-              ))}
-            </Row>
-          </Field>
+          <ScrollTarget ref={field.ref}>
+            <Field
+              label={t('account.fields.sex')}
+              error={fieldState.error?.message}>
+              <Row
+                wrap
+                gap="sm"
+                role="radiogroup"
+                aria-label={t('account.fields.sex')}>
+                {enumValues.Sex.map(sex => (
+                  <Chip
+                    key={sex}
+                    label={t(`account.fields.sexes.${sex}`)}
+                    selected={field.value === sex}
+                    onPress={() => field.onChange(sex)}
+                  />
+                ))}
+              </Row>
+            </Field>
+          </ScrollTarget>
         )}
       />
     </>

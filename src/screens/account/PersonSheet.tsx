@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {BottomSheet, Button, RadioList} from '../../components';
+import {BottomSheet, Button, Notice, RadioList} from '../../components';
 import {useAddDependent} from './useAddDependent';
 import {MAX_DEPENDENT_COUNT, usePeople} from './usePeople';
 
@@ -25,7 +25,7 @@ export function PersonSheet({
 }: PersonSheetProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {people} = usePeople();
+  const {people, isLoading, isComplete, refetch} = usePeople();
   const addDependent = useAddDependent(onSelect);
   const isSignedIn = people.length > 0;
   const title = t('account.personPicker.title');
@@ -56,6 +56,13 @@ export function PersonSheet({
             onClose();
             navigation.navigate('SignIn');
           }}
+        />
+      )}
+      {isSignedIn && !isComplete && !isLoading && (
+        <Notice
+          tone="warning"
+          title={t('account.personPicker.loadFailed')}
+          action={{label: t('common.retry'), onPress: refetch}}
         />
       )}
       {isSignedIn && people.length <= MAX_DEPENDENT_COUNT && (

@@ -5,6 +5,7 @@ import {useSignOutAllDevicesMutation} from '../../api/account';
 import {getErrorMessage} from '../../api/errorMessage';
 import {
   Header,
+  Icon,
   ListGroup,
   ListRow,
   OfflineBanner,
@@ -33,6 +34,7 @@ export function PrivacyScreen({navigation}: ScreenProps<'Privacy'>) {
           icon="eye-off-outline"
           title={t('account.privacy.appSwitcher')}
           subtitle={t('account.privacy.appSwitcherDetail')}
+          trailing={<Icon name="checkmark" />}
         />
       </ListGroup>
       <SectionTitle title={t('account.privacy.dataSection')} />

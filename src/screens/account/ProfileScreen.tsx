@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import {useAppSelector, useIsOnline} from '../../store/hooks';
 import {selectPatient} from '../../store/sessionSlice';
+import {formatEmail} from '../auth/email';
 import {ContactFields} from './ContactFields';
 import {IdentityFields} from './IdentityFields';
 import {SignedOutScreen} from './SignedOutScreen';
@@ -60,7 +61,7 @@ function ProfileEditor({patient}: {patient: Patient}) {
         <ListGroup>
           <ListRow
             leading={<Avatar name={patient.fullName} />}
-            title={patient.email}
+            title={formatEmail(patient.email)}
             subtitle={t('account.profile.emailDetail')}
           />
         </ListGroup>

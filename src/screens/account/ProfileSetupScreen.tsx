@@ -10,6 +10,7 @@ import {
   Header,
   OfflineBanner,
   Screen,
+  ScrollTarget,
   Text,
   useConfirm,
 } from '../../components';
@@ -94,12 +95,14 @@ export function ProfileSetupScreen({navigation}: ScreenProps<'ProfileSetup'>) {
             name="hasConsent"
             rules={{required: t('account.profileSetup.consentMissing')}}
             render={({field, fieldState}) => (
-              <Checkbox
-                label={t('account.profileSetup.consent')}
-                checked={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
+              <ScrollTarget ref={field.ref}>
+                <Checkbox
+                  label={t('account.profileSetup.consent')}
+                  checked={field.value}
+                  onChange={field.onChange}
+                  error={fieldState.error?.message}
+                />
+              </ScrollTarget>
             )}
           />
         </Card>

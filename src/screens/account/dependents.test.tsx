@@ -1,14 +1,16 @@
 import {screen} from '@testing-library/react-native';
 
 import {LUCIA, MATEO} from '../../../dev/api/account';
+import {fillDependentForm} from '../../../dev/testing/dependents';
 import {
   fillField,
   getCurrentScreenName,
   pressButton,
-  pressControl,
 } from '../../../dev/testing/interactions';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
+import {REQUEST_TIMEOUT_MS} from '../../api/apiClient';
 import type {Dependent} from '../../api/types.generated';
+import {FIRST_PROBE_DELAY_MS} from '../../store/connectivitySaga';
 
 function renderDependents(dependents: Dependent[]) {
   return renderApp({
@@ -54,15 +56,37 @@ it('retries a failed load', async () => {
 it('shows a new dependent in the list', async () => {
   await renderDependents([]);
   await pressButton('Agregar familiar');
-  await fillField('Nombre completo', 'Sofía Ramírez');
-  await fillField('Fecha de nacimiento', '5/11/2026');
-  await pressControl('radio', 'Femenino');
-  await pressButton(/^Parentesco/);
-  await pressControl('radio', 'Hija');
+  await fillDependentForm();
 
   await pressButton('Guardar');
 
   expect(await screen.findByText('Hija · Menos de 1 año')).toBeOnTheScreen();
+});
+
+it('creates no duplicate when a save is repeated after a lost response', async () => {
+  const {server} = await renderDependents([]);
+  server.failNext('createDependent', 'lost_response');
+  await pressButton('Agregar familiar');
+  await fillDependentForm();
+  await pressButton('Guardar');
+  await advanceTime(REQUEST_TIMEOUT_MS + FIRST_PROBE_DELAY_MS);
+
+  await pressButton('Guardar');
+
+  expect(screen.getByText('Sofía ya está en tu cuenta.')).toBeOnTheScreen();
+  expect(server.account.dependents).toHaveLength(1);
+});
+
+it('accepts a twin, who shares the birth date', async () => {
+  const {server} = await renderDependents([
+    {...MATEO, birthDate: '2026-11-05'},
+  ]);
+  await pressButton('Agregar familiar');
+  await fillDependentForm();
+
+  await pressButton('Guardar');
+
+  expect(server.account.dependents).toHaveLength(2);
 });
 
 it('shows an edit in the list', async () => {

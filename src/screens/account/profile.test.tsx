@@ -2,9 +2,11 @@ import {act, screen} from '@testing-library/react-native';
 
 import {
   fillField,
+  getButton,
   getCurrentScreenName,
   pressButton,
   pressControl,
+  setIsConnected,
 } from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import {navigationRef} from '../../navigation/navigationRef';
@@ -168,11 +170,10 @@ describe('Profile', () => {
   );
 
   it('disables saving while offline', async () => {
-    const {services} = await renderProfile();
+    const app = await renderProfile();
 
-    act(() => services.network.isConnected.setValue(false));
-    await advanceTime();
+    await setIsConnected(app, false);
 
-    expect(screen.getByRole('button', {name: 'Guardar'})).toBeDisabled();
+    expect(getButton('Guardar')).toBeDisabled();
   });
 });

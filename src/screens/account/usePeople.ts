@@ -18,7 +18,11 @@ export interface Person {
 /** Returns the account holder followed by the dependents; nobody for a visitor. */
 export function usePeople() {
   const patient = useAppSelector(selectPatient);
-  const {data: dependents, isLoading} = useListDependentsQuery(undefined, {
+  const {
+    data: dependents,
+    isLoading,
+    refetch,
+  } = useListDependentsQuery(undefined, {
     skip: !patient?.hasProfile,
   });
 
@@ -38,8 +42,9 @@ export function usePeople() {
       isLoading,
       /** False while the dependents are unknown, such as after a launch offline. */
       isComplete: dependents !== undefined,
+      refetch,
       findPerson: (personId: string | null | undefined) =>
         people.find(person => person.id === personId),
     };
-  }, [patient, dependents, isLoading]);
+  }, [patient, dependents, isLoading, refetch]);
 }

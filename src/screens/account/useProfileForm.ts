@@ -1,4 +1,4 @@
-import {useForm, type FieldErrors} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {useSaveProfileMutation} from '../../api/account';
@@ -51,18 +51,5 @@ export function useProfileForm(patient: Patient | null, onSaved: () => void) {
     }
   }
 
-  // The consent box may be below the screen, and only text inputs take the focus.
-  function reportMissingConsent({
-    hasConsent,
-    ...otherErrors
-  }: FieldErrors<ProfileValues>) {
-    if (hasConsent && Object.keys(otherErrors).length === 0) {
-      showToast(t('account.profileSetup.consentReminder'), 'info');
-    }
-  }
-
-  return {
-    form,
-    submitForm: form.handleSubmit(saveValues, reportMissingConsent),
-  };
+  return {form, submitForm: form.handleSubmit(saveValues)};
 }

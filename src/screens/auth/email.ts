@@ -11,6 +11,11 @@ export function normalizeEmail(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').trim().toLowerCase();
 }
 
+/** Lets a long address wrap before its "@", with a zero-width space. For display only. */
+export function formatEmail(email: string): string {
+  return email.replace('@', '\u200b@');
+}
+
 export function isValidEmail(text: string): boolean {
   const email = normalizeEmail(text);
   return (
