@@ -4,12 +4,6 @@ import {publishOrder, REPORT_TEXT, reviseOrder} from './support/orders';
 const IN_PROCESS = {studies: [{studyId: 'glucosa', status: 'in_process'}]};
 const VALIDATED = {studies: [{studyId: 'glucosa', status: 'validated'}]};
 
-const setPushPermission = (page, permission) =>
-  page.evaluate(
-    value => window.aclara.services.push.permission.setValue(value),
-    permission,
-  );
-
 test('acceptance 7: a validated result arrives as a push that opens its PDF', async ({
   account,
   app,
@@ -17,7 +11,9 @@ test('acceptance 7: a validated result arrives as a push that opens its PDF', as
 }) => {
   const order = await publishOrder(account.patient, IN_PROCESS);
   await app.launchAs(account);
-  await setPushPermission(page, 'granted');
+  await page.evaluate(() =>
+    window.aclara.services.push.permission.setValue('granted'),
+  );
   await expect(app.getButton('Notificaciones, 1 sin leer')).toBeVisible();
 
   await reviseOrder(order, VALIDATED);

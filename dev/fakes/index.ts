@@ -11,7 +11,7 @@ import {
 } from './device';
 import {FakeFileService} from './files';
 import {FakeLocationService} from './location';
-import {createFakePushService} from './push';
+import {FakePushService} from './push';
 import {FakeStorage, type BackingStorage} from './storage';
 import {FakeDatePicker, FakePdfView} from './views';
 
@@ -42,7 +42,7 @@ export function createFakeServices({
     locale: new FakeLocaleService(languageTags),
     location: new FakeLocationService(),
     network,
-    push: createFakePushService({apiUrl, hasRealServer: !httpAdapter, network}),
+    push: new FakePushService({apiUrl, hasRealServer: !httpAdapter, network}),
     secureStorage: new FakeStorage('aclara.secureStorage', backingStorage),
     splash: new FakeSplashService(),
     BranchMap: FakeBranchMap,

@@ -9,7 +9,7 @@ import type {
 import type {FakeNetworkService} from './device';
 import {createObservable} from './observable';
 
-export interface FakePushOptions {
+interface FakePushOptions {
   apiUrl: string;
   /** False under Jest, where the API is in memory and has no socket. */
   hasRealServer: boolean;
@@ -122,8 +122,4 @@ export class FakePushService implements PushService {
     this.unregister();
     this.emit({kind: 'disconnected', isTokenRejected: false});
   }
-}
-
-export function createFakePushService(options: FakePushOptions) {
-  return new FakePushService(options);
 }

@@ -2,11 +2,14 @@ import {
   addDependent,
   captureAfterPress,
   captureScreen,
+  createAccount,
   createEmailAddress,
   expect,
   signInByApi,
   test,
 } from '../support';
+
+const LONG_NAME = 'María de los Ángeles Guadalupe Hernández de la Concepción';
 
 test('More and settings', async ({app, page, sampleAccount}) => {
   await app.launchAs(sampleAccount);
@@ -50,10 +53,34 @@ test('person picker', async ({app, page, sampleAccount}) => {
   await captureScreen(page, 'account-person-picker');
 });
 
+test('person picker without the dependents', async ({app, page, account}) => {
+  await app.failRequests('/dependents');
+  await app.launchAs(account);
+  await app.openScreen('StudyDetail', {studyId: 'glucosa'});
+  await app.getButton('Agregar al carrito').click();
+  await app.openScreen('Cart');
+  await app.getButton(/Para quién es/).click();
+  await expect(app.getButton('Reintentar')).toBeVisible();
+  await captureScreen(page, 'account-person-picker-error');
+});
+
+test('a long name, offline', async ({app, page}) => {
+  await app.launchAs(await createAccount({fullName: LONG_NAME}));
+  await app.openTab('More');
+  await captureScreen(page, 'account-more-long-name');
+  await app.setOffline(true);
+  await app.openScreen('Profile');
+  await captureScreen(page, 'account-profile-offline');
+  await app.openScreen('Privacy');
+  await captureScreen(page, 'account-privacy-offline');
+});
+
 test('signed out', async ({app, page}) => {
   await app.launchAsVisitor();
   await app.openTab('More');
   await captureScreen(page, 'account-more-signed-out');
+  await app.openScreen('Privacy');
+  await captureScreen(page, 'account-privacy-signed-out');
   await app.openScreen('Dependents');
   await captureScreen(page, 'account-dependents-signed-out');
 });
@@ -66,6 +93,17 @@ test('profile setup', async ({app, page}) => {
     'account-setup-errors',
     app.getButton('Continuar'),
   );
+
+  await app.getField('Nombre completo').fill('Elena Torres Vega');
+  await app.getField('Fecha de nacimiento').fill('15/06/1985');
+  await page.getByRole('radio', {name: 'Femenino'}).click();
+  await app.getField('Teléfono').fill('55 1234 5678');
+  await captureAfterPress(
+    page,
+    'account-setup-consent',
+    app.getButton('Continuar'),
+  );
+  await captureAfterPress(page, 'account-setup-leave', app.getButton('Cerrar'));
 });
 
 test('dependents', async ({app, page, sampleAccount}) => {
@@ -99,11 +137,14 @@ test('dependents without data', async ({app, page, account}) => {
   await app.setOffline(false);
   await expect(app.getByText('Aún no agregas familiares')).toBeVisible();
   await captureScreen(page, 'account-dependents-empty');
+
+  await app.openScreen('DependentForm', {dependentId: 'unknown'});
+  await captureScreen(page, 'account-dependent-unknown');
 });
 
 test('dependents at the limit', async ({app, page, account}) => {
   for (const fullName of [
-    'María de los Ángeles Guadalupe Hernández de la Concepción',
+    LONG_NAME,
     'Sofía Torres Vega',
     'Regina Torres Vega',
     'Ximena Torres Vega',
@@ -135,4 +176,17 @@ test('account deletion', async ({app, page, sampleAccount}) => {
   await app.openScreen('DeleteAccount');
   await expect(app.getByText('Lo que perderás')).toBeVisible();
   await captureScreen(page, 'account-deletion');
+  await captureAfterPress(
+    page,
+    'account-deletion-confirm',
+    app.getButton('Eliminar mi cuenta'),
+  );
+});
+
+test('account deletion without its summary', async ({app, page, account}) => {
+  await app.failRequests('/me/deletion-summary');
+  await app.launchAs(account);
+  await app.openScreen('DeleteAccount');
+  await expect(app.getButton('Reintentar')).toBeVisible();
+  await captureScreen(page, 'account-deletion-error');
 });

@@ -19,6 +19,18 @@ test('empty inbox and settings', async ({account, app, page}) => {
   await app.getButton('Ajustes de notificaciones').click();
   await expect(app.getByText('Avísame de')).toBeVisible();
   await captureScreen(page, 'notifications-settings');
+
+  await app.getButton('Activar avisos').click();
+  await app.setOffline(true);
+  await captureScreen(page, 'notifications-settings-offline');
+});
+
+test('failed settings', async ({account, app, page}) => {
+  await app.failRequests('/notification-settings');
+  await app.launchAs(account);
+  await app.openScreen('NotificationSettings');
+  await expect(app.getButton('Reintentar')).toBeVisible();
+  await captureScreen(page, 'notifications-settings-error');
 });
 
 test('failed inbox', async ({account, app, page}) => {

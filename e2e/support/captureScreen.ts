@@ -79,6 +79,8 @@ async function captureVariants(
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`),
       animations: 'disabled',
+      // A browser outlines the first button of a dialog, which a phone does not.
+      style: ':focus-visible {outline: none}',
     });
     // Large text changes neither the roles nor the colours.
     if (variant.fontScale === 1) {

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Modal, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyles, radii, spacing} from '../theme';
 import {Button} from './Button';
@@ -37,6 +38,7 @@ export function useConfirm(): Confirm {
 export function ConfirmProvider({children}: PropsWithChildren) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
   // Kept after the answer, so that the text stays while the dialog fades out.
   const [confirmation, setConfirmation] = useState<Confirmation>();
   const [isVisible, setIsVisible] = useState(false);
@@ -69,7 +71,11 @@ export function ConfirmProvider({children}: PropsWithChildren) {
           aria-label={confirmation.title}
           visible={isVisible}
           onRequestClose={() => closeDialog(false)}>
-          <View style={styles.scrim}>
+          <View
+            style={[
+              styles.scrim,
+              {paddingVertical: Math.max(top, bottom) + spacing.sm},
+            ]}>
             <View style={styles.dialog}>
               <ScrollView
                 persistentScrollbar
@@ -107,13 +113,13 @@ const useStyles = createStyles(({colors}) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     backgroundColor: colors.scrim,
   },
   dialog: {
     width: '100%',
     maxWidth: 342,
-    maxHeight: '90%',
+    maxHeight: '100%',
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },

@@ -154,7 +154,7 @@ const useStyles = createStyles(({colors}) => ({
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
-  titles: {flex: 1, paddingVertical: spacing.xs, paddingRight: spacing.sm},
+  titles: {flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm},
   indented: {paddingLeft: spacing.md},
   actions: {flexDirection: 'row', alignItems: 'center'},
   content: {

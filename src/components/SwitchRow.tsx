@@ -1,6 +1,6 @@
-import {Switch} from 'react-native';
+import {StyleSheet, Switch, View} from 'react-native';
 
-import {useTheme} from '../theme';
+import {spacing, useIsLargeText, useTheme} from '../theme';
 import {ListRow, type ListRowProps} from './ListRow';
 
 interface SwitchRowProps
@@ -16,23 +16,32 @@ export function SwitchRow({
   ...props
 }: SwitchRowProps) {
   const {colors} = useTheme();
-  return (
-    <ListRow
-      {...props}
-      trailing={
-        <Switch
-          accessible
-          accessibilityState={{checked: value}}
-          // Unlike `View`, `Switch` does not translate `aria-label`.
-          accessibilityLabel={props.title}
-          disabled={disabled}
-          value={value}
-          onValueChange={onChange}
-          thumbColor={colors.white}
-          trackColor={{false: colors.inactiveTrack, true: colors.accent}}
-          ios_backgroundColor={colors.inactiveTrack}
-        />
-      }
+  const isStacked = useIsLargeText();
+  const control = (
+    <Switch
+      accessible
+      accessibilityState={{checked: value}}
+      // Unlike `View`, `Switch` does not translate `aria-label`.
+      accessibilityLabel={props.title}
+      disabled={disabled}
+      value={value}
+      onValueChange={onChange}
+      thumbColor={colors.white}
+      trackColor={{false: colors.inactiveTrack, true: colors.accent}}
+      ios_backgroundColor={colors.inactiveTrack}
     />
   );
+  // Beside large text, the switch would leave too little width for a long word.
+  return isStacked ? (
+    <View>
+      <ListRow {...props} />
+      <View style={styles.stackedControl}>{control}</View>
+    </View>
+  ) : (
+    <ListRow {...props} trailing={control} />
+  );
 }
+
+const styles = StyleSheet.create({
+  stackedControl: {alignItems: 'flex-start', paddingBottom: spacing.lg},
+});

@@ -1,7 +1,7 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 
-import {useTheme} from '../theme';
+import {useIsLargeText, useTheme} from '../theme';
 import {Field, useFieldStyles, type FieldProps} from './Field';
 import {Icon, type IconName} from './Icon';
 
@@ -25,6 +25,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useFieldStyles();
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error}>
@@ -34,7 +35,7 @@ export function TextField({
           props.readOnly && styles.readOnly,
           error ? styles.invalid : isFocused && styles.focused,
         ]}>
-        {icon && <Icon name={icon} size={20} />}
+        {icon && !isLargeText && <Icon name={icon} size={20} />}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}

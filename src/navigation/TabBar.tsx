@@ -14,7 +14,6 @@ const ICONS = {
   More: 'grid',
 } as const;
 
-/** Sizes each tab by its label, since equal widths would truncate "Appointments". */
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -50,9 +49,10 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             />
             <Text
               variant="caption"
-              weight="medium"
+              weight={isSelected ? 'bold' : 'medium'}
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.15}>
               {label}
             </Text>
@@ -71,10 +71,10 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   tab: {
-    flexGrow: 1,
-    minWidth: '17%',
+    flex: 1,
     alignItems: 'center',
     gap: 2,
+    paddingHorizontal: 2,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },

@@ -22,7 +22,7 @@ export const auth = {
     emailPlaceholder: 'name@email.com',
     emailHint: 'First time? We’ll create your account with this email.',
     emailRequired: 'Enter your email.',
-    emailInvalid: 'Check your email. It should look like name@email.com.',
+    emailInvalid: 'Enter an address like name@email.com.',
     benefitsTitle: 'With your account you can',
     benefits: {
       results: 'Keep and share your results',
@@ -47,7 +47,7 @@ export const auth = {
   storageFailure: {
     title: 'We couldn’t open your data',
     message:
-      'Your phone didn’t let us read it, and we deleted nothing. If it keeps happening, restart your phone or start over: that signs you out and empties your cart, but your results, purchases and appointments stay in your account.',
+      'If it keeps happening, restart your phone. Starting over signs you out and empties your cart; your account doesn’t change.',
     discard: 'Start over',
   },
   lock: {

@@ -22,7 +22,7 @@ export const auth = {
     emailPlaceholder: 'nombre@correo.com',
     emailHint: '¿Primera vez? Con este correo creamos tu cuenta.',
     emailRequired: 'Escribe tu correo.',
-    emailInvalid: 'Revisa tu correo. Debe ser como nombre@correo.com.',
+    emailInvalid: 'Escribe un correo como nombre@correo.com.',
     benefitsTitle: 'Con tu cuenta puedes',
     benefits: {
       results: 'Guardar y compartir tus resultados',
@@ -47,7 +47,7 @@ export const auth = {
   storageFailure: {
     title: 'No pudimos abrir tus datos',
     message:
-      'Tu teléfono no nos dejó leerlos y no borramos nada. Si sigue pasando, reinícialo o empieza de nuevo: se cierra tu sesión y se vacía tu carrito, pero tus resultados, compras y citas siguen en tu cuenta.',
+      'Si sigue pasando, reinicia tu teléfono. Empezar de nuevo cierra tu sesión y vacía tu carrito; tu cuenta no cambia.',
     discard: 'Empezar de nuevo',
   },
   lock: {

@@ -9,6 +9,7 @@ import {
   Text,
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
+import {formatEmail} from './email';
 import {continueToProfileSetup, finishSignIn} from './finishSignIn';
 import {RequestNotice} from './RequestNotice';
 import {ResendCodeButton} from './ResendCodeButton';
@@ -43,7 +44,7 @@ export function SignInCodeScreen({
         title={t('auth.code.heading')}>
         {t('auth.code.message')}
         {'\n'}
-        <Text weight="semibold">{email}</Text>
+        <Text weight="semibold">{formatEmail(email)}</Text>
       </StepIntroduction>
       <RequestNotice error={form.requestError} />
       <CodeField

@@ -4,29 +4,14 @@ import {useTranslation} from 'react-i18next';
 
 import {useRequestSignInCodeMutation} from '../../api/auth';
 import {applyFieldError} from '../../api/errorMessage';
-import {
-  Button,
-  Card,
-  Column,
-  FormTextField,
-  Header,
-  IconTile,
-  Row,
-  Screen,
-  Text,
-} from '../../components';
+import {Button, FormTextField, Header, Screen} from '../../components';
 import {useLanguage} from '../../i18n';
 import type {ScreenProps} from '../../navigation/types';
+import {AccountBenefits} from './AccountBenefits';
 import {isValidEmail, normalizeEmail} from './email';
 import {RequestNotice} from './RequestNotice';
 import {StepIntroduction} from './StepIntroduction';
 import {useRequestStatus} from './useRequestStatus';
-
-const BENEFITS = [
-  {name: 'results', icon: 'document-text-outline'},
-  {name: 'booking', icon: 'calendar-outline'},
-  {name: 'family', icon: 'people-outline'},
-] as const;
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
@@ -46,11 +31,8 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
     setRequestError(undefined);
     const {error} = await requestCode({signInCodeRequest: {email, locale}});
     if (error) {
-      if (
-        !applyFieldError(error, setError, {
-          email: t('auth.signIn.emailInvalid'),
-        })
-      ) {
+      const invalidMessages = {email: t('auth.signIn.emailInvalid')};
+      if (!applyFieldError(error, setError, invalidMessages)) {
         setRequestError(error);
       }
     } else if (navigation.isFocused()) {
@@ -74,6 +56,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
       </StepIntroduction>
       <RequestNotice error={requestError} />
       <FormTextField
+        autoFocus
         control={control}
         name="email"
         rules={{
@@ -91,23 +74,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
         enterKeyHint="send"
         onSubmitEditing={() => submitEmail()}
       />
-      <Card>
-        <Column gap="md">
-          <Text role="heading" variant="bodyStrong">
-            {t('auth.signIn.benefitsTitle')}
-          </Text>
-          {BENEFITS.map(({name, icon}) => (
-            <Row key={name}>
-              <IconTile icon={icon} size={36} />
-              <Column fill>
-                <Text variant="secondary" color="text">
-                  {t(`auth.signIn.benefits.${name}`)}
-                </Text>
-              </Column>
-            </Row>
-          ))}
-        </Column>
-      </Card>
+      <AccountBenefits />
       <Button
         variant="text"
         size="small"

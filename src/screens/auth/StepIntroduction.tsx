@@ -2,7 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Column, IconTile, Text, type IconName} from '../../components';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 
 interface StepIntroductionProps extends PropsWithChildren {
   icon: IconName;
@@ -15,9 +15,10 @@ export function StepIntroduction({
   title,
   children,
 }: StepIntroductionProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="md" style={styles.introduction}>
-      <IconTile icon={icon} tone="solid" size={52} />
+      {!isLargeText && <IconTile icon={icon} tone="solid" size={52} />}
       <Column gap="xs">
         <Text role="heading" variant="figure">
           {title}

@@ -3,18 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Button, Column, Icon, Notice, Text, Touchable} from '../../components';
+import {Button, Notice} from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {welcomeDismissed} from '../../store/preferencesSlice';
 import {selectSignOutReason} from '../../store/sessionSlice';
-import {createStyles, spacing} from '../../theme';
+import {createStyles, spacing, useIsLargeText} from '../../theme';
+import {CertificationsLink} from './CertificationsLink';
 import {WelcomeHero} from './WelcomeHero';
 
 export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  // With large text the link goes last, or it would push the buttons off the screen.
+  const isLargeText = useIsLargeText();
   const [isScrolled, setIsScrolled] = useState(false);
   const dispatch = useAppDispatch();
   const signOutReason = useAppSelector(selectSignOutReason);
@@ -37,18 +40,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
             styles.actions,
             {paddingBottom: Math.max(bottom, spacing.md)},
           ]}>
-          <Touchable
-            role="link"
-            onPress={() => navigation.navigate('Certifications')}
-            style={styles.certifications}>
-            <Icon name="ribbon-outline" size={20} color="primaryText" />
-            <Column fill>
-              <Text variant="secondary">
-                {t('auth.welcome.certifications')}
-              </Text>
-            </Column>
-            <Icon name="chevron-forward" size={16} color="textSecondary" />
-          </Touchable>
+          {!isLargeText && <CertificationsLink />}
           {signOutReason && signOutReason !== 'requested' && (
             <Notice
               tone={signOutReason === 'expired' ? 'warning' : 'success'}
@@ -70,6 +62,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
             label={t('auth.welcome.browse')}
             onPress={startBrowsing}
           />
+          {isLargeText && <CertificationsLink />}
         </View>
       </ScrollView>
       {isScrolled && (
@@ -94,5 +87,4 @@ const useStyles = createStyles(({colors}) => ({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.xl,
   },
-  certifications: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
 }));

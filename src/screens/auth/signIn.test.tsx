@@ -1,6 +1,13 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {SIGN_IN_CODE} from '../../../dev/api/auth';
+import {
+  fillField,
+  getButton,
+  pressButton,
+  pressControl,
+  setIsConnected,
+} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import {REQUEST_TIMEOUT_MS} from '../../api/apiClient';
 import {api} from '../../api/endpoints.generated';
@@ -8,24 +15,18 @@ import {navigationRef} from '../../navigation/navigationRef';
 import {selectIsSignedIn} from '../../store/sessionSlice';
 import {RESEND_DELAY_SECONDS} from './ResendCodeButton';
 
-const getButton = (name: string | RegExp) => screen.getByRole('button', {name});
 const getEmailField = () => screen.getByLabelText('Correo electrónico');
 const getCodeField = () => screen.getByLabelText('Código de 6 dígitos');
 const getScreenNames = () =>
   navigationRef.getRootState().routes.map(route => route.name);
 
-async function pressButton(name: string) {
-  fireEvent.press(getButton(name));
-  await advanceTime();
-}
-
 async function submitEmail(email: string) {
-  fireEvent.changeText(getEmailField(), email);
+  await fillField('Correo electrónico', email);
   await pressButton('Enviar código');
 }
 
 async function enterCode(code: string) {
-  fireEvent.changeText(getCodeField(), code);
+  await fillField('Código de 6 dígitos', code);
   await advanceTime();
 }
 
@@ -39,8 +40,7 @@ describe('Welcome', () => {
     async (role, name, expected) => {
       await renderApp();
 
-      fireEvent.press(screen.getByRole(role, {name}));
-      await advanceTime();
+      await pressControl(role, name);
 
       expect(getScreenNames()).toEqual(['Welcome', expected]);
     },
@@ -93,7 +93,7 @@ describe('the email step', () => {
 
     await submitEmail('ana@example');
 
-    expect(screen.getByText(/Revisa tu correo\. Debe ser/)).toBeOnTheScreen();
+    expect(screen.getByText(/Escribe un correo como/)).toBeOnTheScreen();
     expect(server.getRequests('requestSignInCode')).toHaveLength(0);
   });
 
@@ -103,7 +103,9 @@ describe('the email step', () => {
 
     await submitEmail('añá@example.com');
 
-    expect(getEmailField().props.accessibilityHint).toMatch(/Revisa tu correo/);
+    expect(getEmailField().props.accessibilityHint).toMatch(
+      /Escribe un correo como/,
+    );
   });
 
   it('says how long to wait after too many requests', async () => {
@@ -129,15 +131,21 @@ describe('the email step', () => {
     expect(getCodeField()).toBeOnTheScreen();
   });
 
-  it('is disabled under the offline banner until the network returns', async () => {
-    const {services} = await renderApp({screen: 'SignIn'});
+  it('is disabled under the offline banner', async () => {
+    const app = await renderApp({screen: 'SignIn'});
 
-    act(() => services.network.isConnected.setValue(false));
+    await setIsConnected(app, false);
+
     expect(screen.getByText('Sin conexión')).toBeOnTheScreen();
     expect(getButton('Enviar código')).toBeDisabled();
+  });
 
-    act(() => services.network.isConnected.setValue(true));
-    await advanceTime();
+  it('is enabled again when the network returns', async () => {
+    const app = await renderApp({screen: 'SignIn'});
+    await setIsConnected(app, false);
+
+    await setIsConnected(app, true);
+
     expect(getButton('Enviar código')).toBeEnabled();
   });
 

@@ -17,7 +17,7 @@ import {
   SectionTitle,
   showToast,
   Skeleton,
-  SkeletonCards,
+  SkeletonRows,
   SwitchRow,
   Text,
   type IconName,
@@ -44,7 +44,7 @@ export function NotificationSettingsScreen() {
   const query = useGetNotificationSettingsQuery(undefined, {skip: !isSignedIn});
   const skeleton = (
     <Skeleton>
-      <SkeletonCards count={SWITCHES.length} />
+      <SkeletonRows count={SWITCHES.length} />
     </Skeleton>
   );
   return (

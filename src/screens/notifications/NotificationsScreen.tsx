@@ -5,20 +5,15 @@ import {
   useInboxInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from '../../api/notifications';
-import {flattenPages} from '../../api/paging';
 import {
   Button,
   EmptyState,
   Header,
   HeaderAction,
-  List,
-  OfflineBanner,
-  QueryContent,
+  PagedList,
   Screen,
   SectionTitle,
   showToast,
-  Skeleton,
-  SkeletonCards,
   useBrowseStudiesAction,
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
@@ -57,44 +52,30 @@ function Inbox() {
   const browseStudiesAction = useBrowseStudiesAction();
   const query = useInboxInfiniteQuery();
   const openNotification = useOpenNotification();
-  const notifications = flattenPages(query.data);
-  const skeleton = (
-    <Skeleton>
-      <SkeletonCards count={5} />
-    </Skeleton>
-  );
   return (
-    <QueryContent query={query} skeleton={skeleton}>
-      {() =>
-        notifications.length === 0 ? (
-          <EmptyState
-            icon="notifications-outline"
-            badgeIcon="checkmark"
-            title={t('notifications.empty.title')}
-            message={t('notifications.empty.message')}
-            action={browseStudiesAction}
-          />
-        ) : (
-          <List
-            data={notifications}
-            keyExtractor={({id}) => id}
-            renderItem={({item}) => (
-              <NotificationCard
-                notification={item}
-                onPress={openNotification}
-              />
-            )}
-            header={<InboxHeader fetchedAt={query.fulfilledTimeStamp} />}
-            onRefresh={query.refetch}
-            paging={query}
-          />
-        )
+    <PagedList
+      query={query}
+      header={<InboxHeader />}
+      renderItem={notification => (
+        <NotificationCard
+          notification={notification}
+          onPress={openNotification}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon="notifications-outline"
+          badgeIcon="checkmark"
+          title={t('notifications.empty.title')}
+          message={t('notifications.empty.message')}
+          action={browseStudiesAction}
+        />
       }
-    </QueryContent>
+    />
   );
 }
 
-function InboxHeader({fetchedAt}: {fetchedAt?: number}) {
+function InboxHeader() {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const count = useAppSelector(selectUnreadCount);
@@ -107,27 +88,22 @@ function InboxHeader({fetchedAt}: {fetchedAt?: number}) {
     }
   }
 
-  const markAllButton = (
-    <Button
-      variant="text"
-      isFlush
-      size="small"
-      label={t('notifications.markAllRead')}
-      disabled={!isOnline}
-      onPress={markAllRead}
-    />
-  );
+  if (count === 0) {
+    return <SectionTitle title={t('notifications.empty.title')} />;
+  }
   return (
-    <>
-      <OfflineBanner lastUpdatedAt={fetchedAt} />
-      {count > 0 ? (
-        <SectionTitle
-          title={t('notifications.unreadCount', {count})}
-          trailing={markAllButton}
+    <SectionTitle
+      title={t('notifications.unreadCount', {count})}
+      trailing={
+        <Button
+          variant="text"
+          isFlush
+          size="small"
+          label={t('notifications.markAllRead')}
+          disabled={!isOnline}
+          onPress={markAllRead}
         />
-      ) : (
-        <SectionTitle title={t('notifications.empty.title')} />
-      )}
-    </>
+      }
+    />
   );
 }

@@ -1,13 +1,18 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {SIGN_IN_CODE} from '../../../dev/api/auth';
-import {pressButton} from '../../../dev/testing/interactions';
+import {
+  fillField,
+  getButton,
+  pressButton,
+  setIsConnected,
+} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
+import type {TestDevice} from '../../../dev/testing/testDevice';
+import type {Notification} from '../../api/types.generated';
 import {navigationRef} from '../../navigation/navigationRef';
 
-const getButton = name => screen.getByRole('button', {name});
-
-function renderInbox(...notifications) {
+function renderInbox(...notifications: Partial<Notification>[]) {
   return renderApp({
     isSignedIn: true,
     screen: 'Notifications',
@@ -47,6 +52,14 @@ describe('inbox', () => {
     expect(screen.queryAllByRole('button', {name: /Sin leer/})).toEqual([]);
   });
 
+  it('says that an empty inbox is offline', async () => {
+    const app = await renderInbox();
+
+    await setIsConnected(app, false);
+
+    expect(screen.getByText('Sin conexión')).toBeOnTheScreen();
+  });
+
   it('shows the unread count on the bell', async () => {
     await renderApp({
       isSignedIn: true,
@@ -65,7 +78,7 @@ describe('a pressed system notification', () => {
   };
 
   /** Delivers the press as the phone does at a cold start: to the first handler. */
-  function launchFromPress({services: {push}}) {
+  function launchFromPress({services: {push}}: TestDevice) {
     const subscribe = push.onMessage.bind(push);
     jest.spyOn(push, 'onMessage').mockImplementationOnce(handler => {
       handler(PRESS);
@@ -82,15 +95,9 @@ describe('a pressed system notification', () => {
   it('opens its screen after a sign-in', async () => {
     await renderApp({arrange: launchFromPress});
 
-    fireEvent.changeText(
-      screen.getByLabelText('Correo electrónico'),
-      'ana@example.com',
-    );
+    await fillField('Correo electrónico', 'ana@example.com');
     await pressButton('Enviar código');
-    fireEvent.changeText(
-      screen.getByLabelText('Código de 6 dígitos'),
-      SIGN_IN_CODE,
-    );
+    await fillField('Código de 6 dígitos', SIGN_IN_CODE);
     await advanceTime();
     await advanceTime();
 
@@ -103,7 +110,7 @@ describe('a pressed system notification', () => {
 
 describe('settings', () => {
   const getPaymentSwitch = () => screen.getByRole('switch', {name: 'Pagos'});
-  const renderSettings = arrange =>
+  const renderSettings = (arrange?: (device: TestDevice) => void) =>
     renderApp({isSignedIn: true, screen: 'NotificationSettings', arrange});
 
   it('saves a switch', async () => {
