@@ -1,7 +1,7 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useServices} from '../context/ServicesContext';
 import type {LocalFile} from '../services/files';
-import {useAppDispatch} from '../store/hooks';
+import {useAppDispatch, useIsOnline} from '../store/hooks';
 import {downloadFile} from './fileTransfer';
 
 interface DownloadState {
@@ -12,6 +12,7 @@ interface DownloadState {
 /**
  * Downloads the file `key` for as long as the component shows it, and deletes it afterwards.
  * While it loads, both `file` and `error` are undefined. An undefined `key` downloads nothing.
+ * A failed download is repeated when the connection returns.
  */
 export function useTemporaryFile(key: string | undefined, baseName: string) {
   const dispatch = useAppDispatch();
@@ -39,5 +40,15 @@ export function useTemporaryFile(key: string | undefined, baseName: string) {
   }, [attemptCount, baseName, dispatch, files, key]);
 
   const retry = useCallback(() => setAttemptCount(count => count + 1), []);
+
+  const isOnline = useIsOnline();
+  const wasOnline = useRef(isOnline);
+  useEffect(() => {
+    if (state.error && isOnline && !wasOnline.current) {
+      retry();
+    }
+    wasOnline.current = isOnline;
+  }, [isOnline, retry, state.error]);
+
   return {...state, retry};
 }

@@ -1,11 +1,10 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {useTemporaryFile} from '../api/useTemporaryFile';
 import {useServices} from '../context/ServicesContext';
 import type {LocalFile} from '../services/files';
-import {useIsOnline} from '../store/hooks';
 import {createStyles, radii, spacing} from '../theme';
 import {Card} from './Card';
 import {EmptyState} from './EmptyState';
@@ -24,16 +23,6 @@ interface PdfViewerProps {
 /** Fills a `Screen` with `scroll={false}` with a PDF, or with its loading or error state. */
 export function PdfViewer({download, accessibilityLabel}: PdfViewerProps) {
   const {file, error, retry} = download;
-  const isOnline = useIsOnline();
-  const wasOnline = useRef(isOnline);
-  // The offline state promises to load the file as soon as the connection returns.
-  useEffect(() => {
-    if (error && isOnline && !wasOnline.current) {
-      retry();
-    }
-    wasOnline.current = isOnline;
-  }, [error, isOnline, retry]);
-
   if (error) {
     return <ErrorState error={error} onRetry={retry} />;
   }

@@ -10,7 +10,7 @@ export const invoices = {
   empty: {
     title: 'No invoices yet',
     message:
-      'Ask for an invoice when you pay. It will appear here as soon as the lab issues it.',
+      'Ask for an invoice when you pay, in the app or at the branch. It will appear here as soon as the lab issues it.',
   },
   signedOut: {
     title: 'Your invoices, in one place',

@@ -10,7 +10,7 @@ export const invoices = {
   empty: {
     title: 'Aún no tienes facturas',
     message:
-      'Pide tu factura al pagar. Aparecerá aquí en cuanto el laboratorio la emita.',
+      'Pide tu factura al pagar, en la app o en la sucursal. Aparecerá aquí en cuanto el laboratorio la emita.',
   },
   signedOut: {
     title: 'Tus facturas, en un solo lugar',

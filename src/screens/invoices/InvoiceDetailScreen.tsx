@@ -48,7 +48,7 @@ export function InvoiceDetailScreen({route}: ScreenProps<'InvoiceDetail'>) {
         />
       }
       footer={<FileActions file={downloads[format].file} />}>
-      <View style={styles.formats}>
+      <View style={[styles.formats, format === 'pdf' && styles.abovePdf]}>
         <SegmentedControl
           options={FORMATS}
           value={format}
@@ -65,5 +65,6 @@ export function InvoiceDetailScreen({route}: ScreenProps<'InvoiceDetail'>) {
 }
 
 const styles = StyleSheet.create({
-  formats: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  formats: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
+  abovePdf: {paddingBottom: spacing.md},
 });

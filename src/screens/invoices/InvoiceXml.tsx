@@ -12,6 +12,7 @@ import {
   ScreenContent,
   Text,
 } from '../../components';
+import {useIsLargeText} from '../../theme';
 
 interface InvoiceXmlProps {
   invoice: Invoice;
@@ -21,14 +22,15 @@ interface InvoiceXmlProps {
 /** Describes the XML file, which is meant for an accountant's software rather than for reading. */
 export function InvoiceXml({invoice, download}: InvoiceXmlProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   if (download.error) {
     return <ErrorState error={download.error} onRetry={download.retry} />;
   }
   return (
     <ScreenContent>
       <Card>
-        <Row align="flex-start" stackOnLargeText>
-          <IconTile icon="code-slash-outline" />
+        <Row align="flex-start">
+          {!isLargeText && <IconTile icon="code-slash-outline" />}
           <Column fill gap="xs">
             <Text role="heading" variant="bodyStrong">
               {t('invoices.xml.title')}

@@ -1,6 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {getButton, pressButton} from '../../../dev/testing/interactions';
+import {
+  getButton,
+  pressButton,
+  pressControl,
+  setIsConnected,
+} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../dev/testing/testDevice';
 import type {Invoice} from '../../api/types.generated';
@@ -111,6 +116,27 @@ describe('InvoiceDetail', () => {
     await advanceTime();
 
     expect(services.files.temporaryFiles.size).toBe(0);
+  });
+
+  it('downloads the XML by itself when the connection returns', async () => {
+    const app = await renderApp({
+      isSignedIn: true,
+      screen: 'InvoiceDetail',
+      params: {invoice: INVOICE},
+      arrange(device) {
+        publishInvoice(device);
+        device.server.failNext('getFileLink', 'offline');
+        device.server.failNext('getFileLink', 'offline');
+      },
+    });
+    await pressControl('tab', 'XML');
+    await setIsConnected(app, false);
+    expect(getButton('Compartir')).toBeDisabled();
+
+    await setIsConnected(app, true);
+    await advanceTime();
+
+    expect(getButton('Compartir')).toBeEnabled();
   });
 
   it('keeps a slash in the folio out of the file name', async () => {
