@@ -11,7 +11,7 @@ import type {ImageItem} from '../../api/types.generated';
 import {Badge, IconButton, Row, Text} from '../../components';
 import {createStyles, radii, sizes, spacing} from '../../theme';
 import {ImageSlide} from './ImageSlide';
-import type {Tone} from './toneAdjustment';
+import type {ToneAdjustment} from './toneAdjustment';
 import type {Size} from './zoomGeometry';
 
 /** Without looping, a window of 2 mounts the current image and one neighbour on each side. */
@@ -30,7 +30,7 @@ interface ImageCarouselProps {
   onIndexChange: (index: number) => void;
   scale: number;
   onScaleChange: (scale: number) => void;
-  tone: Tone;
+  tone: ToneAdjustment;
   isExpanded: boolean;
   onToggleExpanded: () => void;
 }

@@ -4,12 +4,14 @@ import {StyleSheet, View} from 'react-native';
 
 import {Icon, Row, Text} from '../../components';
 import {sizes, spacing, useIsLargeText, useTheme} from '../../theme';
-import type {Tone} from './toneAdjustment';
+import type {ToneAdjustment} from './toneAdjustment';
 
 const CONTROLS = [
   {name: 'brightness', icon: 'sunny-outline'},
   {name: 'contrast', icon: 'contrast-outline'},
 ] as const;
+/** Keeps each label beside its slider, which leaves the image and the report their height. */
+const MAX_LABEL_FONT_SCALE = 1.4;
 
 // Sliders run from 0 to 100 on a logarithmic scale: the middle is 1 and the ends are 1/2 and 2.
 const toMultiplier = (position: number) => 2 ** (position / 50 - 1);
@@ -20,19 +22,23 @@ export function ToneControls({
   tone,
   onChange,
 }: {
-  tone: Tone;
-  onChange: (tone: Tone) => void;
+  tone: ToneAdjustment;
+  onChange: (tone: ToneAdjustment) => void;
 }) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.controls}>
       {CONTROLS.map(({name, icon}) => (
-        <Row key={name} gap="xs" stackOnLargeText>
+        <Row key={name} gap="xs">
           <Row aria-hidden gap="sm" style={styles.label}>
-            <Icon name={icon} color="textSecondary" />
-            <Text variant="secondary">{t(`images.${name}`)}</Text>
+            {!isLargeText && <Icon name={icon} color="textSecondary" />}
+            <Text
+              variant="secondary"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+              {t(`images.${name}`)}
+            </Text>
           </Row>
           <Slider
             // Unlike `View`, `Slider` does not translate `aria-label`.
@@ -48,10 +54,7 @@ export function ToneControls({
             minimumTrackTintColor={colors.primary}
             maximumTrackTintColor={colors.border}
             thumbTintColor={colors.white}
-            style={[
-              styles.slider,
-              isStacked ? styles.stackedSlider : styles.inlineSlider,
-            ]}
+            style={styles.slider}
           />
         </Row>
       ))}
@@ -62,7 +65,5 @@ export function ToneControls({
 const styles = StyleSheet.create({
   controls: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
   label: {minWidth: 108},
-  slider: {height: sizes.touchTarget},
-  inlineSlider: {flex: 1},
-  stackedSlider: {alignSelf: 'stretch'},
+  slider: {flex: 1, height: sizes.touchTarget},
 });

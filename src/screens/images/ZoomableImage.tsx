@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 
 import type {ImageItem} from '../../api/types.generated';
 import {joinDetails} from '../../utils/text';
-import {getBlendLayers, type Tone} from './toneAdjustment';
+import {getBlendLayers, type ToneAdjustment} from './toneAdjustment';
 import {useZoomGesture} from './useZoomGesture';
 import {getZoomLimits, NO_ZOOM, type Size} from './zoomGeometry';
 
@@ -17,7 +17,7 @@ const ACCESSIBILITY_ZOOM_FACTOR = 2;
 export interface ZoomableImageProps {
   image: ImageItem;
   viewport: Size;
-  tone: Tone;
+  tone: ToneAdjustment;
   /** Turning it off returns the image to its fitted size. */
   isZoomed: boolean;
   onScaleSettled: (scale: number) => void;

@@ -1,10 +1,10 @@
 /** Multipliers as in CSS filters: 1 changes nothing. */
-export interface Tone {
+export interface ToneAdjustment {
   brightness: number;
   contrast: number;
 }
 
-export const NEUTRAL_TONE: Tone = {brightness: 1, contrast: 1};
+export const NEUTRAL_TONE: ToneAdjustment = {brightness: 1, contrast: 1};
 
 export interface BlendLayer {
   mode: 'multiply' | 'color-dodge' | 'screen' | 'color-burn';
@@ -16,7 +16,10 @@ export interface BlendLayer {
  * Expresses `tone` as grey layers to blend over an image, for iOS, whose `filter` style has no
  * contrast. Contrast about mid-grey equals a gain about black followed by a gain about white.
  */
-export function getBlendLayers({brightness, contrast}: Tone): BlendLayer[] {
+export function getBlendLayers({
+  brightness,
+  contrast,
+}: ToneAdjustment): BlendLayer[] {
   const gainAboutWhite = (1 + contrast) / 2;
   const gainAboutBlack = (brightness * contrast) / gainAboutWhite;
   const layers: BlendLayer[] = [];
