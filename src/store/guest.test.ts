@@ -98,13 +98,21 @@ it('expires on return when the 30 minutes passed in the background', async () =>
   expect(getStatus()).toBe('expired');
 });
 
-it('expires when the server refuses its token, and keeps the patient signed in', async () => {
+it('expires when the server refuses its token', async () => {
   const {getStatus, server, store} = await openGuestOrder();
   server.sessions.expireGuestTokens();
 
   await store.dispatch(getOrder());
 
   expect(getStatus()).toBe('expired');
+});
+
+it('keeps the patient signed in when the server refuses the guest token', async () => {
+  const {server, store} = await openGuestOrder();
+  server.sessions.expireGuestTokens();
+
+  await store.dispatch(getOrder());
+
   expect(selectIsSignedIn(store.getState())).toBe(true);
 });
 

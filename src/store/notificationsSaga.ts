@@ -55,7 +55,7 @@ function* alertNewNotifications(
   // Earlier IDs are kept, since deleting notifications moves older ones into the first page.
   const ids = new Set([...items.map(({id}) => id), ...(handledIds ?? [])]);
   yield put(notificationsHandled([...ids].slice(0, MAX_HANDLED_ID_COUNT)));
-  // What was already in the inbox at sign-in is not news.
+  // Notifications that were in the inbox at sign-in raise no alert.
   if (handledIds === null) {
     return;
   }

@@ -50,11 +50,11 @@ export function pickNotificationsToAlert(
       !handledIds.includes(notification.id) &&
       isAlertEnabled(notification, settings),
   );
-  const isFirstOfItsKind = ({event, targetRef}: Notification, index: number) =>
+  const isFirstOccurrence = ({event, targetRef}: Notification, index: number) =>
     candidates.findIndex(
       other => other.event === event && other.targetRef === targetRef,
     ) === index;
-  return candidates.filter(isFirstOfItsKind).slice(0, MAX_ALERTS_AT_ONCE);
+  return candidates.filter(isFirstOccurrence).slice(0, MAX_ALERTS_AT_ONCE);
 }
 
 /** Returns the future reminders of `appointments`, soonest first. */

@@ -21,11 +21,12 @@ function renderPdf(props?: Partial<PdfViewProps>) {
   return screen.UNSAFE_getByType(Pdf);
 }
 
-it('reads the local file, and trusts no unknown certificate', () => {
-  expect(renderPdf().props).toMatchObject({
-    source: {uri: 'file:///cache/Glucosa.pdf'},
-    trustAllCerts: false,
-  });
+it('reads the local file', () => {
+  expect(renderPdf().props.source).toEqual({uri: 'file:///cache/Glucosa.pdf'});
+});
+
+it('trusts no unknown certificate', () => {
+  expect(renderPdf().props.trustAllCerts).toBe(false);
 });
 
 it('reports the page count', () => {

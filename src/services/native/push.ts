@@ -68,7 +68,7 @@ const handlers = new Set<(message: PushMessage) => void>();
 /** The press that launched the app arrives before the store has a handler. */
 let undeliveredPress: PushMessage | undefined;
 
-function emit(message: PushMessage) {
+function emitMessage(message: PushMessage) {
   handlers.forEach(handler => handler(message));
 }
 
@@ -84,7 +84,7 @@ function emitPress(notification?: Notification) {
   if (handlers.size === 0) {
     undeliveredPress = press;
   }
-  emit(press);
+  emitMessage(press);
 }
 
 async function handleEvent({type, detail}: Event) {
@@ -97,7 +97,7 @@ async function handleEvent({type, detail}: Event) {
 notifee.onBackgroundEvent(handleEvent);
 
 export function createPushService(apiUrl: string): PushService {
-  const socket = new LiveSocket(apiUrl, emit);
+  const socket = new LiveSocket(apiUrl, emitMessage);
   notifee.onForegroundEvent(handleEvent);
   // iOS reports the launching press as an event.
   if (Platform.OS === 'android') {
