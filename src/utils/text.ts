@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00a0';
+
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -10,8 +12,8 @@ export function joinDetails(
 }
 
 /** Splits a folio in two groups for reading: "H4T8R2WN6C" → "H4T8R 2WN6C". */
-export function formatFolio(folio: string): string {
-  return `${folio.slice(0, 5)} ${folio.slice(5)}`.trim();
+export function formatFolio(folio: string, separator = ' '): string {
+  return `${folio.slice(0, 5)}${separator}${folio.slice(5)}`.trim();
 }
 
 export function getFirstName(fullName: string): string {

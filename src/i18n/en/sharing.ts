@@ -1,7 +1,8 @@
 export const sharing = {
   links: {
     title: 'Link for your doctor',
-    heading: 'Share {{name}}’s results',
+    heading: 'Share your results',
+    dependentHeading: 'Share {{name}}’s results',
     intro: 'Your doctor opens them in a browser, with no account or app.',
     includes: 'The link includes',
     pendingStudies: 'Studies that aren’t ready yet will need a new link.',
@@ -11,7 +12,8 @@ export const sharing = {
     warning:
       'Anyone with the link can see them. You can turn it off at any time.',
     create: 'Create and share link',
-    message: 'Here are my lab results. The link expires on {{date}}: {{url}}',
+    message:
+      'I’m sharing these lab results with you. The link expires on {{date}}: {{url}}',
     shareFailed: 'We couldn’t open the share menu.',
     notReady: 'You can create a link once a result is ready.',
     listTitle: 'Your links',

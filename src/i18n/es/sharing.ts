@@ -1,7 +1,8 @@
 export const sharing = {
   links: {
     title: 'Enlace para tu médico',
-    heading: 'Comparte los resultados de {{name}}',
+    heading: 'Comparte tus resultados',
+    dependentHeading: 'Comparte los resultados de {{name}}',
     intro: 'Tu médico los abre en el navegador, sin cuenta ni app.',
     includes: 'El enlace incluye',
     pendingStudies:
@@ -13,7 +14,7 @@ export const sharing = {
       'Cualquier persona con el enlace podrá verlos. Puedes desactivarlo cuando quieras.',
     create: 'Crear y compartir enlace',
     message:
-      'Le comparto mis resultados de laboratorio. El enlace vence el {{date}}: {{url}}',
+      'Le comparto estos resultados de laboratorio. El enlace vence el {{date}}: {{url}}',
     shareFailed: 'No pudimos abrir el menú para compartir.',
     notReady: 'Podrás crear un enlace cuando haya un resultado listo.',
     listTitle: 'Tus enlaces',

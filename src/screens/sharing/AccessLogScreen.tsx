@@ -27,6 +27,7 @@ import {
   formatFolio,
   getFirstName,
   joinDetails,
+  NO_BREAK_SPACE,
 } from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
 
@@ -97,6 +98,7 @@ const EntryCard = memo(function EntryCardContent({
   const {formatDate, formatRelativeDay} = useDateFormat();
   const isLargeText = useIsLargeText();
   const {orderId, folio, personName, viewer, openedAt} = entry;
+  const day = capitalize(formatRelativeDay(openedAt, 'date'));
   return (
     <Card
       onPress={() =>
@@ -117,13 +119,13 @@ const EntryCard = memo(function EntryCardContent({
             {t(`sharing.accessLog.viewers.${viewer}`)}
           </Text>
           <Text variant="secondary">
-            {`${capitalize(formatRelativeDay(openedAt, 'date'))}, ${formatDate(
-              openedAt,
-              'time',
-            )}`}
+            {`${day}, ${formatDate(openedAt, 'time')}`}
           </Text>
           <Text variant="secondary">
-            {joinDetails(getFirstName(personName), formatFolio(folio))}
+            {joinDetails(
+              getFirstName(personName),
+              formatFolio(folio, NO_BREAK_SPACE),
+            )}
           </Text>
         </Column>
         <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -9,6 +9,7 @@ import {
   ButtonRow,
   Card,
   Column,
+  Divider,
   Icon,
   Row,
   showToast,
@@ -95,6 +96,7 @@ export function DoctorLinkCard({link, onShare}: DoctorLinkCardProps) {
       {isActive && onShare && (
         <Text variant="caption">{t('sharing.links.shownOnce')}</Text>
       )}
+      {isActive && !onShare && <Divider />}
       {isActive && (
         <ButtonRow>
           {onShare && (

@@ -13,6 +13,8 @@ import {
   Text,
 } from '../../components';
 import {useLanguage} from '../../i18n';
+import {useAppSelector} from '../../store/hooks';
+import {selectPatient} from '../../store/sessionSlice';
 import {useIsLargeText} from '../../theme';
 import {getStudyName} from '../../utils/studyName';
 import {getFirstName} from '../../utils/text';
@@ -33,6 +35,7 @@ export function NewLinkCard({order, validDays, onChange}: NewLinkCardProps) {
   const {t} = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
+  const isOwnOrder = useAppSelector(selectPatient)?.id === order.forPersonId;
   const readyStudies = order.studies.filter(isStudyReady);
   if (readyStudies.length === 0) {
     return <Notice icon="time-outline" message={t('sharing.links.notReady')} />;
@@ -47,7 +50,11 @@ export function NewLinkCard({order, validDays, onChange}: NewLinkCardProps) {
         {!isLargeText && <IconTile icon="link-outline" />}
         <Column fill>
           <Text role="heading" variant="bodyStrong">
-            {t('sharing.links.heading', {name: getFirstName(order.personName)})}
+            {isOwnOrder
+              ? t('sharing.links.heading')
+              : t('sharing.links.dependentHeading', {
+                  name: getFirstName(order.personName),
+                })}
           </Text>
           <Text variant="secondary">{t('sharing.links.intro')}</Text>
         </Column>
@@ -57,7 +64,7 @@ export function NewLinkCard({order, validDays, onChange}: NewLinkCardProps) {
         <Text variant="label">{t('sharing.links.includes')}</Text>
         {readyStudies.map(study => (
           <Row key={study.studyId} gap="sm">
-            <Icon name="document-text-outline" size={20} />
+            {!isLargeText && <Icon name="document-text-outline" size={20} />}
             <Column fill>
               <Text>{getStudyName(study, language)}</Text>
             </Column>

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {MATEO} from '../../../dev/api/account';
 import {buildOrderStudy} from '../../../dev/api/orders';
 import {pressButton, setIsConnected} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
@@ -42,8 +43,21 @@ describe('DoctorLinks', () => {
     await pressButton(CREATE_LABEL);
 
     expect(services.files.shareOffer.getValue()).toEqual({
-      text: 'Le comparto mis resultados de laboratorio. El enlace vence el 10 de febrero de 2027: https://aclara.test/r/link-1',
+      text: 'Le comparto estos resultados de laboratorio. El enlace vence el 10 de febrero de 2027: https://aclara.test/r/link-1',
     });
+  });
+
+  it('names the dependent whose results it shares', async () => {
+    await openLinks(({server}) =>
+      server.orders.publishOrder({
+        forPersonId: MATEO.id,
+        personName: MATEO.fullName,
+      }),
+    );
+
+    expect(
+      screen.getByText('Comparte los resultados de Mateo'),
+    ).toBeOnTheScreen();
   });
 
   it('shares a new link again without creating another', async () => {
