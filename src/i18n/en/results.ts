@@ -63,7 +63,7 @@ export const results = {
   interruption: {
     sample_rejected: {
       title: 'We need a new sample',
-      message: 'Call us to arrange it.',
+      message: 'Call us to arrange a new one.',
     },
     cancelled: {
       title: 'This study was canceled',
@@ -101,10 +101,11 @@ export const results = {
     shareFailed: 'We couldn’t share the file. Please try again.',
   },
   guest: {
-    subtitle: 'Folio access, until {{time}}',
+    subtitle_one: 'Available until {{time}}',
+    subtitle_other: 'Available until {{time}}',
     expiredTitle: 'Your access has ended',
     expiredMessage:
-      'To protect your results, it lasts 30 minutes. Enter your folio and code again.',
+      'To protect your results, access with a folio lasts 30 minutes. You can open them again.',
     expiredAction: 'Enter folio again',
   },
   folio: {

@@ -103,10 +103,11 @@ export const results = {
     shareFailed: 'No pudimos compartir el archivo. Inténtalo de nuevo.',
   },
   guest: {
-    subtitle: 'Consulta con folio, hasta las {{time}}',
-    expiredTitle: 'Tu consulta terminó',
+    subtitle_one: 'Disponible hasta la {{time}}',
+    subtitle_other: 'Disponible hasta las {{time}}',
+    expiredTitle: 'Tu acceso terminó',
     expiredMessage:
-      'Para proteger tus resultados, dura 30 minutos. Escribe de nuevo tu folio y tu código.',
+      'Para proteger tus resultados, el acceso con folio dura 30 minutos. Puedes volver a entrar.',
     expiredAction: 'Consultar de nuevo',
   },
   folio: {

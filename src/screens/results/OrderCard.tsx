@@ -33,14 +33,15 @@ export const OrderCard = memo(function OrderCardContent({
   const statusLabel = useStatusLabel(status);
   const completedStepCount = getCompletedStepCount(order.studies);
   const name = getStudyName(order.studies[0], useLanguage());
-  const count = order.studies.length - 1;
+  const otherStudyCount = order.studies.length - 1;
   const details = joinDetails(
     getFirstName(order.personName),
     capitalize(formatRelativeDay(order.date, 'dayMonth', order.timeZone)),
     order.branchName,
   );
-  const spokenTitle =
-    count > 0 ? t('studies.nameAndMore', {name, count}) : name;
+  const formatTitle = (key: 'studies.nameAndMore' | 'results.moreStudies') =>
+    otherStudyCount > 0 ? t(key, {name, count: otherStudyCount}) : name;
+  const spokenTitle = formatTitle('studies.nameAndMore');
 
   return (
     <Card
@@ -48,11 +49,11 @@ export const OrderCard = memo(function OrderCardContent({
       onPress={() => onPress(order.id)}>
       <Row align="flex-start">
         {!isLargeText && <Avatar name={order.personName} />}
-        <Column fill style={styles.texts}>
+        <Column fill gap={isLargeText ? 'xs' : undefined} style={styles.texts}>
           <Row gap="sm" align="flex-start" stackOnLargeText>
             <Column fill>
               <Text variant="bodyStrong">
-                {count > 0 ? t('results.moreStudies', {name, count}) : name}
+                {formatTitle('results.moreStudies')}
               </Text>
             </Column>
             <OrderStatusBadge status={status} />

@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {radii, sizes} from '../../theme';
-import {formatFolio} from '../../utils/text';
+import {formatFolio, NO_BREAK_SPACE} from '../../utils/text';
 import {BuyAgainButton} from '../checkout/BuyAgainButton';
 import {OrderInvoiceLinks} from '../invoices/OrderInvoiceLinks';
 import {OrderContent} from './OrderContent';
@@ -34,7 +34,9 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
   const subtitle = useGuestSubtitle(orderId);
   const action = useOrderAction(orderId, query.isGuest);
   const title = query.order
-    ? t('results.order.titleWithFolio', {folio: formatFolio(query.order.folio)})
+    ? t('results.order.titleWithFolio', {
+        folio: formatFolio(query.order.folio, NO_BREAK_SPACE),
+      })
     : t('results.order.title');
 
   return (

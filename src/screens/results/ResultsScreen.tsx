@@ -8,6 +8,7 @@ import {flattenPages} from '../../api/paging';
 import {
   ChipRow,
   EmptyState,
+  HeaderAction,
   LargeHeader,
   OfflineBanner,
   QueryContent,
@@ -27,6 +28,7 @@ import {OrderList} from './OrderList';
 
 export function ResultsScreen() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   return (
     <Screen
@@ -34,7 +36,18 @@ export function ResultsScreen() {
       header={
         <LargeHeader
           title={t('results.title')}
-          actions={<NotificationBell />}
+          actions={
+            <>
+              {isSignedIn && (
+                <HeaderAction
+                  icon="add"
+                  label={t('results.link.title')}
+                  onPress={() => navigation.navigate('LinkOrder')}
+                />
+              )}
+              <NotificationBell />
+            </>
+          }
         />
       }>
       {isSignedIn ? <AccountOrders /> : <SignedOutResults />}

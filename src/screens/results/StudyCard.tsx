@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import {useLanguage} from '../../i18n';
 import {useIsOnline} from '../../store/hooks';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 import {getStudyName} from '../../utils/studyName';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {OrderStatusBadge} from './OrderStatusBadge';
@@ -37,9 +37,13 @@ export function StudyCard({order, study, isExpandedByDefault}: StudyCardProps) {
   const isOnline = useIsOnline();
   const {formatDate, formatRelativeDay} = useDateFormat();
   const [isExpandedByPatient, setIsExpandedByPatient] = useState<boolean>();
-  const isExpanded = isExpandedByPatient ?? isExpandedByDefault;
   const name = getStudyName(study, useLanguage());
   const isReady = isStudyReady(study);
+  // With large text, the timeline would push the button or the notice off the screen.
+  const isTimelineSecondary =
+    useIsLargeText() && (isReady || isInterrupted(study.status));
+  const isExpanded =
+    isExpandedByPatient ?? (isExpandedByDefault && !isTimelineSecondary);
   const buttonLabel = t(
     isReady ? 'results.order.open' : 'results.order.pending',
   );

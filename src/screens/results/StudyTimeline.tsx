@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import type {OrderStudy} from '../../api/types.generated';
-import {Icon, Row, Text} from '../../components';
-import {createStyles, radii, spacing} from '../../theme';
+import {Icon, Text} from '../../components';
+import {createStyles, radii, spacing, typography} from '../../theme';
 import {getDayOffset} from '../../utils/dates';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {buildTimeline, type TimelineStep} from './studyStatus';
@@ -20,6 +20,9 @@ export function StudyTimeline({study, timeZone}: StudyTimelineProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDate, formatRelativeDay} = useDateFormat();
+  const {fontScale} = useWindowDimensions();
+  // Centres each marker on the first line of its label.
+  const railTop = (typography.body.lineHeight * fontScale - MARKER_SIZE) / 2;
   const steps = buildTimeline(study);
 
   function describeTime({status, state, changedAt}: TimelineStep) {
@@ -61,7 +64,7 @@ export function StudyTimeline({study, timeZone}: StudyTimelineProps) {
               .filter(Boolean)
               .join(', ')}
             style={styles.step}>
-            <View style={styles.rail}>
+            <View style={[styles.rail, {top: railTop}]}>
               <StepMarker state={step.state} />
               {nextStep && (
                 <View
@@ -72,17 +75,14 @@ export function StudyTimeline({study, timeZone}: StudyTimelineProps) {
                 />
               )}
             </View>
-            <Row
-              wrap
-              justify="space-between"
-              style={[styles.texts, nextStep && styles.spaced]}>
+            <View style={[styles.texts, nextStep && styles.spaced]}>
               <Text
                 weight={isLatest ? 'bold' : undefined}
                 color={step.state === 'pending' ? 'textSecondary' : 'text'}>
                 {label}
               </Text>
               {time !== undefined && <Text variant="secondary">{time}</Text>}
-            </Row>
+            </View>
           </View>
         );
       })}
@@ -107,10 +107,17 @@ function StepMarker({state}: Pick<TimelineStep, 'state'>) {
 
 const useStyles = createStyles(({colors}) => ({
   step: {flexDirection: 'row', gap: spacing.md},
-  rail: {alignItems: 'center', gap: 2, paddingTop: 2},
-  line: {flex: 1, width: 2, backgroundColor: colors.border},
+  rail: {alignItems: 'center', gap: 2},
+  line: {flex: 1, width: 2, marginBottom: 2, backgroundColor: colors.border},
   completedLine: {backgroundColor: colors.primary},
-  texts: {flex: 1, rowGap: 0},
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   spaced: {paddingBottom: spacing.md},
   marker: {
     alignItems: 'center',

@@ -1,9 +1,14 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 
 import {buildOrderStudy} from '../../../dev/api/orders';
 import {getButton, setIsConnected} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import type {OrderStudy} from '../../api/types.generated';
+
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({window: DEFAULT_WINDOW}));
 
 function renderOrder(study: Partial<OrderStudy> = {}) {
   return renderApp({
@@ -32,6 +37,24 @@ describe('Order Detail', () => {
       screen.getByLabelText('En proceso, paso actual, 8:20'),
     ).toBeOnTheScreen();
   });
+
+  it.each([
+    {status: 'validated', fontScale: 1, expanded: true},
+    {status: 'validated', fontScale: 3, expanded: false},
+    {status: 'sample_rejected', fontScale: 3, expanded: false},
+    {status: 'in_process', fontScale: 3, expanded: true},
+  ] as const)(
+    'starts the timeline of a $status study at font scale $fontScale with expanded: $expanded',
+    async ({status, fontScale, expanded}) => {
+      Dimensions.set({window: {...DEFAULT_WINDOW, width: 390, fontScale}});
+
+      await renderOrder({status});
+
+      expect(
+        screen.getByRole('button', {name: /^Química sanguínea,/, expanded}),
+      ).toBeOnTheScreen();
+    },
+  );
 
   it('shows when the result is expected', async () => {
     await renderOrder({

@@ -2,7 +2,12 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {MATEO} from '../../../dev/api/account';
 import {buildOrderStudy} from '../../../dev/api/orders';
-import {getButton, setIsConnected} from '../../../dev/testing/interactions';
+import {
+  getButton,
+  getCurrentScreenName,
+  pressButton,
+  setIsConnected,
+} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../dev/testing/testDevice';
 
@@ -78,6 +83,14 @@ describe('My Results', () => {
 
     expect(screen.getByText(/^Mateo ·/)).toBeOnTheScreen();
     expect(screen.queryByText(/^Ana ·/)).toBeNull();
+  });
+
+  it('adds an order from the header, however long the list is', async () => {
+    await renderResults(publishTwoPages);
+
+    await pressButton('Agregar un estudio');
+
+    expect(getCurrentScreenName()).toBe('LinkOrder');
   });
 
   it('asks for the next page at the end of the list', async () => {

@@ -10,6 +10,10 @@ export function useGuestSubtitle(orderId: string): string | undefined {
   const {formatDate} = useDateFormat();
   const session = useAppSelector(selectGuestSession);
   return session?.token && session.orderId === orderId
-    ? t('results.guest.subtitle', {time: formatDate(session.expiresAt, 'time')})
+    ? t('results.guest.subtitle', {
+        time: formatDate(session.expiresAt, 'time'),
+        // Spanish says "la 1:15" but "las 2:15".
+        count: new Date(session.expiresAt).getHours(),
+      })
     : undefined;
 }

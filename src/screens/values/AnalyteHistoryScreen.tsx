@@ -12,6 +12,7 @@ import {
   Header,
   ListGroup,
   Notice,
+  OfflineBanner,
   QueryContent,
   Row,
   Screen,
@@ -54,7 +55,10 @@ export function AnalyteHistoryScreen({route}: ScreenProps<'AnalyteHistory'>) {
           query={{...query, data: query.currentData}}
           skeleton={<HistorySkeleton />}>
           {({series}) => (
-            <History series={series} personName={person?.firstName} />
+            <>
+              <OfflineBanner lastUpdatedAt={query.fulfilledTimeStamp} />
+              <History series={series} personName={person?.firstName} />
+            </>
           )}
         </QueryContent>
       ) : (

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, Polyline, Rect, Text as SvgText} from 'react-native-svg';
 
 import type {AnalytePoint} from '../../api/types.generated';
@@ -16,15 +16,17 @@ import {SEVERITY_TONES} from './FlagBadge';
 import {getSeverity} from './valueRules';
 
 const HEIGHT = 210;
-const FONT_SIZE = typography.caption.fontSize;
-const CHARACTER_WIDTH = FONT_SIZE * 0.6;
+/** SVG text ignores the system's font scale, so the chart applies it, up to this limit. */
+const MAX_FONT_SCALE = 1.4;
+const CHARACTER_WIDTH_EM = 0.6;
+const DATE_LABEL_WIDTH_EM = 4.2;
 const LABEL_GAP = 8;
-const DATE_LABEL_WIDTH = 50;
 /** Over a shorter period, a month alone would repeat along the axis. */
 const MONTH_LABEL_MIN_SPAN_MS = 180 * 86_400_000;
 
-function estimateWidth(texts: (string | undefined)[]) {
-  return Math.max(...texts.map(text => text?.length ?? 0)) * CHARACTER_WIDTH;
+function estimateWidth(texts: (string | undefined)[], fontSize: number) {
+  const characterCount = Math.max(...texts.map(text => text?.length ?? 0));
+  return characterCount * CHARACTER_WIDTH_EM * fontSize;
 }
 
 interface HistoryChartProps {
@@ -39,21 +41,28 @@ export function HistoryChart({points, newest, oldest}: HistoryChartProps) {
   const {colors} = useTheme();
   const {formatDate} = useDateFormat();
   const [width, setWidth] = useState(0);
+  const {fontScale} = useWindowDimensions();
+  const fontSize =
+    typography.caption.fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+  const dateWidth = DATE_LABEL_WIDTH_EM * fontSize;
 
-  const limitWidth = estimateWidth([
-    newest.value.rangeLow?.text,
-    newest.value.rangeHigh?.text,
-  ]);
-  const valueWidth = estimateWidth(points.map(({value}) => value.valueText));
+  const limitWidth = estimateWidth(
+    [newest.value.rangeLow?.text, newest.value.rangeHigh?.text],
+    fontSize,
+  );
+  const valueWidth = estimateWidth(
+    points.map(({value}) => value.valueText),
+    fontSize,
+  );
   const layout = layOutChart(
     points,
     {
       left: limitWidth && limitWidth + LABEL_GAP,
       right: width,
-      top: 16,
-      bottom: HEIGHT - 28,
+      top: fontSize + 4,
+      bottom: HEIGHT - fontSize - 16,
     },
-    Math.max(DATE_LABEL_WIDTH, valueWidth) / 2,
+    Math.max(dateWidth, valueWidth) / 2,
   );
   const dateStyle =
     Date.parse(newest.date) - Date.parse(oldest.date) < MONTH_LABEL_MIN_SPAN_MS
@@ -62,7 +71,7 @@ export function HistoryChart({points, newest, oldest}: HistoryChartProps) {
   const getX = ({x}: PlottedPoint) => x;
   const labelProps = {
     fontFamily: fonts.regular,
-    fontSize: FONT_SIZE,
+    fontSize,
     fill: colors.textSecondary,
   };
 
@@ -90,9 +99,9 @@ export function HistoryChart({points, newest, oldest}: HistoryChartProps) {
                 fill={colors.successContainer}
               />
             ))}
-            {dropOverlappingLabels(layout.limits, ({y}) => y, FONT_SIZE).map(
+            {dropOverlappingLabels(layout.limits, ({y}) => y, fontSize).map(
               ({y, text}) => (
-                <SvgText key={text} {...labelProps} x={0} y={y + FONT_SIZE / 3}>
+                <SvgText key={text} {...labelProps} x={0} y={y + fontSize / 3}>
                   {text}
                 </SvgText>
               ),
@@ -135,7 +144,7 @@ export function HistoryChart({points, newest, oldest}: HistoryChartProps) {
                 {point.value.valueText}
               </SvgText>
             ))}
-            {dropOverlappingLabels(layout.points, getX, DATE_LABEL_WIDTH).map(
+            {dropOverlappingLabels(layout.points, getX, dateWidth).map(
               ({point, x}) => (
                 <SvgText
                   key={x}

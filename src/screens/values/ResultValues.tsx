@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Order, OrderStudy, ResultValue} from '../../api/types.generated';
@@ -19,10 +20,12 @@ import {countBySeverity, sortBySeverity} from './valueRules';
 interface ResultValuesProps {
   order: Order;
   study: OrderStudy;
+  /** Scrolls with the values, below a critical notice. */
+  header: ReactNode;
 }
 
 /** A study's values. A guest's order has no `forPersonId`, and so no history. */
-export function ResultValues({order, study}: ResultValuesProps) {
+export function ResultValues({order, study, header}: ResultValuesProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDate} = useDateFormat();
@@ -38,6 +41,7 @@ export function ResultValues({order, study}: ResultValuesProps) {
       {criticalCount > 0 && (
         <CriticalNotice order={order} count={criticalCount} />
       )}
+      {header}
       <Summary values={study.values} details={details} />
       <ListGroup>
         {sortBySeverity(study.values).map((value, index) => (

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {AnalytePoint} from '../../api/types.generated';
 import {Card, Column, Row, Text} from '../../components';
+import {useIsLargeText} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {listPlottablePoints} from './chartLayout';
@@ -19,6 +20,7 @@ interface SeriesCardProps {
 /** The latest value of a series, how it changed, and its chart. */
 export function SeriesCard({points, personName}: SeriesCardProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const [latest, previous] = points;
   const plottablePoints = listPlottablePoints(points);
   const [newest, ...olderPoints] = plottablePoints;
@@ -30,16 +32,21 @@ export function SeriesCard({points, personName}: SeriesCardProps) {
 
   return (
     <Card>
-      <Column>
-        <Row wrap gap="sm" justify="space-between">
+      <Column gap={isLargeText ? 'xs' : undefined}>
+        <Row gap="sm">
           <Column fill>
             <Text variant="secondary">
               {joinDetails(t('values.history.latest'), personName)}
             </Text>
           </Column>
-          <FlagBadge value={latest.value} />
+          {!isLargeText && <FlagBadge value={latest.value} />}
         </Row>
         <ValueFigure value={latest.value} variant="display" />
+        {isLargeText && (
+          <Row>
+            <FlagBadge value={latest.value} />
+          </Row>
+        )}
         {previous && <Change latest={latest} previous={previous} />}
         {referenceRange ? (
           <Text variant="secondary">

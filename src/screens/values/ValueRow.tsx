@@ -23,7 +23,7 @@ export function ValueRow({value, onOpenHistory}: ValueRowProps) {
   const label = describeValue(t, value.name, value);
   const content = (
     <>
-      <Row gap="sm" align="flex-start">
+      <Row gap="sm" align={isLargeText ? 'center' : 'flex-start'}>
         <Column fill>
           <Text variant="bodyStrong">{value.name}</Text>
         </Column>

@@ -3,6 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {ANA} from '../../../dev/api/auth';
 import {buildOrderStudy} from '../../../dev/api/orders';
 import {buildPoint, buildTextValue, buildValue} from '../../../dev/api/results';
+import {setIsConnected} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {AnalyteSeries, ResultValue} from '../../api/types.generated';
 
@@ -76,6 +77,19 @@ describe('ResultValues', () => {
     expect(dialPhone).toHaveBeenCalledWith('+525550001000');
   });
 
+  it('shows the number of the branch on a device that cannot dial', async () => {
+    const {services} = await openValues([
+      buildValue({valueText: '38', flag: 'critical_low'}),
+    ]);
+    jest
+      .spyOn(services.browser, 'dialPhone')
+      .mockRejectedValue(new Error('no dialer'));
+
+    fireEvent.press(screen.getByRole('button', {name: 'Llamar a Del Valle'}));
+
+    expect(await screen.findByText(/Marca al 55 5000 1000/)).toBeOnTheScreen();
+  });
+
   it('offers no call for a value that is only high', async () => {
     await openValues([buildValue({valueText: '108', flag: 'high'})]);
 
@@ -137,6 +151,16 @@ describe('AnalyteHistory', () => {
     expect(screen.getByText('Historial en mmol/L')).toBeOnTheScreen();
     expect(screen.getByText('Historial en mg/dL')).toBeOnTheScreen();
     expect(screen.queryByRole('img', {name: /Gráfica/})).toBeNull();
+  });
+
+  it('says when it was last updated while offline', async () => {
+    const app = await openHistory({
+      points: [buildPoint('2027-01-11', buildValue())],
+    });
+
+    await setIsConnected(app, false);
+
+    expect(screen.getByText(/^Última actualización/)).toBeOnTheScreen();
   });
 
   it('explains an empty history', async () => {
