@@ -31,6 +31,10 @@ test('each modality, zoomed and full screen', async ({
     await captureScreen(page, `images-${modality}`);
   }
 
+  await app.setOffline(true);
+  await captureScreen(page, 'images-offline');
+  await app.setOffline(false);
+
   await app.getButton('Ver en pantalla completa').click();
   await captureScreen(page, 'images-full-screen');
   await doubleTap(page, {x: 170, y: 400});
@@ -41,11 +45,14 @@ test('each modality, zoomed and full screen', async ({
 test('viewer states', async ({app, page, sampleAccount}) => {
   const filesPattern = '**/server/files/*';
   await app.launchAs(sampleAccount);
-  await page.route(filesPattern, route => route.abort());
+  await page.route(filesPattern, route =>
+    route.fulfill({status: 500, json: {errorCode: 'internal_error'}}),
+  );
   await app.openScreen('ImageViewer', SERIES.ecg);
   await expect(app.getButton('Reintentar')).toBeVisible();
   await captureScreen(page, 'images-error');
 
+  await app.holdRequests('/orders/held');
   await page.route(filesPattern, () => {});
   await app.getButton('Reintentar').click();
   await captureScreen(page, 'images-loading');
@@ -53,4 +60,7 @@ test('viewer states', async ({app, page, sampleAccount}) => {
   await app.openScreen('ImageViewer', {...MAMMOGRAM, studyId: 'glucosa'});
   await expect(app.getByText('No hay imágenes disponibles')).toBeVisible();
   await captureScreen(page, 'images-empty');
+
+  await app.openScreen('ImageViewer', {...MAMMOGRAM, orderId: 'held'});
+  await captureScreen(page, 'images-order-loading');
 });

@@ -17,6 +17,24 @@ test('invoices', async ({app, sampleAccount, page}) => {
   await captureScreen(page, 'invoice-xml');
 });
 
+test('an invoice whose files do not arrive', async ({
+  app,
+  sampleAccount,
+  page,
+}) => {
+  await app.launchAs(sampleAccount);
+  await app.openScreen('Invoices');
+  await page.route('**/server/files/*', route =>
+    route.fulfill({status: 500, json: {errorCode: 'internal_error'}}),
+  );
+  await app
+    .getButton(/^Factura /)
+    .first()
+    .click();
+  await expect(app.getButton('Reintentar')).toBeVisible();
+  await captureScreen(page, 'invoice-error');
+});
+
 test('invoices without content', async ({app, account, page}) => {
   await app.launchAsVisitor();
   await app.openScreen('Invoices');

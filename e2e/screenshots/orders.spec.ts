@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {
   addDependent,
+  captureAfterPress,
   captureScreen,
   expect,
   test,
@@ -44,9 +45,6 @@ test('the sample history', async ({app, page, sampleAccount}) => {
   await app.getButton(/^Abrir resultados/).click();
   await waitForReport(page);
   await captureScreen(page, 'orders-result');
-
-  await page.getByRole('tab', {name: 'Valores'}).click();
-  await captureScreen(page, 'orders-result-values');
 
   await app.openTab('Results');
   await app.setOffline(true);
@@ -106,6 +104,9 @@ test('loading, error and empty states', async ({app, page, account}) => {
   await app.openScreen('OrderDetail', {orderId: 'held'});
   await captureScreen(page, 'orders-detail-loading');
 
+  await app.openScreen('ResultDetail', {orderId: 'held'});
+  await captureScreen(page, 'orders-result-loading');
+
   await app.openScreen('ResultDetail', {orderId: 'failed'});
   await expect(app.getButton('Reintentar')).toBeVisible();
   await captureScreen(page, 'orders-result-error');
@@ -121,6 +122,27 @@ test('loading, error and empty states', async ({app, page, account}) => {
   await captureScreen(page, 'orders-list-empty');
 });
 
+test('a list that does not load', async ({app, page, account}) => {
+  await app.failRequests('/orders');
+  await app.launchAs(account);
+  await app.openTab('Results');
+  await expect(app.getButton('Reintentar')).toBeVisible();
+  await captureScreen(page, 'orders-list-error');
+
+  await app.setOffline(true);
+  await captureScreen(page, 'orders-list-offline-empty');
+});
+
+test('a dependent without studies', async ({app, page, account}) => {
+  await addDependent(account, 'Diego Torres Vega');
+  await publishOrder(account.patient);
+  await app.launchAs(account);
+  await app.openTab('Results');
+  await page.getByRole('radio', {name: 'Diego'}).click();
+  await expect(app.getByText('Aún no hay estudios de Diego')).toBeVisible();
+  await captureScreen(page, 'orders-list-person-empty');
+});
+
 test('a guest', async ({app, page}) => {
   await page.clock.install();
   await app.launchAsVisitor();
@@ -129,13 +151,18 @@ test('a guest', async ({app, page}) => {
 
   await app.getButton(/con folio/).click();
   await captureScreen(page, 'orders-quick-results');
+  await captureAfterPress(
+    page,
+    'orders-quick-results-invalid',
+    app.getButton('Ver resultados'),
+  );
 
   await submitFolio(app, 'H4T8R 2WN6C', ACCESS_CODE);
   await waitForReport(page);
   await captureScreen(page, 'orders-result-guest');
 
   await page.clock.fastForward('31:00');
-  await expect(app.getByText('Tu consulta terminó')).toBeVisible();
+  await expect(app.getByText('Tu acceso terminó')).toBeVisible();
   await captureScreen(page, 'orders-result-guest-expired');
 });
 
@@ -150,6 +177,28 @@ test('the locked form', async ({app, page}) => {
     ).toBeVisible();
   }
   await captureScreen(page, 'orders-quick-results-locked');
+});
+
+test('saving the order of a guest', async ({app, page, account}) => {
+  await addDependent(account, 'Diego Torres Vega');
+  const {folio} = await publishOrder(undefined, {
+    birthDate: '1950-02-03',
+    studies: [{studyId: 'glucosa', status: 'in_process'}],
+  });
+  await app.launchAs(account);
+  await app.openScreen('QuickResults');
+  await submitFolio(app, folio, ACCESS_CODE);
+  const saveAction = app.getButton(/^Guardar en mi cuenta/);
+  await expect(saveAction).toBeVisible();
+  await captureScreen(page, 'orders-detail-guest');
+
+  await saveAction.click();
+  await expect(page.getByRole('radio', {name: /^Diego/})).toBeVisible();
+  await captureScreen(page, 'orders-save');
+
+  await app.getButton('Guardar').click();
+  await expect(app.getByText(/no coincide/)).toBeVisible();
+  await captureScreen(page, 'orders-save-mismatch');
 });
 
 test('linking an order', async ({app, page, account}) => {

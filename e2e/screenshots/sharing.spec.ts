@@ -2,7 +2,13 @@ import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 
 import type {CreatedDoctorLink, Order} from '../../src/api/types.generated';
-import {captureScreen, expect, test, type Account} from '../support';
+import {
+  captureAfterPress,
+  captureScreen,
+  expect,
+  test,
+  type Account,
+} from '../support';
 import {publishOrder, uploadFile} from '../support/orders';
 
 const PAGE_VARIANTS = {
@@ -82,10 +88,18 @@ test('links and access log with history', async ({
   await app.openScreen('DoctorLinks', {orderId: 'sample-mammogram'});
   await app.getByText('Desactivado').scrollIntoViewIfNeeded();
   await captureScreen(page, 'sharing-links');
+  await captureAfterPress(
+    page,
+    'sharing-links-revoke',
+    app.getButton(/^Desactivar el enlace/),
+  );
+  await app.getButton('Cancelar').click();
 
   await app.openScreen('AccessLog');
   await expect(app.getButton(/Alguien con tu enlace/)).toBeVisible();
   await captureScreen(page, 'sharing-access-log');
+  await app.setOffline(true);
+  await captureScreen(page, 'sharing-access-log-offline');
 });
 
 test('a new account', async ({app, page, account}) => {
@@ -115,4 +129,24 @@ test('a new account', async ({app, page, account}) => {
   await app.setOffline(true);
   await app.getByText('Sin conexión').scrollIntoViewIfNeeded();
   await captureScreen(page, 'sharing-links-offline');
+});
+
+test('links that cannot be listed or created', async ({app, page, account}) => {
+  const readyOrder = await publishOrder(account.patient);
+  const pendingOrder = await publishOrder(account.patient, {
+    studies: [{studyId: 'glucosa', status: 'in_process'}],
+  });
+  await app.holdRequests('/orders/held');
+  await app.failRequests(`/orders/${readyOrder.id}/doctor-links`);
+  await app.launchAs(account);
+  await app.openScreen('DoctorLinks', {orderId: 'held'});
+  await captureScreen(page, 'sharing-links-loading');
+
+  await app.openScreen('DoctorLinks', {orderId: readyOrder.id});
+  await expect(app.getButton('Reintentar')).toBeVisible();
+  await captureScreen(page, 'sharing-links-error');
+
+  await app.openScreen('DoctorLinks', {orderId: pendingOrder.id});
+  await expect(app.getByText(/cuando haya un resultado listo/)).toBeVisible();
+  await captureScreen(page, 'sharing-links-not-ready');
 });

@@ -66,10 +66,17 @@ test('values and history', async ({app, page, sampleAccount}) => {
   await app.getButton(/^Glucosa,/).click();
   await expect(page.getByRole('img', {name: /^Gráfica/})).toBeVisible();
   await captureScreen(page, 'values-history');
+  await app.setOffline(true);
+  await captureScreen(page, 'values-history-offline');
+  await app.setOffline(false);
 
   await app.openScreen('ResultDetail', {orderId: 'sample-critical'});
   await page.getByRole('tab', {name: 'Valores'}).click();
   await captureScreen(page, 'values-critical');
+
+  await app.openScreen('ResultDetail', {orderId: 'sample-corrected'});
+  await page.getByRole('tab', {name: 'Valores'}).click();
+  await captureScreen(page, 'values-corrected');
 });
 
 test('unusual values and several units', async ({app, page, account}) => {
@@ -95,6 +102,10 @@ test('unusual values and several units', async ({app, page, account}) => {
   await page.getByRole('tab', {name: 'Valores'}).click();
   await captureScreen(page, 'values-unusual');
 
+  await app.getButton(/^Triglicéridos,/).click();
+  await expect(app.getByText(/^Con tu siguiente resultado/)).toBeVisible();
+  await captureScreen(page, 'values-history-single');
+
   await app.openScreen('AnalyteHistory', {
     personId: account.patient.id,
     analyteCode: 'GLU',
@@ -109,6 +120,10 @@ test('history states', async ({app, page, account}) => {
       personId: account.patient.id,
       analyteCode,
     });
+  await app.launchAsVisitor();
+  await openHistory('GLU');
+  await captureScreen(page, 'values-history-signed-out');
+
   await app.launchAs(account);
   await openHistory('empty');
   await expect(app.getByText('Aún no hay historial')).toBeVisible();
