@@ -34,5 +34,5 @@ func (a *areas) wirePurchases(d *Dependencies) {
 		invoiceHandler:  invoice.NewHandler(invoices),
 	}
 
-	d.Jobs.Register(purchase.ReconciliationJob, 15*time.Second, purchases.ReconcilePayments)
+	d.Jobs.Register(purchase.ReconciliationJobName, 15*time.Second, purchases.ReconcilePayments)
 }

@@ -26,5 +26,5 @@ func (a *areas) wireResults(d *Dependencies) {
 		doctorLinkHandler: doctorlink.NewHandler(links, d.Config.PublicURL),
 		accessLogHandler:  accesslog.NewHandler(d.DB),
 	}
-	doctorlink.NewPages(links, d.Catalog, d.Bucket).Register(d.Router)
+	doctorlink.NewPages(links, d.Catalog, d.Bucket).RegisterRoutes(d.Router)
 }

@@ -13,6 +13,7 @@ import (
 	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/catalog"
 	"aclara.mx/server/internal/file"
+	"aclara.mx/server/internal/httpserver"
 	"aclara.mx/server/internal/storage"
 	"aclara.mx/server/internal/webpage"
 )
@@ -39,26 +40,29 @@ func NewPages(service *Service, catalogStore *catalog.Store, bucket *storage.Buc
 	return &Pages{service: service, catalog: catalogStore, bucket: bucket}
 }
 
-// Register adds the routes. Results need a POST, which link previews and crawlers never send.
-func (p *Pages) Register(router fiber.Router) {
+// RegisterRoutes adds the routes. Results need a POST, which link previews and crawlers never send.
+func (p *Pages) RegisterRoutes(router fiber.Router) {
 	router.Get(pagePathPrefix+":token", p.requireLink(p.renderCover))
 	router.Post(pagePathPrefix+":token", p.requireLink(p.renderResults))
 	router.Get(pagePathPrefix+":token/files/:key", p.requireLink(p.sendFile))
 }
 
-// requireLink answers every kind of dead link with the same page.
+// requireLink answers every kind of invalid link with the same page, and any other failure with another.
 func (p *Pages) requireLink(handle func(fiber.Ctx, sharedOrder) error) fiber.Handler {
 	return func(c fiber.Ctx) error {
 		shared, err := p.service.findSharedOrder(c.Context(), c.Params("token"))
 		if err == nil {
 			err = handle(c, shared)
 		}
+		if err == nil {
+			return nil
+		}
+		locale := webpage.GetLocale(c)
+		text := pageTexts[locale]
 		if errors.Is(err, errLinkUnavailable) {
-			locale := webpage.GetLocale(c)
-			text := pageTexts[locale]
 			return webpage.RenderMessage(c, http.StatusNotFound, locale, text.UnavailableTitle, text.UnavailableReason, text.UnavailableNextStep)
 		}
-		return err
+		return webpage.RenderMessage(c, httpserver.RecordError(c, err).Status, locale, text.FailureTitle, text.FailureNextStep)
 	}
 }
 

@@ -166,6 +166,16 @@ func TestDoctorPage_ServesOnlyTheCorrectedResult(t *testing.T) {
 	f.getFile(replacedKey).RequireStatus(http.StatusNotFound)
 }
 
+func TestDoctorFile_ExplainsAStorageOutageInAPage(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.S3.Close()
+
+	actual := f.getFile(*f.order.Studies[0].ResultFileKey).RequireStatus(http.StatusServiceUnavailable)
+
+	assert.Contains(t, string(actual.Body), "No pudimos abrir los resultados")
+}
+
 func TestDoctorFile_RejectsAFileOfAnotherOrder(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -7,8 +7,9 @@ type pageText struct {
 	OtherLocale                                                 api.Locale
 	OtherLanguageName                                           string
 	UnavailableTitle, UnavailableReason, UnavailableNextStep    string
+	FailureTitle, FailureNextStep                               string
 	BirthDate, Folio, OrderDate, Branch                         string
-	OpenPDF, Corrected, Critical, Withheld                      string
+	OpenPDF, Corrected, Critical, Withdrawn                     string
 	Analyte, Result, Reference                                  string
 	Image, Report, ImageNotice, ExpiresOn                       string
 	Flags                                                       map[api.ValueFlag]string
@@ -30,6 +31,8 @@ var pageTexts = map[api.Locale]pageText{
 		UnavailableTitle:    "Este enlace no está disponible",
 		UnavailableReason:   "Puede que haya vencido, que el paciente lo haya desactivado o que el laboratorio haya retirado el resultado.",
 		UnavailableNextStep: "Pida al paciente un enlace nuevo desde la aplicación Aclara.",
+		FailureTitle:        "No pudimos abrir los resultados",
+		FailureNextStep:     "Vuelva a cargar esta página en unos minutos.",
 		BirthDate:           "Fecha de nacimiento",
 		Folio:               "Folio",
 		OrderDate:           "Fecha del estudio",
@@ -37,7 +40,7 @@ var pageTexts = map[api.Locale]pageText{
 		OpenPDF:             "Abrir informe PDF",
 		Corrected:           "Resultado corregido el",
 		Critical:            "El laboratorio marcó al menos un valor como crítico.",
-		Withheld:            "El laboratorio retiró al menos un resultado que este enlace incluía. Consulte a la sucursal.",
+		Withdrawn:           "El laboratorio retiró al menos un resultado que este enlace incluía. Consulte a la sucursal.",
 		Analyte:             "Prueba",
 		Result:              "Resultado",
 		Reference:           "Referencia",
@@ -63,6 +66,8 @@ var pageTexts = map[api.Locale]pageText{
 		UnavailableTitle:    "This link is not available",
 		UnavailableReason:   "It may have expired, the patient may have turned it off, or the lab may have withdrawn the result.",
 		UnavailableNextStep: "Ask the patient for a new link from the Aclara app.",
+		FailureTitle:        "We couldn't open the results",
+		FailureNextStep:     "Reload this page in a few minutes.",
 		BirthDate:           "Date of birth",
 		Folio:               "Folio",
 		OrderDate:           "Study date",
@@ -70,7 +75,7 @@ var pageTexts = map[api.Locale]pageText{
 		OpenPDF:             "Open PDF report",
 		Corrected:           "Result corrected on",
 		Critical:            "The lab marked at least one value as critical.",
-		Withheld:            "The lab withdrew at least one result that this link included. Please contact the branch.",
+		Withdrawn:           "The lab withdrew at least one result that this link included. Please contact the branch.",
 		Analyte:             "Test",
 		Result:              "Result",
 		Reference:           "Reference",

@@ -17,7 +17,7 @@ type resultsView struct {
 	BirthDate, OrderDate, ExpiresOn string
 	BranchName, BranchPhone         string
 	FilePathPrefix                  string
-	HasWithheldStudy                bool
+	HasWithdrawnStudy               bool
 	Studies                         []studyView
 }
 
@@ -46,16 +46,16 @@ func buildResultsView(shared sharedOrder, snapshot *catalog.Snapshot, locale api
 	text := pageTexts[locale]
 	branch, _ := snapshot.FindBranch(shared.BranchID)
 	view := resultsView{
-		Text:             text,
-		PersonName:       shared.PersonName,
-		Folio:            shared.Folio,
-		BirthDate:        text.formatDate(shared.BirthDate),
-		OrderDate:        text.formatDate(shared.OrderedAt.In(branch.Location)),
-		ExpiresOn:        text.formatDate(shared.LinkExpiresAt.In(branch.Location)),
-		BranchName:       branch.Name,
-		BranchPhone:      strings.TrimPrefix(branch.Phone, "+52"),
-		FilePathPrefix:   filePathPrefix,
-		HasWithheldStudy: len(shared.Studies) < len(shared.LinkStudyIDs),
+		Text:              text,
+		PersonName:        shared.PersonName,
+		Folio:             shared.Folio,
+		BirthDate:         text.formatDate(shared.BirthDate),
+		OrderDate:         text.formatDate(shared.OrderedAt.In(branch.Location)),
+		ExpiresOn:         text.formatDate(shared.LinkExpiresAt.In(branch.Location)),
+		BranchName:        branch.Name,
+		BranchPhone:       strings.TrimPrefix(branch.Phone, "+52"),
+		FilePathPrefix:    filePathPrefix,
+		HasWithdrawnStudy: len(shared.Studies) < len(shared.LinkStudyIDs),
 	}
 	for _, study := range shared.Studies {
 		catalogStudy, _ := snapshot.FindStudy(study.StudyID)

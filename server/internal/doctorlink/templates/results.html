@@ -15,7 +15,7 @@
   </dl>
 </section>
 
-{{if $page.HasWithheldStudy}}<p class="notice warning">{{$text.Withheld}}</p>{{end}}
+{{if $page.HasWithdrawnStudy}}<p class="notice warning">{{$text.Withdrawn}}</p>{{end}}
 
 {{range $page.Studies}}
 <section class="card">
