@@ -39,7 +39,7 @@ type nextStep struct {
 	studyIndex int
 }
 
-// registerOrderRoutes adds the routes through which the preview plays the lab.
+// registerOrderRoutes adds the routes through which the preview simulates the lab's system.
 func registerOrderRoutes(application *app.App, lab *sample.Client) {
 	application.Router.Get("/dev/orders", func(c fiber.Ctx) error {
 		var orders []order.Order

@@ -24,7 +24,7 @@ func (d Database) CreateMigrated(ctx context.Context) (Database, error) {
 	prefix := d.Name[:min(len(d.Name), maxPrefixLength)]
 	created := d.WithName(prefix + "_test_" + strings.ToLower(rand.Text()))
 	return created, d.administer(ctx, func(admin *pgx.Conn) error {
-		// Test processes take turns, and closing the connection releases the lock.
+		// The lock serializes test processes, and closing the connection releases it.
 		if _, err := admin.Exec(ctx, "SELECT pg_advisory_lock(hashtext($1))", prefix); err != nil {
 			return err
 		}

@@ -27,7 +27,7 @@ const (
 )
 
 // pageState is what one rendering shows. The browser carries it between steps in hidden fields, so the
-// page needs no cookie, and another site has no credential to ride on.
+// page needs no cookie, and another site can forge no authenticated request.
 type pageState struct {
 	Text    pageText
 	Step    string

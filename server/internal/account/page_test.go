@@ -46,17 +46,25 @@ func TestDeletionPage_ListsWhatIsLostBeforeDeleting(t *testing.T) {
 	ana.Get("/me").RequireStatus(http.StatusOK)
 }
 
-func TestDeletionPage_DeletesTheAccountAndAcceptsASecondTap(t *testing.T) {
+func TestDeletionPage_DeletesTheAccount(t *testing.T) {
 	t.Parallel()
 	server := apitest.New(t)
 	ana := server.NewPatient()
 	_, token := openConfirmation(t, server, ana.Email)
 
+	submitToken(server, token).RequireStatus(http.StatusOK)
+
+	ana.Get("/me").RequireStatus(http.StatusUnauthorized)
+}
+
+func TestDeletionPage_ConfirmsARepeatedSubmission(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	_, token := openConfirmation(t, server, server.NewPatient().Email)
+
 	for range 2 {
 		assert.Contains(t, string(submitToken(server, token).RequireStatus(http.StatusOK).Body), "Eliminamos tu cuenta")
 	}
-
-	ana.Get("/me").RequireStatus(http.StatusUnauthorized)
 }
 
 func TestDeletionPage_DoesNotDeleteALaterAccountOfTheSameEmail(t *testing.T) {

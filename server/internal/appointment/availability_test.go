@@ -26,8 +26,8 @@ func TestGetAvailability_MarksASlotFullOnlyAtCapacity(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.PublishBranch("del-valle", withCapacity(2))
-	f.book(firstSlot)
-	f.book(secondSlot)
+	f.bookSlot(firstSlot)
+	f.bookSlot(secondSlot)
 	f.bookForAnotherPatient(secondSlot)
 
 	assert.Equal(t, []time.Time{secondSlot}, f.listFullSlots())

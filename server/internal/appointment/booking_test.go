@@ -16,9 +16,9 @@ import (
 func TestCreateAppointment_ReturnsTheStoredAppointment(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	actual := f.book(firstSlot)
+	actual := f.bookSlot(firstSlot)
 
-	assert.Equal(t, f.reload(actual), actual)
+	assert.Equal(t, f.getAppointment(actual), actual)
 	assert.Equal(t, api.AppointmentStatusBooked, actual.Status)
 	assert.Equal(t, "Ana Ramírez Soto", actual.PersonName)
 	assert.Equal(t, "Sucursal del-valle", actual.Branch.Name)
@@ -30,7 +30,7 @@ func TestCreateAppointment_ReturnsTheStoredAppointment(t *testing.T) {
 func TestCreateAppointment_RunsOneQuery(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	assert.Equal(t, 1, f.CountQueries(func() { f.book(firstSlot) }))
+	assert.Equal(t, 1, f.CountQueries(func() { f.bookSlot(firstSlot) }))
 }
 
 func TestCreateAppointment_BooksForADependent(t *testing.T) {
@@ -41,7 +41,7 @@ func TestCreateAppointment_BooksForADependent(t *testing.T) {
 	actual := f.ana.BookAppointment(newInput(mateo.ID, firstSlot))
 
 	assert.Equal(t, "Mateo Ramírez", actual.PersonName)
-	assert.Equal(t, f.reload(actual), actual)
+	assert.Equal(t, f.getAppointment(actual), actual)
 }
 
 func TestCreateAppointment_RejectsPeopleOfAnotherAccount(t *testing.T) {
@@ -57,9 +57,9 @@ func TestCreateAppointment_RejectsPeopleOfAnotherAccount(t *testing.T) {
 func TestCreateAppointment_RequiresAProfile(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	newcomer := f.SignIn("new@example.com")
+	newPatient := f.SignIn("new@example.com")
 
-	newcomer.SendBooking(newInput(newcomer.ID, firstSlot)).RequireProblem(http.StatusConflict, api.ErrorCodeProfileRequired)
+	newPatient.SendBooking(newInput(newPatient.ID, firstSlot)).RequireProblem(http.StatusConflict, api.ErrorCodeProfileRequired)
 }
 
 func TestCreateAppointment_RejectsASlotThatTheBranchDoesNotOffer(t *testing.T) {
@@ -87,7 +87,7 @@ func TestCreateAppointment_RejectsASlotThatTheBranchDoesNotOffer(t *testing.T) {
 func TestCreateAppointment_AcceptsAnyUTCOffset(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	actual := f.book(firstSlot.In(time.FixedZone("", -8*60*60)))
+	actual := f.bookSlot(firstSlot.In(time.FixedZone("", -8*60*60)))
 
 	assert.Equal(t, firstSlot, actual.SlotStart)
 }
@@ -127,7 +127,7 @@ func TestCreateAppointment_RejectsOnePersonTwiceInASlotAtAnyBranch(t *testing.T)
 	t.Parallel()
 	f := newFixture(t)
 	f.PublishBranch("polanco")
-	f.book(firstSlot)
+	f.bookSlot(firstSlot)
 	input := newInput(f.ana.ID, firstSlot)
 	input.BranchID = "polanco"
 
@@ -138,7 +138,7 @@ func TestCreateAppointment_AcceptsTwoPeopleOfAnAccountInOneSlot(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.PublishBranch("del-valle", withCapacity(2))
-	f.book(firstSlot)
+	f.bookSlot(firstSlot)
 
 	f.ana.SendBooking(newInput(f.ana.AddDependent("Mateo Ramírez").ID, firstSlot)).RequireStatus(http.StatusCreated)
 }
@@ -196,7 +196,7 @@ func TestCreateAppointment_CountsOnlyFutureAppointmentsTowardTheLimit(t *testing
 	t.Parallel()
 	f := newFixture(t)
 	for index := range 20 {
-		f.book(firstSlot.Add(time.Duration(index) * slotDuration))
+		f.bookSlot(firstSlot.Add(time.Duration(index) * slotDuration))
 	}
 	input := newInput(f.ana.ID, firstSlot.AddDate(0, 0, 1))
 	f.ana.SendBooking(input).RequireProblem(http.StatusConflict, api.ErrorCodeAppointmentLimitReached)

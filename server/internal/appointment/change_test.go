@@ -14,11 +14,11 @@ import (
 func TestCancelAppointment_FreesTheSlot(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 
 	f.ana.Delete(buildPath(booked)).RequireStatus(http.StatusNoContent)
 
-	actual := f.reload(booked)
+	actual := f.getAppointment(booked)
 	assert.Equal(t, api.AppointmentStatusCancelled, actual.Status)
 	assert.Empty(t, actual.Reminders)
 	f.ana.SendBooking(newInput(f.ana.ID, firstSlot)).RequireStatus(http.StatusCreated)
@@ -27,7 +27,7 @@ func TestCancelAppointment_FreesTheSlot(t *testing.T) {
 func TestCancelAppointment_AllowsExactlyTwoHoursBefore(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 	f.Clock.Set(firstSlot.Add(-2 * time.Hour))
 
 	f.ana.Delete(buildPath(booked)).RequireStatus(http.StatusNoContent)
@@ -36,18 +36,18 @@ func TestCancelAppointment_AllowsExactlyTwoHoursBefore(t *testing.T) {
 func TestCancelAppointment_RejectsWithinTwoHours(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 	f.Clock.Set(firstSlot.Add(-2*time.Hour + time.Second))
 
 	f.ana.Delete(buildPath(booked)).RequireProblem(http.StatusConflict, api.ErrorCodeChangeDeadlinePassed)
 
-	assert.Equal(t, api.AppointmentStatusBooked, f.reload(booked).Status)
+	assert.Equal(t, api.AppointmentStatusBooked, f.getAppointment(booked).Status)
 }
 
 func TestCancelAppointment_AcceptsARepeat(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	path := buildPath(f.book(firstSlot))
+	path := buildPath(f.bookSlot(firstSlot))
 	f.ana.Delete(path).RequireStatus(http.StatusNoContent)
 
 	f.ana.Delete(path).RequireStatus(http.StatusNoContent)
@@ -56,39 +56,39 @@ func TestCancelAppointment_AcceptsARepeat(t *testing.T) {
 func TestRescheduleAppointment_TakesTheNewSlotAndFreesTheOldOne(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 
-	actual := apitest.Decode[api.Appointment](f.reschedule(booked, secondSlot), http.StatusOK)
+	actual := apitest.Decode[api.Appointment](f.sendReschedule(booked, secondSlot), http.StatusOK)
 
-	assert.Equal(t, f.reload(booked), actual)
+	assert.Equal(t, f.getAppointment(booked), actual)
 	assert.Equal(t, []time.Time{secondSlot}, f.listFullSlots())
 }
 
 func TestRescheduleAppointment_KeepsTheOldSlotWhenTheNewOneIsFull(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	expected := f.book(firstSlot)
+	expected := f.bookSlot(firstSlot)
 	f.bookForAnotherPatient(secondSlot)
 
-	f.reschedule(expected, secondSlot).RequireProblem(http.StatusConflict, api.ErrorCodeSlotFull)
+	f.sendReschedule(expected, secondSlot).RequireProblem(http.StatusConflict, api.ErrorCodeSlotFull)
 
-	assert.Equal(t, expected, f.reload(expected))
+	assert.Equal(t, expected, f.getAppointment(expected))
 	assert.Equal(t, []time.Time{firstSlot, secondSlot}, f.listFullSlots())
 }
 
 func TestRescheduleAppointment_RejectsASlotThatThePersonHolds(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
-	f.book(secondSlot)
+	booked := f.bookSlot(firstSlot)
+	f.bookSlot(secondSlot)
 
-	f.reschedule(booked, secondSlot).RequireProblem(http.StatusConflict, api.ErrorCodeSlotAlreadyBooked)
+	f.sendReschedule(booked, secondSlot).RequireProblem(http.StatusConflict, api.ErrorCodeSlotAlreadyBooked)
 }
 
 func TestRescheduleAppointment_RejectsASlotOutsideTheHours(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.reschedule(f.book(firstSlot), firstSlot.Add(-time.Hour)).RequireProblem(http.StatusConflict, api.ErrorCodeSlotUnavailable)
+	f.sendReschedule(f.bookSlot(firstSlot), firstSlot.Add(-time.Hour)).RequireProblem(http.StatusConflict, api.ErrorCodeSlotUnavailable)
 }
 
 func TestRescheduleAppointment_MovesToAnotherBranchAtTheSameTime(t *testing.T) {
@@ -96,7 +96,7 @@ func TestRescheduleAppointment_MovesToAnotherBranchAtTheSameTime(t *testing.T) {
 	f := newFixture(t)
 	f.PublishBranch("polanco")
 
-	response := f.ana.Patch(buildPath(f.book(firstSlot)), api.RescheduleInput{SlotStart: firstSlot, BranchID: new("polanco")})
+	response := f.ana.Patch(buildPath(f.bookSlot(firstSlot)), api.RescheduleInput{SlotStart: firstSlot, BranchID: new("polanco")})
 
 	assert.Equal(t, "polanco", apitest.Decode[api.Appointment](response, http.StatusOK).Branch.ID)
 	assert.Empty(t, f.listFullSlots())
@@ -107,7 +107,7 @@ func TestRescheduleAppointment_RejectsABranchWithoutTheStudies(t *testing.T) {
 	f := newFixture(t)
 	f.PublishBranch("polanco", func(branch *api.BranchInput) { branch.ExcludedStudyIds = []string{"glucosa"} })
 
-	response := f.ana.Patch(buildPath(f.book(firstSlot)), api.RescheduleInput{SlotStart: firstSlot, BranchID: new("polanco")})
+	response := f.ana.Patch(buildPath(f.bookSlot(firstSlot)), api.RescheduleInput{SlotStart: firstSlot, BranchID: new("polanco")})
 
 	response.RequireProblem(http.StatusConflict, api.ErrorCodeStudyUnavailable)
 }
@@ -115,44 +115,44 @@ func TestRescheduleAppointment_RejectsABranchWithoutTheStudies(t *testing.T) {
 func TestRescheduleAppointment_AllowsExactlyTwoHoursBefore(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 	f.Clock.Set(firstSlot.Add(-2 * time.Hour))
 
-	f.reschedule(booked, secondSlot).RequireStatus(http.StatusOK)
+	f.sendReschedule(booked, secondSlot).RequireStatus(http.StatusOK)
 }
 
 func TestRescheduleAppointment_RejectsWithinTwoHours(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 	f.Clock.Set(firstSlot.Add(-time.Hour))
 
-	f.reschedule(booked, firstSlot.AddDate(0, 0, 1)).RequireProblem(http.StatusConflict, api.ErrorCodeChangeDeadlinePassed)
+	f.sendReschedule(booked, firstSlot.AddDate(0, 0, 1)).RequireProblem(http.StatusConflict, api.ErrorCodeChangeDeadlinePassed)
 }
 
 func TestRescheduleAppointment_AcceptsARepeatOfAMoveIntoTheNextTwoHours(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 	inOneHour := apitest.StartTime.Add(time.Hour)
-	f.reschedule(booked, inOneHour).RequireStatus(http.StatusOK)
+	f.sendReschedule(booked, inOneHour).RequireStatus(http.StatusOK)
 
-	f.reschedule(booked, inOneHour).RequireStatus(http.StatusOK)
+	f.sendReschedule(booked, inOneHour).RequireStatus(http.StatusOK)
 }
 
 func TestRescheduleAppointment_RejectsACancelledAppointment(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 	f.ana.Delete(buildPath(booked)).RequireStatus(http.StatusNoContent)
 
-	f.reschedule(booked, secondSlot).RequireProblem(http.StatusConflict, api.ErrorCodeAppointmentNotBooked)
+	f.sendReschedule(booked, secondSlot).RequireProblem(http.StatusConflict, api.ErrorCodeAppointmentNotBooked)
 }
 
 func TestAppointment_IsNotFoundForAnotherPatient(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	path := buildPath(f.book(firstSlot))
+	path := buildPath(f.bookSlot(firstSlot))
 	other := f.NewPatient()
 
 	other.Get(path).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)

@@ -76,7 +76,7 @@ func TestDeleteDependent_NeverSucceedsTogetherWithAParallelBooking(t *testing.T)
 func TestDeleteAccount_FreesItsFutureSlots(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.book(firstSlot)
+	f.bookSlot(firstSlot)
 
 	f.ana.Delete("/me").RequireStatus(http.StatusNoContent)
 

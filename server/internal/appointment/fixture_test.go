@@ -45,7 +45,7 @@ func buildPath(appointment api.Appointment) string {
 	return "/appointments/" + appointment.ID.String()
 }
 
-func (f fixture) book(slotStart time.Time) api.Appointment {
+func (f fixture) bookSlot(slotStart time.Time) api.Appointment {
 	return f.ana.BookAppointment(newInput(f.ana.ID, slotStart))
 }
 
@@ -55,11 +55,11 @@ func (f fixture) bookForAnotherPatient(slotStart time.Time) {
 	other.BookAppointment(newInput(other.ID, slotStart))
 }
 
-func (f fixture) reload(appointment api.Appointment) api.Appointment {
+func (f fixture) getAppointment(appointment api.Appointment) api.Appointment {
 	return apitest.Decode[api.Appointment](f.ana.Get(buildPath(appointment)), http.StatusOK)
 }
 
-func (f fixture) reschedule(appointment api.Appointment, slotStart time.Time) *apitest.Response {
+func (f fixture) sendReschedule(appointment api.Appointment, slotStart time.Time) *apitest.Response {
 	return f.ana.Patch(buildPath(appointment), api.RescheduleInput{SlotStart: slotStart})
 }
 

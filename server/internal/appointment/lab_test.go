@@ -39,8 +39,8 @@ func TestListLabAppointments_ReadsTheDateInTheTimeZoneOfTheBranch(t *testing.T) 
 	f := newFixture(t)
 	// 18:30 in Mexico City is 00:30 UTC on the next date.
 	evening := firstSlot.Add(11 * time.Hour)
-	f.book(evening.AddDate(0, 0, -1))
-	expected := f.book(evening)
+	f.bookSlot(evening.AddDate(0, 0, -1))
+	expected := f.bookSlot(evening)
 
 	actual := f.listLabDay()
 
@@ -51,29 +51,29 @@ func TestListLabAppointments_ReadsTheDateInTheTimeZoneOfTheBranch(t *testing.T) 
 func TestRecordAttendance_MovesTheAppointmentToThePast(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 
 	f.recordAttendance(booked, api.AttendanceAttended).RequireStatus(http.StatusNoContent)
 
-	assert.Equal(t, api.AppointmentStatusAttended, f.reload(booked).Status)
+	assert.Equal(t, api.AppointmentStatusAttended, f.getAppointment(booked).Status)
 	assert.Equal(t, []uuid.UUID{booked.ID}, f.listIDs("?period=past"))
 }
 
 func TestRecordAttendance_CorrectsANoShow(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 	f.recordAttendance(booked, api.AttendanceNoShow).RequireStatus(http.StatusNoContent)
 
 	f.recordAttendance(booked, api.AttendanceAttended).RequireStatus(http.StatusNoContent)
 
-	assert.Equal(t, api.AppointmentStatusAttended, f.reload(booked).Status)
+	assert.Equal(t, api.AppointmentStatusAttended, f.getAppointment(booked).Status)
 }
 
 func TestRecordAttendance_RejectsACancelledAppointment(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 	f.ana.Delete(buildPath(booked)).RequireStatus(http.StatusNoContent)
 
 	f.recordAttendance(booked, api.AttendanceAttended).RequireProblem(http.StatusConflict, api.ErrorCodeAppointmentNotBooked)

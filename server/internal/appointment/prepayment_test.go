@@ -121,7 +121,7 @@ func TestRescheduleAppointment_RejectsASlotAfterThePurchaseExpires(t *testing.T)
 	f.Clock.Set(paid.ExpiresAt.AddDate(0, 0, -1))
 	booked := f.ana.BookAppointment(f.newPaidInput(paid, *paid.ExpiresAt))
 
-	f.reschedule(booked, paid.ExpiresAt.Add(slotDuration)).RequireProblem(http.StatusConflict, api.ErrorCodePurchaseExpired)
+	f.sendReschedule(booked, paid.ExpiresAt.Add(slotDuration)).RequireProblem(http.StatusConflict, api.ErrorCodePurchaseExpired)
 }
 
 func TestCancelAppointment_ReleasesTheUnit(t *testing.T) {
@@ -155,7 +155,7 @@ func TestAppointment_StaysBookedAndUnpaidAfterARefund(t *testing.T) {
 
 	f.Lab.Post("/lab/vouchers/"+paid.Folio+"/refund", nil).RequireStatus(http.StatusOK)
 
-	actual := f.reload(booked)
+	actual := f.getAppointment(booked)
 	assert.Equal(t, api.AppointmentStatusBooked, actual.Status)
 	assert.False(t, actual.IsPaid)
 }
@@ -169,7 +169,7 @@ func TestAppointment_StaysPaidAfterRedemption(t *testing.T) {
 
 	f.Lab.WithNewIdempotencyKey().Post("/lab/vouchers/"+paid.Folio+"/redemptions", redemption).RequireStatus(http.StatusOK)
 
-	assert.True(t, f.reload(booked).IsPaid)
+	assert.True(t, f.getAppointment(booked).IsPaid)
 }
 
 func TestRescheduleAppointment_IgnoresARefundAfterItsUnitWasRedeemed(t *testing.T) {
@@ -181,5 +181,5 @@ func TestRescheduleAppointment_IgnoresARefundAfterItsUnitWasRedeemed(t *testing.
 	f.Lab.WithNewIdempotencyKey().Post("/lab/vouchers/"+paid.Folio+"/redemptions", redemption).RequireStatus(http.StatusOK)
 	f.Lab.Post("/lab/vouchers/"+paid.Folio+"/refund", nil).RequireStatus(http.StatusOK)
 
-	f.reschedule(booked, secondSlot).RequireStatus(http.StatusOK)
+	f.sendReschedule(booked, secondSlot).RequireStatus(http.StatusOK)
 }

@@ -31,7 +31,7 @@ func (f fixture) runReminderJob(now time.Time) []api.Reminder {
 func TestSendDueReminders_SendsEachReminderOnceUnderItsID(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	expected := f.book(laterSlot).Reminders
+	expected := f.bookSlot(laterSlot).Reminders
 	require.Len(t, expected, 3)
 
 	for index, reminder := range expected {
@@ -44,7 +44,7 @@ func TestSendDueReminders_SendsEachReminderOnceUnderItsID(t *testing.T) {
 func TestSendDueReminders_LinksToTheAppointment(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(laterSlot)
+	booked := f.bookSlot(laterSlot)
 	f.runReminderJob(booked.Reminders[0].DueAt)
 
 	actual := apitest.Decode[api.NotificationPage](f.ana.Get("/notifications"), http.StatusOK).Items[0]
@@ -57,7 +57,7 @@ func TestSendDueReminders_SkipsThoseAlreadyPastAtBooking(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	inThreeHours := apitest.StartTime.Add(3 * time.Hour)
-	f.book(inThreeHours)
+	f.bookSlot(inThreeHours)
 
 	actual := f.runReminderJob(inThreeHours.Add(-time.Minute))
 
@@ -69,7 +69,7 @@ func TestSendDueReminders_FollowsOnlyTheCurrentSlot(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	newSlot := laterSlot.AddDate(0, 0, 2)
-	moved := apitest.Decode[api.Appointment](f.reschedule(f.book(laterSlot), newSlot), http.StatusOK)
+	moved := apitest.Decode[api.Appointment](f.sendReschedule(f.bookSlot(laterSlot), newSlot), http.StatusOK)
 
 	assert.Empty(t, f.runReminderJob(laterSlot.Add(-time.Minute)))
 	assert.Equal(t, moved.Reminders, f.runReminderJob(newSlot.Add(-time.Minute)))
@@ -78,7 +78,7 @@ func TestSendDueReminders_FollowsOnlyTheCurrentSlot(t *testing.T) {
 func TestSendDueReminders_SkipsACancelledAppointment(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.ana.Delete(buildPath(f.book(laterSlot))).RequireStatus(http.StatusNoContent)
+	f.ana.Delete(buildPath(f.bookSlot(laterSlot))).RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, f.runReminderJob(laterSlot.Add(-time.Minute)))
 }
@@ -86,7 +86,7 @@ func TestSendDueReminders_SkipsACancelledAppointment(t *testing.T) {
 func TestSendDueReminders_DropsThoseDelayedPastTheSlot(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.book(laterSlot)
+	f.bookSlot(laterSlot)
 
 	assert.Empty(t, f.runReminderJob(laterSlot))
 }
@@ -94,7 +94,7 @@ func TestSendDueReminders_DropsThoseDelayedPastTheSlot(t *testing.T) {
 func TestSendDueReminders_FollowsAChangedFast(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.book(laterSlot)
+	f.bookSlot(laterSlot)
 	f.runReminderJob(laterSlot.Add(-24 * time.Hour))
 	f.PublishStudy("glucosa", func(study *api.StudyInput) { study.FastingHours = new(12) })
 	expected := laterSlot.Add(-12 * time.Hour)

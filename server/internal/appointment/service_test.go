@@ -16,10 +16,10 @@ import (
 func TestListAppointments_SplitsUpcomingFromPastAndCancelled(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	latest := f.book(firstSlot.AddDate(0, 0, 3))
-	cancelled := f.book(firstSlot.AddDate(0, 0, 2))
-	next := f.book(firstSlot.AddDate(0, 0, 1))
-	elapsed := f.book(firstSlot)
+	latest := f.bookSlot(firstSlot.AddDate(0, 0, 3))
+	cancelled := f.bookSlot(firstSlot.AddDate(0, 0, 2))
+	next := f.bookSlot(firstSlot.AddDate(0, 0, 1))
+	elapsed := f.bookSlot(firstSlot)
 	f.bookForAnotherPatient(secondSlot)
 	f.ana.Delete(buildPath(cancelled)).RequireStatus(http.StatusNoContent)
 
@@ -32,7 +32,7 @@ func TestListAppointments_SplitsUpcomingFromPastAndCancelled(t *testing.T) {
 func TestListAppointments_KeepsAnAppointmentUpcomingForALateArrival(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	booked := f.book(firstSlot)
+	booked := f.bookSlot(firstSlot)
 
 	f.Clock.Set(firstSlot.Add(59 * time.Minute))
 
@@ -42,8 +42,8 @@ func TestListAppointments_KeepsAnAppointmentUpcomingForALateArrival(t *testing.T
 func TestListAppointments_ContinuesFromTheCursor(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.book(firstSlot)
-	second := f.book(secondSlot)
+	f.bookSlot(firstSlot)
+	second := f.bookSlot(secondSlot)
 
 	page := apitest.Decode[api.AppointmentPage](f.ana.Get("/appointments?limit=1"), http.StatusOK)
 
@@ -54,8 +54,8 @@ func TestListAppointments_ContinuesFromTheCursor(t *testing.T) {
 func TestListAppointments_RunsOneQueryAfterTheSessionCheck(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.book(firstSlot)
-	f.book(secondSlot)
+	f.bookSlot(firstSlot)
+	f.bookSlot(secondSlot)
 
 	assert.Equal(t, 2, f.CountQueries(func() { f.listIDs("") }))
 }

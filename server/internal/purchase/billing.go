@@ -21,7 +21,7 @@ var regimesByUse = map[api.CfdiUse][]api.TaxRegime{
 // normalizeBillingDetails returns nil when the patient wants no invoice.
 func normalizeBillingDetails(input api.PurchaseInput) (*api.BillingDetails, error) {
 	if !input.WantsInvoice {
-		return nil, nil //nolint:nilnil // No invoice is a valid outcome.
+		return nil, nil
 	}
 	if input.BillingDetails == nil {
 		return nil, problem.Invalid("billingDetails", "is required when wantsInvoice is true")

@@ -51,7 +51,7 @@ func (f *fixture) startPayment(cardNumber string, items ...api.PurchaseItemInput
 func (f *fixture) reconcileAfter(elapsed time.Duration) {
 	f.t.Helper()
 	f.Clock.Advance(elapsed)
-	f.RunJob(purchase.ReconciliationJob)
+	f.RunJob(purchase.ReconciliationJobName)
 }
 
 func (f *fixture) listPurchases() []api.Purchase {

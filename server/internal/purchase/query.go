@@ -66,7 +66,7 @@ func (s *Service) loadCurrentPurchase(ctx context.Context, purchase record) (api
 		var err error
 		purchase, err = s.settlePurchase(ctx, purchase)
 		if problem.HasCode(err, api.ErrorCodePaymentUnavailable) {
-			s.Logger.WarnContext(ctx, "payment status check failed", "purchaseId", purchase.ID, "error", err)
+			s.Logger.WarnContext(ctx, "payment status check failed", "purchase_id", purchase.ID, "error", err)
 		} else if err != nil {
 			return api.Purchase{}, err
 		}

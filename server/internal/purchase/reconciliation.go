@@ -8,8 +8,8 @@ import (
 	"time"
 )
 
-// ReconciliationJob names the periodic job that runs ReconcilePayments.
-const ReconciliationJob = "reconcile-payments"
+// ReconciliationJobName names the periodic job that runs ReconcilePayments.
+const ReconciliationJobName = "reconcile-payments"
 
 const (
 	minCheckInterval     = time.Minute

@@ -77,7 +77,7 @@ func TestReconcile_RecoversAPaymentAfterAnOutageOfMoreThan24Hours(t *testing.T) 
 	pending := f.startPayment(fakepayment.CardApproved, f.newGlucoseItem(1))
 	f.Payments.SetUnavailable(true)
 	f.Clock.Advance(30 * time.Hour)
-	require.Error(t, f.App.Jobs.RunOnce(t.Context(), purchase.ReconciliationJob))
+	require.Error(t, f.App.Jobs.RunOnce(t.Context(), purchase.ReconciliationJobName))
 	require.Equal(t, api.PurchaseStatusFailed, f.getStoredPurchase(pending.ID).Status)
 	f.Payments.SetUnavailable(false)
 
@@ -95,7 +95,7 @@ func TestReconcile_StopsAsking24HoursAfterTheDeadline(t *testing.T) {
 		f.Payments.SetUnavailable(true)
 		f.Clock.Advance(time.Hour)
 
-		hasAskedProvider := f.App.Jobs.RunOnce(t.Context(), purchase.ReconciliationJob) != nil
+		hasAskedProvider := f.App.Jobs.RunOnce(t.Context(), purchase.ReconciliationJobName) != nil
 
 		assert.Equal(t, expected, hasAskedProvider, elapsed)
 	}

@@ -1,4 +1,5 @@
-// Package ratelimit counts attempts in PostgreSQL, so limits hold across replicas and restarts.
+// Package ratelimit counts attempts in PostgreSQL, so their limits hold across replicas and restarts,
+// and request rates in memory.
 package ratelimit
 
 import (

@@ -36,7 +36,7 @@ func LimitRequests(exemptNetworks []netip.Prefix, now func() time.Time) fiber.Ha
 		if !isLimited {
 			return c.Next()
 		}
-		// The token comes first, so that one runaway app does not use up its neighbors' allowance.
+		// The token comes first, so that one looping client does not use up its network's limit.
 		if header := c.Request().Header.Peek(fiber.HeaderAuthorization); len(header) > 0 {
 			if err := tokens.consume(maphash.Bytes(seed, header), now()); err != nil {
 				return err

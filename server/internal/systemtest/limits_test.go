@@ -40,17 +40,30 @@ func sendHeaders(t *testing.T, server *apitest.Server, requestLine, header strin
 	return response.StatusCode
 }
 
-func TestBodyLimit_IsLargerForTheLab(t *testing.T) {
+func TestBodyLimit_AcceptsABodyAtTheLimit(t *testing.T) {
 	t.Parallel()
 	server := apitest.New(t)
 
 	server.NewPatient().Put("/me", padBody(apitest.NewProfileInput(), maxBodyBytes)).RequireStatus(http.StatusOK)
 	server.Lab.Put("/lab/studies/glucosa", padBody(apitest.NewStudyInput("Glucosa"), maxLabBodyBytes)).RequireStatus(http.StatusNoContent)
+}
+
+func TestBodyLimit_RefusesALargerBodyBeforeReadingIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
 
 	for requestLine, limit := range map[string]int{"PUT /me": maxBodyBytes, "PUT /lab/studies/glucosa": maxLabBodyBytes} {
 		actual := sendHeaders(t, server, requestLine, fmt.Sprint("Content-Length: ", limit+1))
 		assert.Equal(t, http.StatusRequestEntityTooLarge, actual, requestLine)
 	}
+}
+
+func TestBodyLimit_RefusesAChunkBeforeReadingIt(t *testing.T) {
+	t.Parallel()
+
+	actual := sendHeaders(t, apitest.New(t), "PUT /me", fmt.Sprintf("Transfer-Encoding: chunked\r\n\r\n%x", maxBodyBytes+1))
+
+	assert.Equal(t, http.StatusRequestEntityTooLarge, actual)
 }
 
 func TestHeaderLimit_RefusesMoreThan8KiB(t *testing.T) {
