@@ -1,4 +1,4 @@
-// Package config reads the server's settings from environment variables. docs/operations.md lists them.
+// Package config reads the server's settings from environment variables. docs/settings.md lists them.
 package config
 
 import (

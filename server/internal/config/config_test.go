@@ -77,6 +77,7 @@ func TestParse_NamesAnInvalidVariable(t *testing.T) {
 		"SMTP_TLS":                 "yes",
 		"SMTP_FROM":                "Aclara",
 		"DATABASE_MAX_CONNECTIONS": "0",
+		"MAX_SOCKETS":              "0",
 		"TOKEN_SECRETS":            strongSecret + ",",
 	} {
 		environment := buildEnvironment()

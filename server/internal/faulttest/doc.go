@@ -1,3 +1,3 @@
 // Package faulttest injects faults into two replicas of the built binary while they serve mixed
-// traffic. Its tests take minutes and need the build tag "faults"; docs/reliability.md has the command.
+// traffic. Its tests take minutes and need the build tag "faults"; docs/server-tests.md has the command.
 package faulttest
