@@ -101,8 +101,8 @@ export const results = {
     shareFailed: 'We couldn’t share the file. Please try again.',
   },
   guest: {
-    subtitle_one: 'Available until {{time}}',
-    subtitle_other: 'Available until {{time}}',
+    subtitle_one: 'Folio access until {{time}}',
+    subtitle_other: 'Folio access until {{time}}',
     expiredTitle: 'Your access has ended',
     expiredMessage:
       'To protect your results, access with a folio lasts 30 minutes. You can open them again.',
@@ -127,7 +127,10 @@ export const results = {
   save: {
     title: 'Save to my account',
     benefit: 'Get updates, and see your results without the folio and code',
-    birthDateRule: 'Their date of birth must be the one given at the branch.',
+    orderName: 'The order is in the name of {{name}}.',
+    birthDate: 'Born {{date}}',
+    birthDateRule:
+      'To protect the results, the date of birth must match the one given at the branch.',
   },
   link: {
     title: 'Add a study',

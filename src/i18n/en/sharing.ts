@@ -17,6 +17,7 @@ export const sharing = {
     shareFailed: 'We couldn’t open the share menu.',
     notReady: 'You can create a link once a result is ready.',
     listTitle: 'Your links',
+    listFailed: 'We couldn’t load your links',
     status: {active: 'Active', expired: 'Expired', revoked: 'Turned off'},
     createdOn: 'Created {{date}}',
     expiresOn: 'Expires {{date}}',

@@ -103,8 +103,8 @@ export const results = {
     shareFailed: 'No pudimos compartir el archivo. Inténtalo de nuevo.',
   },
   guest: {
-    subtitle_one: 'Disponible hasta la {{time}}',
-    subtitle_other: 'Disponible hasta las {{time}}',
+    subtitle_one: 'Acceso con folio hasta la {{time}}',
+    subtitle_other: 'Acceso con folio hasta las {{time}}',
     expiredTitle: 'Tu acceso terminó',
     expiredMessage:
       'Para proteger tus resultados, el acceso con folio dura 30 minutos. Puedes volver a entrar.',
@@ -130,8 +130,10 @@ export const results = {
   save: {
     title: 'Guardar en mi cuenta',
     benefit: 'Recibe avisos y consulta tus resultados sin folio ni código',
+    orderName: 'La orden está a nombre de {{name}}.',
+    birthDate: 'Nació el {{date}}',
     birthDateRule:
-      'Su fecha de nacimiento debe ser la que diste en la sucursal.',
+      'Para proteger los resultados, la fecha de nacimiento debe ser la misma que se dio en la sucursal.',
   },
   link: {
     title: 'Agregar un estudio',

@@ -18,6 +18,7 @@ export const sharing = {
     shareFailed: 'No pudimos abrir el menú para compartir.',
     notReady: 'Podrás crear un enlace cuando haya un resultado listo.',
     listTitle: 'Tus enlaces',
+    listFailed: 'No pudimos cargar tus enlaces',
     status: {active: 'Activo', expired: 'Vencido', revoked: 'Desactivado'},
     createdOn: 'Creado el {{date}}',
     expiresOn: 'Vence el {{date}}',

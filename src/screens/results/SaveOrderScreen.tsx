@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import type {QuickResultsInput} from '../../api/types.generated';
 import {
   Button,
-  Card,
   Column,
   Header,
   ListGroup,
@@ -11,7 +10,6 @@ import {
   OfflineBanner,
   RadioList,
   Screen,
-  SectionTitle,
   Skeleton,
   SkeletonCards,
   Text,
@@ -23,7 +21,6 @@ import {useAppSelector} from '../../store/hooks';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {AttemptNotice} from './AttemptNotice';
 import {OrderContent} from './OrderContent';
-import {OrderHeading} from './OrderHeading';
 import {useFolioAttempts} from './useFolioAttempts';
 import {useOrder} from './useOrder';
 import {useOrderLink} from './useOrderLink';
@@ -60,17 +57,23 @@ export function SaveOrderScreen({navigation, route}: ScreenProps<'SaveOrder'>) {
         query={query}
         skeleton={
           <Skeleton>
-            <SkeletonCards count={2} leading="avatar" />
+            <SkeletonCards count={2} leading="none" />
           </Skeleton>
         }>
         {order => (
           <>
             <OfflineBanner />
+            <Column gap="xs">
+              <Text role="heading" variant="heading">
+                {t('results.link.person')}
+              </Text>
+              <Text color="textSecondary">
+                {t('results.save.orderName', {name: order.personName})}
+              </Text>
+            </Column>
             <AttemptNotice attempts={attempts} />
-            <Card>
-              <OrderHeading order={order} />
-            </Card>
             <PersonChoice link={link} />
+            <Text variant="secondary">{t('results.save.birthDateRule')}</Text>
           </>
         )}
       </OrderContent>
@@ -82,30 +85,26 @@ function PersonChoice({link}: {link: ReturnType<typeof useOrderLink>}) {
   const {t} = useTranslation();
   const {formatDate} = useDateFormat();
   return (
-    <>
-      <Column gap="xs">
-        <SectionTitle title={t('results.link.person')} />
-        <Text variant="secondary">{t('results.save.birthDateRule')}</Text>
-      </Column>
-      <ListGroup>
-        <RadioList
-          label={t('results.link.person')}
-          options={link.people.map(({id, fullName, birthDate}) => ({
-            value: id,
-            label: fullName,
-            description: formatDate(birthDate, 'longDate'),
-          }))}
-          value={link.forPersonId}
-          onChange={link.selectPerson}
+    <ListGroup>
+      <RadioList
+        label={t('results.link.person')}
+        options={link.people.map(({id, fullName, birthDate}) => ({
+          value: id,
+          label: fullName,
+          description: t('results.save.birthDate', {
+            date: formatDate(birthDate, 'date'),
+          }),
+        }))}
+        value={link.forPersonId}
+        onChange={link.selectPerson}
+      />
+      {link.canAddDependent && (
+        <ListRow
+          icon="person-add-outline"
+          title={t('results.link.addDependent')}
+          onPress={link.addDependent}
         />
-        {link.canAddDependent && (
-          <ListRow
-            icon="person-add-outline"
-            title={t('results.link.addDependent')}
-            onPress={link.addDependent}
-          />
-        )}
-      </ListGroup>
-    </>
+      )}
+    </ListGroup>
   );
 }

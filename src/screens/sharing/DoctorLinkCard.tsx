@@ -117,7 +117,10 @@ export function DoctorLinkCard({link, onShare}: DoctorLinkCardProps) {
             })}
             disabled={!isOnline}
             loading={isRevoking}
-            onPress={revokeLink}
+            // Returning the promise would show progress behind the confirmation.
+            onPress={() => {
+              revokeLink();
+            }}
           />
         </ButtonRow>
       )}

@@ -7,19 +7,16 @@ import {
   Card,
   Header,
   OfflineBanner,
-  QueryContent,
   Screen,
-  SectionTitle,
   Skeleton,
   SkeletonBlock,
-  SkeletonCards,
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {useIsOnline} from '../../store/hooks';
 import {OrderContent} from '../results/OrderContent';
 import {isStudyReady} from '../results/studyStatus';
 import {useOrder} from '../results/useOrder';
-import {DoctorLinkCard} from './DoctorLinkCard';
+import {DoctorLinkList} from './DoctorLinkList';
 import {NewLinkCard, type ValidDays} from './NewLinkCard';
 import {useLinkSharing} from './useLinkSharing';
 
@@ -59,33 +56,11 @@ export function DoctorLinksScreen({route}: ScreenProps<'DoctorLinks'>) {
               validDays={validDays}
               onChange={setValidDays}
             />
-            <QueryContent
+            <DoctorLinkList
               query={{...linksQuery, data: linksQuery.currentData}}
-              skeleton={
-                <Skeleton>
-                  <SkeletonCards count={1} leading="none" />
-                </Skeleton>
-              }>
-              {links => (
-                <>
-                  {links.length > 0 && (
-                    <SectionTitle title={t('sharing.links.listTitle')} />
-                  )}
-                  {links.map(link => {
-                    const createdLink = createdLinks.find(
-                      ({id}) => id === link.id,
-                    );
-                    return (
-                      <DoctorLinkCard
-                        key={link.id}
-                        link={link}
-                        onShare={createdLink && (() => shareLink(createdLink))}
-                      />
-                    );
-                  })}
-                </>
-              )}
-            </QueryContent>
+              createdLinks={createdLinks}
+              onShare={shareLink}
+            />
           </>
         )}
       </OrderContent>

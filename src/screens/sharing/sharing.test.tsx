@@ -93,6 +93,17 @@ describe('DoctorLinks', () => {
     ).toBeOnTheScreen();
   });
 
+  it('lists the links on retry after an error', async () => {
+    await openLinks(device => {
+      addActiveLink(device);
+      device.server.failNext('listDoctorLinks', 'internal_error');
+    });
+
+    await pressButton('Reintentar');
+
+    expect(screen.getByText('Activo')).toBeOnTheScreen();
+  });
+
   it('revokes a link after a confirmation', async () => {
     await openLinks(addActiveLink);
 

@@ -17,7 +17,7 @@ import {getSeverity} from './valueRules';
 
 const HEIGHT = 210;
 /** SVG text ignores the system's font scale, so the chart applies it, up to this limit. */
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.25;
 const CHARACTER_WIDTH_EM = 0.6;
 const DATE_LABEL_WIDTH_EM = 4.2;
 const LABEL_GAP = 8;
