@@ -21,14 +21,16 @@ type Opening struct {
 }
 
 // RecordFromSQL logs the rows of a CTE named opening (order_id, viewer, viewer_id, opened_at), so
-// that a read can log itself in its own round trip. Repeats within five minutes add no entry.
+// that a read can log itself in its own round trip. Repeats within five minutes add no entry. The
+// subquery always uses the index, while NOT EXISTS could keep a plan made when the table was empty.
 const RecordFromSQL = `
 	INSERT INTO access_log (order_id, viewer, viewer_id, opened_at)
-	SELECT order_id, viewer, viewer_id, opened_at FROM opening
-	WHERE NOT EXISTS (
-		SELECT FROM access_log AS recent
+	SELECT DISTINCT ON (order_id, viewer_id) order_id, viewer, viewer_id, opened_at FROM opening
+	WHERE (
+		SELECT true FROM access_log AS recent
 		WHERE recent.order_id = opening.order_id AND recent.viewer_id = opening.viewer_id
-			AND recent.opened_at > opening.opened_at - interval '5 minutes')
+			AND recent.opened_at > opening.opened_at - interval '5 minutes'
+		LIMIT 1) IS NULL
 	ON CONFLICT DO NOTHING`
 
 // Record logs one opening.

@@ -33,8 +33,9 @@ func (a *areas) wireOrders(d *Dependencies) {
 		Publisher: d.Live,
 		Now:       d.Now,
 	}
+	reader := order.NewReader(d.DB, d.Catalog, d.Now)
 	accessChecks := map[file.OwnerType]file.AccessCheck{
-		file.OwnerOrder: orders.CanReadFiles,
+		file.OwnerOrder: reader.CanReadFiles,
 		// A guest has the nil patient ID, which owns no invoice.
 		file.OwnerInvoice: func(ctx context.Context, invoiceID string) (bool, error) {
 			return invoice.CanReadFiles(d.DB.WithContext(ctx), principal.GetPatient(ctx).ID, invoiceID)
@@ -42,7 +43,7 @@ func (a *areas) wireOrders(d *Dependencies) {
 	}
 	a.orderArea = orderArea{
 		fileHandler:  &file.Handler{Service: files, AccessChecks: accessChecks},
-		orderHandler: &order.Handler{Service: orders},
+		orderHandler: &order.Handler{Service: orders, Reader: reader},
 		files:        files,
 	}
 

@@ -20,16 +20,28 @@ type jsonSerializer struct{ schema.JSONSerializer }
 // Scan implements schema.SerializerInterface. NULL yields the field's zero value.
 func (jsonSerializer) Scan(ctx context.Context, field *schema.Field, destination reflect.Value, columnValue any) error {
 	decoded := reflect.New(field.FieldType)
-	switch content := columnValue.(type) {
-	case nil:
-	case []byte:
-		// The decoder's error quotes the content, which holds patient data.
-		if json.Unmarshal(content, decoded.Interface()) != nil {
-			return fmt.Errorf("column %s does not decode as %s", field.DBName, field.FieldType)
-		}
-	default:
-		return fmt.Errorf("column %s must be json or jsonb, got %T", field.DBName, columnValue)
+	if err := (JSONField{decoded.Interface()}).Scan(columnValue); err != nil {
+		return fmt.Errorf("scan column %s: %w", field.DBName, err)
 	}
 	field.ReflectValueOf(ctx, destination).Set(decoded.Elem())
 	return nil
+}
+
+// JSONField decodes a json or jsonb column into Destination, a pointer. NULL leaves it unchanged.
+type JSONField struct{ Destination any }
+
+// Scan implements sql.Scanner.
+func (f JSONField) Scan(columnValue any) error {
+	switch content := columnValue.(type) {
+	case nil:
+		return nil
+	case []byte:
+		// The decoder's error quotes the content, which holds patient data.
+		if json.Unmarshal(content, f.Destination) != nil {
+			return fmt.Errorf("content does not decode as %T", f.Destination)
+		}
+		return nil
+	default:
+		return fmt.Errorf("column must be json or jsonb, got %T", columnValue)
+	}
 }

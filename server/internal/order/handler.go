@@ -10,17 +10,18 @@ import (
 // Handler implements the order operations of api.StrictServerInterface.
 type Handler struct {
 	Service *Service
+	Reader  *Reader
 }
 
 // ListOrders implements GET /orders.
 func (h *Handler) ListOrders(ctx context.Context, request api.ListOrdersRequestObject) (api.ListOrdersResponseObject, error) {
-	page, err := h.Service.List(ctx, principal.GetPatient(ctx), request.Params)
+	page, err := h.Reader.List(ctx, principal.GetPatient(ctx), request.Params)
 	return api.ListOrders200JSONResponse(page), err
 }
 
 // GetOrder implements GET /orders/{orderId}.
 func (h *Handler) GetOrder(ctx context.Context, request api.GetOrderRequestObject) (api.GetOrderResponseObject, error) {
-	order, err := h.Service.Open(ctx, request.OrderID)
+	order, err := h.Reader.Open(ctx, request.OrderID)
 	return api.GetOrder200JSONResponse(order), err
 }
 

@@ -3,6 +3,7 @@ package order_test
 import (
 	"crypto/rand"
 	"net/http"
+	"sync"
 	"testing"
 	"time"
 
@@ -89,6 +90,22 @@ func TestReadOrders_RunOneQuery(t *testing.T) {
 
 	assert.Equal(t, 1, s.CountQueries(func() { listOrderIDs(ana, "") }))
 	assert.Equal(t, 1, s.CountQueries(func() { order.GetAs(ana.Client) }))
+}
+
+func TestGetOrder_AuthorizesEachOfManyParallelViewers(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana, luis := s.NewPatient(), s.NewPatient()
+	order := s.PublishOrder(ana)
+	expectedStatuses := map[*apitest.Client]int{ana.Client: http.StatusOK, order.NewGuest(): http.StatusOK, luis.Client: http.StatusNotFound}
+
+	var requests sync.WaitGroup
+	for range 20 {
+		for client, expected := range expectedStatuses {
+			requests.Go(func() { assert.Equal(t, expected, client.Get("/orders/"+order.ID).Status) })
+		}
+	}
+	requests.Wait()
 }
 
 func TestGetOrder_HidesTheOrderAndItsFileFromOtherPatientsAndGuests(t *testing.T) {

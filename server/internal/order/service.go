@@ -13,7 +13,7 @@ import (
 	"aclara.mx/server/internal/secret"
 )
 
-// Service implements the rules of orders.
+// Service publishes and links orders, and checks their access codes.
 type Service struct {
 	DB        *gorm.DB
 	Catalog   *catalog.Store

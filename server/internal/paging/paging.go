@@ -27,6 +27,11 @@ type Position[ID Key] struct {
 	ID   ID        `json:"i"`
 }
 
+// isValid refuses the times that Trim never writes and that PostgreSQL cannot parse.
+func (p *Position[ID]) isValid() bool {
+	return p != nil && p.Time.Location() == time.UTC && p.Time.Year() >= 1
+}
+
 // Page is a request for the rows that follow a position.
 type Page[ID Key] struct {
 	Limit int
@@ -45,18 +50,23 @@ func Parse[ID Key](cursor *string, limit *int) (Page[ID], error) {
 	}
 	content, err := base64.RawURLEncoding.DecodeString(*cursor)
 	// No ID needs a JSON escape, and an escaped NUL would reach PostgreSQL.
-	if err != nil || bytes.ContainsRune(content, '\\') || json.Unmarshal(content, &page.After) != nil {
+	if err != nil || bytes.ContainsRune(content, '\\') || json.Unmarshal(content, &page.After) != nil || !page.After.isValid() {
 		return Page[ID]{}, problem.Invalid("cursor", "must be the nextCursor of a previous page")
 	}
 	return page, nil
 }
 
-// Descending returns a GORM scope that selects the page, newest first, plus one row for Trim.
+// GetRowLimit returns how many rows to select: the page, plus one that tells Trim whether more follow.
+func (p Page[ID]) GetRowLimit() int {
+	return p.Limit + 1
+}
+
+// Descending returns a GORM scope that selects the page, newest first.
 func (p Page[ID]) Descending(timeColumn, idColumn string) func(*gorm.DB) *gorm.DB {
 	return p.buildScope(timeColumn, idColumn, "<", "DESC")
 }
 
-// Ascending returns a GORM scope that selects the page, oldest first, plus one row for Trim.
+// Ascending returns a GORM scope that selects the page, oldest first.
 func (p Page[ID]) Ascending(timeColumn, idColumn string) func(*gorm.DB) *gorm.DB {
 	return p.buildScope(timeColumn, idColumn, ">", "ASC")
 }
@@ -66,11 +76,11 @@ func (p Page[ID]) buildScope(timeColumn, idColumn, operator, direction string) f
 		if p.After != nil {
 			query = query.Where(fmt.Sprintf("(%s, %s) %s (?, ?)", timeColumn, idColumn, operator), p.After.Time, p.After.ID)
 		}
-		return query.Order(fmt.Sprintf("%s %s, %s %s", timeColumn, direction, idColumn, direction)).Limit(p.Limit + 1)
+		return query.Order(fmt.Sprintf("%s %s, %s %s", timeColumn, direction, idColumn, direction)).Limit(p.GetRowLimit())
 	}
 }
 
-// Trim drops the extra row that the scope selected, and returns the cursor of the next page, or nil
+// Trim drops the extra row that the query selected, and returns the cursor of the next page, or nil
 // on the last page.
 func Trim[Row any, ID Key](page Page[ID], rows []Row, getPosition func(Row) (time.Time, ID)) ([]Row, *string) {
 	if len(rows) <= page.Limit {

@@ -65,6 +65,16 @@ func TestParse_RejectsAnIDOfAnotherType(t *testing.T) {
 	assert.True(t, problem.HasCode(err, api.ErrorCodeInvalidRequest), "actual: %v", err)
 }
 
+func TestParse_RejectsATimeThatPostgreSQLCannotParse(t *testing.T) {
+	for _, timestamp := range []string{"0000-03-01T15:00:00Z", "2027-03-01T15:00:00+23:00"} {
+		cursor := base64.RawURLEncoding.EncodeToString([]byte(`{"t":"` + timestamp + `","i":"order-1"}`))
+
+		_, err := paging.Parse[string](&cursor, nil)
+
+		assert.True(t, problem.HasCode(err, api.ErrorCodeInvalidRequest), "timestamp: %s", timestamp)
+	}
+}
+
 func FuzzParse_YieldsOnlyIDsThatPostgreSQLAccepts(f *testing.F) {
 	f.Add(`{"t":"2027-03-01T15:00:00Z","i":"order-1"}`)
 	f.Add(`{"t":"2027-03-01T15:00:00Z","i":"\u0000"}`)

@@ -6,6 +6,9 @@ import "context"
 // includes it saves the round trip of a separate session check.
 const SessionCondition = "EXISTS (SELECT FROM sessions WHERE sessions.id = ?)"
 
+// InputSessionCondition is SessionCondition for a batch, whose rows named input have a session_id.
+const InputSessionCondition = "EXISTS (SELECT FROM sessions WHERE sessions.id = input.session_id)"
+
 type pendingSessionCheckKey struct{}
 
 // WithPendingSessionCheck returns a context whose patient has a valid token, but whose session may be revoked.
