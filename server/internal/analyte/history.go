@@ -6,54 +6,68 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/catalog"
+	"aclara.mx/server/internal/database"
 	"aclara.mx/server/internal/principal"
 )
 
-const maxHistoryPoints = 500
-
-// An order holds a study's values only while that study is ready, so no status filter is needed.
+// historySQL returns the newest 500 points. It reads analyte_points_history_idx alone, unless a
+// value is too long for it.
 const historySQL = `
-	SELECT orders.id AS order_id, study->>'studyId' AS study_id, ordered_at, branch_id, result_value AS value
-	FROM orders,
-		jsonb_array_elements(studies) AS study,
-		jsonb_array_elements(study->'values') AS result_value
-	WHERE patient_id = ? AND for_person_id = ? AND has_result AND result_value->>'analyteCode' = ?
-		AND ` + principal.SessionCondition + `
-	ORDER BY ordered_at DESC, orders.id DESC
-	LIMIT ?`
+	SELECT input.ordinality, order_id, study_id, ordered_at, branch_id,
+		coalesce(indexed_value, (SELECT studies->study_index->'values'->value_index FROM orders WHERE id = order_id))
+	FROM ROWS FROM (json_to_recordset(?) AS (patient_id uuid, session_id uuid, person_id uuid, analyte_code text))
+		WITH ORDINALITY AS input,
+	LATERAL (
+		SELECT * FROM analyte_points
+		WHERE patient_id = input.patient_id AND ` + principal.InputSessionCondition + `
+			AND for_person_id = input.person_id AND analyte_code = input.analyte_code
+		ORDER BY ordered_at DESC, order_id DESC, study_index, value_index
+		LIMIT 500) AS point
+	ORDER BY input.ordinality, ordered_at DESC, order_id DESC, study_index, value_index`
+
+type historyInput struct {
+	PatientID   uuid.UUID `json:"patient_id"`
+	SessionID   uuid.UUID `json:"session_id"`
+	PersonID    uuid.UUID `json:"person_id"`
+	AnalyteCode string    `json:"analyte_code"`
+}
 
 type historyRow struct {
 	OrderID   string
 	StudyID   string
 	OrderedAt time.Time
 	BranchID  string
-	Value     api.ResultValue `gorm:"serializer:json"`
+	Value     api.ResultValue
+}
+
+func (r *historyRow) listFields() []any {
+	return []any{&r.OrderID, &r.StudyID, &r.OrderedAt, &r.BranchID, database.JSONField{Destination: &r.Value}}
 }
 
 // Handler serves the history of an analyte.
 type Handler struct {
-	db      *gorm.DB
+	query   *database.BatchQuery[historyInput, historyRow]
 	catalog *catalog.Store
 }
 
 // NewHandler returns a Handler.
 func NewHandler(db *gorm.DB, catalogStore *catalog.Store) *Handler {
-	return &Handler{db: db, catalog: catalogStore}
+	return &Handler{query: database.NewBatchQuery[historyInput](db, historySQL, (*historyRow).listFields), catalog: catalogStore}
 }
 
 // GetAnalyteHistory implements GET /analyte-history.
 func (h *Handler) GetAnalyteHistory(
 	ctx context.Context, request api.GetAnalyteHistoryRequestObject,
 ) (api.GetAnalyteHistoryResponseObject, error) {
-	var rows []historyRow
 	caller := principal.GetPatient(ctx)
-	err := h.db.WithContext(ctx).
-		Raw(historySQL, caller.ID, request.Params.PersonID, request.Params.AnalyteCode, caller.SessionID, maxHistoryPoints).
-		Find(&rows).Error
+	rows, err := h.query.Find(ctx, historyInput{
+		PatientID: caller.ID, SessionID: caller.SessionID, PersonID: request.Params.PersonID, AnalyteCode: request.Params.AnalyteCode,
+	})
 	if err != nil {
 		return nil, fmt.Errorf("read analyte history: %w", err)
 	}

@@ -1,12 +1,14 @@
 package analyte_test
 
 import (
+	"math/rand/v2"
 	"net/http"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"aclara.mx/server/internal/api"
 	"aclara.mx/server/internal/apitest"
@@ -95,6 +97,101 @@ func TestGetAnalyteHistory_DropsWithdrawnAndReplacedValues(t *testing.T) {
 	corrected.Publish()
 
 	assert.Equal(t, [][]string{{"108"}}, listValueTexts(getHistory(ana, ana.ID)))
+}
+
+func TestGetAnalyteHistory_GainsTheValuesOfALinkedOrder(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana := s.NewPatient()
+	order := publishGlucose(s, nil, "108", "mg/dL")
+
+	link := api.OrderLinkInput{Folio: order.Folio, AccessCode: apitest.AccessCode, ForPersonID: ana.ID}
+	ana.Post("/order-links", link).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, [][]string{{"108"}}, listValueTexts(getHistory(ana, ana.ID)))
+}
+
+func TestGetAnalyteHistory_LosesTheValuesOfAnUnlinkedOrder(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana := s.NewPatient()
+	publishGlucose(s, ana, "97", "mg/dL")
+	unlinked := publishGlucose(s, ana, "108", "mg/dL")
+
+	s.Lab.Delete("/lab/orders/" + unlinked.ID + "/link").RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, [][]string{{"97"}}, listValueTexts(getHistory(ana, ana.ID)))
+}
+
+func TestGetAnalyteHistory_FollowsAnOrderToAnotherAccount(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana, luis := s.NewPatient(), s.NewPatient()
+	order := publishGlucose(s, ana, "108", "mg/dL")
+
+	order.PatientID = &luis.ID
+	order.Publish()
+
+	assert.Empty(t, getHistory(ana, ana.ID).Series)
+	assert.Equal(t, [][]string{{"108"}}, listValueTexts(getHistory(luis, luis.ID)))
+}
+
+func TestGetAnalyteHistory_MovesAValueWhoseDateIsCorrected(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana := s.NewPatient()
+	publishGlucose(s, ana, "97", "mg/dL")
+	order := publishGlucose(s, ana, "108", "mg/dL")
+
+	order.Date = order.Date.AddDate(0, 0, -1)
+	order.Publish()
+
+	assert.Equal(t, [][]string{{"97", "108"}}, listValueTexts(getHistory(ana, ana.ID)))
+}
+
+func TestGetAnalyteHistory_KeepsTheOrderOfRepeatsWithinAnOrder(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana := s.NewPatient()
+	s.PublishOrder(ana,
+		s.NewReadyStudy("tolerancia", apitest.NewGlucoseValue("92", "mg/dL"), apitest.NewGlucoseValue("140", "mg/dL")),
+		s.NewReadyStudy("glucosa", apitest.NewGlucoseValue("90", "mg/dL")))
+
+	assert.Equal(t, [][]string{{"92", "140", "90"}}, listValueTexts(getHistory(ana, ana.ID)))
+}
+
+// newIncompressibleText returns characterCount seeded characters of 4 bytes each.
+func newIncompressibleText(characterCount int) string {
+	random := rand.New(rand.NewPCG(1, uint64(characterCount)))
+	characters := make([]rune, characterCount)
+	for index := range characters {
+		characters[index] = 0x20000 + random.Int32N(0xA000)
+	}
+	return string(characters)
+}
+
+func TestGetAnalyteHistory_HoldsAValueTooLongForTheIndex(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana := s.NewPatient()
+	expected := api.ResultValueInput{AnalyteCode: "GLU", Name: newIncompressibleText(200), ValueText: newIncompressibleText(500)}
+	otherValue := api.ResultValueInput{AnalyteCode: "CRE", Name: "Creatinina", ValueText: "0.8"}
+	s.PublishOrder(ana, s.NewReadyStudy("creatinina", otherValue), s.NewReadyStudy("quimica", otherValue, otherValue, expected))
+
+	assert.Equal(t, [][]string{{expected.ValueText}}, listValueTexts(getHistory(ana, ana.ID)))
+}
+
+func TestDeleteAccount_RemovesItsHistory(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana := s.NewPatient()
+	publishGlucose(s, ana, "108", "mg/dL")
+
+	ana.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	var pointCount int64
+	require.NoError(t, s.DB.Table("analyte_points").Count(&pointCount).Error)
+	assert.Zero(t, pointCount)
 }
 
 func TestGetAnalyteHistory_RunsOneQuery(t *testing.T) {
