@@ -18,7 +18,7 @@ const MAX_NAME_LENGTH = 24;
 const GLYPH_WIDTH = 0.56;
 const LABEL_GAP = 16;
 
-const overlaps = (a, b) =>
+const isOverlapping = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 + LABEL_GAP &&
   Math.abs(a.y - b.y) < (a.fontSize + b.fontSize) / 2 + LABEL_GAP;
 
@@ -60,7 +60,7 @@ export function placeLabels(geodata, zoom) {
       text.length * fontSize * GLYPH_WIDTH * (kind === 'borough' ? 1.35 : 1);
     // The text hangs below its point, where a branch's pin does not cover it.
     const label = {text, kind, fontSize, width, x, y: y + fontSize + 2};
-    if (!labels.some(placed => overlaps(placed, label))) {
+    if (!labels.some(placed => isOverlapping(placed, label))) {
       labels.push(label);
     }
   }

@@ -125,14 +125,21 @@ describe('sign-out', () => {
     expect(services.files.temporaryFiles.size).toBe(0);
   });
 
-  it('keeps the language and turns the biometric lock off', async () => {
+  it('keeps the language', async () => {
     const {store} = await startStore({isSignedIn: true});
     store.dispatch(languageChanged('en'));
-    store.dispatch(biometricLockChanged(true));
 
     store.dispatch(signedOut('requested'));
 
     expect(selectLanguagePreference(store.getState())).toBe('en');
+  });
+
+  it('turns the biometric lock off', async () => {
+    const {store} = await startStore({isSignedIn: true});
+    store.dispatch(biometricLockChanged(true));
+
+    store.dispatch(signedOut('requested'));
+
     expect(selectIsBiometricLockEnabled(store.getState())).toBe(false);
   });
 
