@@ -58,6 +58,7 @@ export const appointments = {
   studies: {
     purchases: 'Already paid',
     paid: 'Paid',
+    expires: 'Expires {{date}}',
     noneSelected: 'Choose one or more studies',
     limit: 'You can choose up to {{count}} studies per appointment.',
   },
@@ -122,6 +123,9 @@ export const appointments = {
     missingMessage: 'It’s no longer in your account.',
     missingAction: 'See my appointments',
     unbooked: 'Still to book',
+    repeatTitle: 'Is anyone else going?',
+    repeatMessage: 'Book the same studies on that day.',
+    repeatFor: 'Book for {{name}}',
     voucher: 'Show this code at the branch',
     unpaidTitle: 'Pay at the branch',
     unpaidMessage: 'If you already bought these studies, show your voucher.',

@@ -1,7 +1,7 @@
 export const branches = {
   title: 'Branches',
   searchLabel: 'Search branches',
-  searchPlaceholder: 'Search by city or area',
+  searchPlaceholder: 'City or neighborhood',
   showOnMap: 'Show {{name}} on the map',
   opening: {
     open: 'Open',
@@ -59,7 +59,7 @@ export const branches = {
   },
   noMatches: {
     title: 'No branches found there',
-    message: 'Try another city or area.',
+    message: 'Try another city or neighborhood.',
     showAll: 'See all branches',
   },
   detail: {
@@ -68,7 +68,7 @@ export const branches = {
     call: 'Call',
     hours: 'Hours',
     today: '{{weekday}} (today)',
-    localTime: 'In {{city}} local time.',
+    localTime: 'Local time in {{city}}.',
     closedDates: 'Closed: {{dates}}.',
     services: 'Services',
     book: 'Book here',

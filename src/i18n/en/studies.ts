@@ -27,7 +27,7 @@ export const studies = {
   },
   noMatches: {
     title: 'We couldn’t find that study',
-    message: 'Try another word, or the name on your doctor’s order.',
+    message: 'Try the name on your doctor’s order.',
     categoryMessage: 'There are no matches in {{category}}.',
     showAll: 'See all studies',
     searchAllCategories: 'Search all categories',
@@ -45,7 +45,7 @@ export const studies = {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     about: 'What it measures',
-    aboutPackage: 'What it is for',
+    aboutPackage: 'What it’s for',
     includes: 'What it includes',
     savings: 'You save {{amount}}',
     appointmentNotice: 'Book your appointment before going to the branch.',

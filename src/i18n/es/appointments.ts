@@ -61,6 +61,7 @@ export const appointments = {
   studies: {
     purchases: 'Ya pagados',
     paid: 'Pagado',
+    expires: 'Vence el {{date}}',
     noneSelected: 'Elige uno o varios estudios',
     limit: 'Puedes elegir hasta {{count}} estudios por cita.',
   },
@@ -125,6 +126,9 @@ export const appointments = {
     missingMessage: 'Ya no está en tu cuenta.',
     missingAction: 'Ver mis citas',
     unbooked: 'Falta agendar',
+    repeatTitle: '¿Va alguien más?',
+    repeatMessage: 'Agenda los mismos estudios ese día.',
+    repeatFor: 'Agendar para {{name}}',
     voucher: 'Muestra este código en la sucursal',
     unpaidTitle: 'Pagas en la sucursal',
     unpaidMessage: 'Si ya compraste estos estudios, muestra tu comprobante.',

@@ -1,7 +1,7 @@
 export const branches = {
   title: 'Sucursales',
   searchLabel: 'Buscar sucursales',
-  searchPlaceholder: 'Busca por ciudad o colonia',
+  searchPlaceholder: 'Ciudad o colonia',
   showOnMap: 'Ver {{name}} en el mapa',
   opening: {
     open: 'Abierto',
@@ -68,7 +68,7 @@ export const branches = {
     call: 'Llamar',
     hours: 'Horario',
     today: '{{weekday}} (hoy)',
-    localTime: 'En la hora local de {{city}}.',
+    localTime: 'Hora local de {{city}}.',
     closedDates: 'Cerrado: {{dates}}.',
     services: 'Servicios',
     book: 'Agendar aquí',

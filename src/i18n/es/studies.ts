@@ -27,8 +27,7 @@ export const studies = {
   },
   noMatches: {
     title: 'No encontramos ese estudio',
-    message:
-      'Prueba con otra palabra o con el nombre que aparece en tu orden médica.',
+    message: 'Prueba con el nombre que aparece en tu orden médica.',
     categoryMessage: 'No hay coincidencias en {{category}}.',
     showAll: 'Ver todos los estudios',
     searchAllCategories: 'Buscar en todas las categorías',

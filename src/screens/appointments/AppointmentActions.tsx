@@ -7,7 +7,6 @@ import {useErrorMessage} from '../../api/errorMessage';
 import type {Appointment} from '../../api/types.generated';
 import {Button, ButtonRow, showToast, Text, useConfirm} from '../../components';
 import {useIsOnline} from '../../store/hooks';
-import {useIsLargeText} from '../../theme';
 import {useNow} from '../../utils/useNow';
 import {isChangeable, isUpcoming} from './rules/timing';
 import {useAppointmentText} from './useAppointmentText';
@@ -20,7 +19,6 @@ export function AppointmentActions({appointment}: {appointment: Appointment}) {
   const confirm = useConfirm();
   const now = useNow();
   const isOnline = useIsOnline();
-  const isLargeText = useIsLargeText();
   const getErrorMessage = useErrorMessage();
   const {formatMoment} = useAppointmentText();
   const {id, slotStart, branch, branchId, studyIds, forPersonId} = appointment;
@@ -31,6 +29,7 @@ export function AppointmentActions({appointment}: {appointment: Appointment}) {
     return (
       <Button
         label={t('appointments.detail.bookAgain')}
+        disabled={!isOnline}
         onPress={() =>
           navigation.navigate('BookAppointment', {
             studyIds,
@@ -76,15 +75,13 @@ export function AppointmentActions({appointment}: {appointment: Appointment}) {
 
   return (
     <>
-      {!isLargeText && (
-        <Text variant="caption" align="center">
-          {isChangeable(slotStart, now)
-            ? t('appointments.deadline.until', {
-                moment: formatMoment(appointment.changeDeadline, branch),
-              })
-            : t('appointments.deadline.passed')}
-        </Text>
-      )}
+      <Text variant="caption" align="center">
+        {isChangeable(slotStart, now)
+          ? t('appointments.deadline.until', {
+              moment: formatMoment(appointment.changeDeadline, branch),
+            })
+          : t('appointments.deadline.passed')}
+      </Text>
       <ButtonRow>
         <Button
           variant="destructiveText"

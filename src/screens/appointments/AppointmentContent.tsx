@@ -3,20 +3,21 @@ import {useTranslation} from 'react-i18next';
 import type {Appointment} from '../../api/types.generated';
 import {Button, Card, Column, Notice, Text} from '../../components';
 import {useNow} from '../../utils/useNow';
+import {formatAddress} from '../branches/address';
 import {RouteButtons} from '../branches/RouteButtons';
 import {useExternalLink} from '../branches/useExternalLink';
 import {VoucherCode} from '../checkout/VoucherCode';
+import {PreparationCard} from '../studies/PreparationCard';
+import {AppointmentStatusBadge} from './AppointmentStatusBadge';
 import {FastingNotice} from './FastingNotice';
-import {PreparationCard} from './PreparationCard';
+import {RelativeBookings} from './RelativeBookings';
 import {isUpcoming} from './rules/timing';
 import {SlotHeading} from './SlotHeading';
-import {AppointmentStatusBadge} from './AppointmentStatusBadge';
-import {UnbookedRelatives} from './UnbookedRelatives';
 import {useAppointmentText} from './useAppointmentText';
 
 interface AppointmentContentProps {
   appointment: Appointment;
-  /** Offers the purchase's next booking. Later, the QR code matters more. */
+  /** Offers to book the relatives next. Later, the QR code matters more. */
   isNew?: boolean;
 }
 
@@ -30,6 +31,7 @@ export function AppointmentContent({
   const isActive = isUpcoming(appointment, useNow());
   const studies = useAppointmentText().localizeStudies(appointment);
   const {slotStart, branch, personName} = appointment;
+  const branchName = t('appointments.branchName', {name: branch.name});
   return (
     <>
       <Card>
@@ -42,18 +44,19 @@ export function AppointmentContent({
             {studies.map(study => study.name).join(', ')}
           </Text>
           <Text variant="secondary">{personName}</Text>
+          <Text variant="secondary">{branchName}</Text>
         </SlotHeading>
         {isActive && <FastingNotice appointment={appointment} />}
       </Card>
-      {isActive && isNew && <UnbookedRelatives appointment={appointment} />}
+      {isActive && isNew && <RelativeBookings appointment={appointment} />}
       {isActive && <Payment appointment={appointment} />}
       {isActive && <PreparationCard studies={studies} />}
       <Card>
         <Column>
           <Text role="heading" variant="heading">
-            {t('appointments.branchName', {name: branch.name})}
+            {branchName}
           </Text>
-          <Text variant="secondary">{`${branch.address}, ${branch.city}`}</Text>
+          <Text variant="secondary">{formatAddress(branch)}</Text>
         </Column>
         <Column gap="sm">
           {isActive && <RouteButtons branch={branch} />}

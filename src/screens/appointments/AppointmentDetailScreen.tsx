@@ -8,7 +8,6 @@ import {
   OfflineBanner,
   QueryContent,
   Screen,
-  SignedOutState,
   Skeleton,
   SkeletonBlock,
   SkeletonCards,
@@ -17,9 +16,11 @@ import {openTab} from '../../navigation/navigationRef';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsSignedIn, selectPatient} from '../../store/sessionSlice';
+import {useIsLargeText} from '../../theme';
 import {getFirstName} from '../../utils/text';
 import {AppointmentActions} from './AppointmentActions';
 import {AppointmentContent} from './AppointmentContent';
+import {AppointmentsSignedOut} from './AppointmentsSignedOut';
 import {useAppointment} from './useAppointments';
 
 export function AppointmentDetailScreen({
@@ -29,6 +30,7 @@ export function AppointmentDetailScreen({
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const query = useAppointment(route.params.appointmentId);
   const patientId = useAppSelector(selectPatient)?.id;
+  const isLargeText = useIsLargeText();
   const title =
     query.data && query.data.forPersonId !== patientId
       ? t('appointments.detail.dependentTitle', {
@@ -40,11 +42,7 @@ export function AppointmentDetailScreen({
   if (!isSignedIn) {
     return (
       <Screen header={header}>
-        <SignedOutState
-          icon="calendar-outline"
-          title={t('appointments.list.signedOutTitle')}
-          message={t('appointments.list.signedOutMessage')}
-        />
+        <AppointmentsSignedOut />
       </Screen>
     );
   }
@@ -64,11 +62,13 @@ export function AppointmentDetailScreen({
       </Screen>
     );
   }
+  // Pinned with large text, the actions would cover a fifth of the screen.
+  const actions = query.data && <AppointmentActions appointment={query.data} />;
   return (
     <Screen
       header={header}
       onRefresh={query.refetch}
-      footer={query.data && <AppointmentActions appointment={query.data} />}>
+      footer={!isLargeText && actions}>
       <QueryContent
         query={query}
         skeleton={
@@ -90,6 +90,7 @@ export function AppointmentDetailScreen({
           </>
         )}
       </QueryContent>
+      {isLargeText && actions}
     </Screen>
   );
 }

@@ -1,25 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {Fragment, memo, useState} from 'react';
+import {Fragment, memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Appointment} from '../../api/types.generated';
-import {
-  BottomSheet,
-  Button,
-  ButtonRow,
-  Card,
-  Divider,
-  Icon,
-  Row,
-  Text,
-  Touchable,
-} from '../../components';
-import {RouteButtons} from '../branches/RouteButtons';
-import {VoucherCode} from '../checkout/VoucherCode';
+import {Card, Divider, Icon, Row, Text, Touchable} from '../../components';
+import {AppointmentStatusBadge} from './AppointmentStatusBadge';
 import {FastingNotice} from './FastingNotice';
 import {SlotHeading} from './SlotHeading';
-import {AppointmentStatusBadge} from './AppointmentStatusBadge';
 import {useAppointmentText} from './useAppointmentText';
+import {VisitShortcuts} from './VisitShortcuts';
 
 interface DayCardProps {
   /** The appointments of one day. */
@@ -40,6 +29,10 @@ export const DayCard = memo(function DayCardContent({
       {appointments.map((appointment, index) => {
         const {id, slotStart, branch, status, isPaid} = appointment;
         const hasBadge = isNext || isPaid || status !== 'booked';
+        const following = appointments.at(index + 1);
+        const sharesShortcuts =
+          following?.branchId === branch.id &&
+          following.purchaseFolio === appointment.purchaseFolio;
         return (
           <Fragment key={id}>
             {index > 0 && <Divider />}
@@ -73,54 +66,12 @@ export const DayCard = memo(function DayCardContent({
               </Row>
             </Touchable>
             {isNext && <FastingNotice appointment={appointment} />}
-            {isNext && <VisitShortcuts appointment={appointment} />}
+            {isNext && !sharesShortcuts && (
+              <VisitShortcuts appointment={appointment} />
+            )}
           </Fragment>
         );
       })}
     </Card>
   );
 });
-
-function VisitShortcuts({appointment}: {appointment: Appointment}) {
-  const {t} = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'route' | 'code'>();
-  const {branch, purchaseFolio} = appointment;
-  const closeSheet = () => setOpenSheet(undefined);
-  return (
-    <>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          size="small"
-          icon="navigate-outline"
-          label={t('appointments.list.route')}
-          onPress={() => setOpenSheet('route')}
-        />
-        {purchaseFolio && (
-          <Button
-            variant="secondary"
-            size="small"
-            icon="qr-code-outline"
-            label={t('appointments.list.code')}
-            onPress={() => setOpenSheet('code')}
-          />
-        )}
-      </ButtonRow>
-      <BottomSheet
-        visible={openSheet === 'route'}
-        title={t('appointments.branchName', {name: branch.name})}
-        onClose={closeSheet}>
-        <Text color="textSecondary">{branch.address}</Text>
-        <RouteButtons branch={branch} />
-      </BottomSheet>
-      {purchaseFolio && (
-        <BottomSheet
-          visible={openSheet === 'code'}
-          title={t('appointments.detail.voucher')}
-          onClose={closeSheet}>
-          <VoucherCode folio={purchaseFolio} />
-        </BottomSheet>
-      )}
-    </>
-  );
-}

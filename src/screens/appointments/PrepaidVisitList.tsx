@@ -1,7 +1,10 @@
+import {useTranslation} from 'react-i18next';
+
 import {IconTile, ListGroup, ListRow, SectionTitle} from '../../components';
 import {useLanguage} from '../../i18n';
 import {getStudyName} from '../../utils/studyName';
-import {formatFolio, getFirstName, joinDetails} from '../../utils/text';
+import {getFirstName, joinDetails} from '../../utils/text';
+import {useDateFormat} from '../../utils/useDateFormat';
 import type {PrepaidVisit} from './rules/prepayment';
 
 interface PrepaidVisitListProps {
@@ -16,6 +19,8 @@ export function PrepaidVisitList({
   visits,
   onSelect,
 }: PrepaidVisitListProps) {
+  const {t} = useTranslation();
+  const {formatDate} = useDateFormat();
   const language = useLanguage();
   if (visits.length === 0) {
     return null;
@@ -33,7 +38,10 @@ export function PrepaidVisitList({
               title={items.map(item => getStudyName(item, language)).join(', ')}
               subtitle={joinDetails(
                 getFirstName(items[0].personName),
-                formatFolio(purchase.folio),
+                purchase.expiresAt &&
+                  t('appointments.studies.expires', {
+                    date: formatDate(purchase.expiresAt, 'dayMonth'),
+                  }),
               )}
               onPress={() => onSelect(visit)}
             />

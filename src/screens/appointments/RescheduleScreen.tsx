@@ -8,12 +8,12 @@ import {useErrorMessage} from '../../api/errorMessage';
 import type {Appointment} from '../../api/types.generated';
 import {Header, QueryContent, Screen, showToast} from '../../components';
 import type {ScreenProps} from '../../navigation/types';
-import {toCalendarDate} from '../../utils/dates';
 import {BranchStep} from './booking/BranchStep';
-import {SlotSkeleton} from './booking/SlotPicker';
+import {SlotSkeleton} from './booking/SlotSkeleton';
 import {SlotStep} from './booking/SlotStep';
 import {useStepBack} from './booking/useStepBack';
 import type {SlotChoice} from './rules/bookingFlow';
+import {getLocalDate} from './rules/timing';
 import {useAppointment, useHeldStarts} from './useAppointments';
 import {useAppointmentText} from './useAppointmentText';
 import {useDeadlineExplanation} from './useDeadlineExplanation';
@@ -44,7 +44,7 @@ function RescheduleSteps({appointment}: {appointment: Appointment}) {
   const [reschedule, {error, reset}] = useRescheduleAppointmentMutation();
   const [branch, setBranch] = useState(appointment.branch);
   const [choice, setChoice] = useState<SlotChoice>({
-    date: toCalendarDate(appointment.slotStart, appointment.branch.timeZone),
+    date: getLocalDate(appointment),
   });
   const [isChoosingBranch, setIsChoosingBranch] = useState(false);
   useStepBack(isChoosingBranch, () => setIsChoosingBranch(false));

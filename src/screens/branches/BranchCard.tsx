@@ -5,6 +5,7 @@ import type {Branch} from '../../api/types.generated';
 import {Card, Column, IconButton, Text, Touchable} from '../../components';
 import {createStyles, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
+import {formatAddress} from './address';
 import {formatDistance, type WithDistance} from './distance';
 import {OpeningStatus} from './OpeningStatus';
 
@@ -30,9 +31,7 @@ export const BranchCard = memo(function BranchCardContent({
       <Touchable onPress={() => onOpen(branch.id)} style={styles.details}>
         <Text variant="bodyStrong">{branch.name}</Text>
         <OpeningStatus branch={branch} />
-        <Text variant="secondary">
-          {joinDetails(branch.address, branch.city)}
-        </Text>
+        <Text variant="secondary">{formatAddress(branch)}</Text>
         <Text variant="caption" color="primaryText" style={styles.services}>
           {joinDetails(
             ...branch.services

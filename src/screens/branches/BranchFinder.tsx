@@ -11,6 +11,7 @@ import {
   type SearchListProps,
 } from '../../components';
 import {useScrollToTopOnChange} from '../../components/useScrollToTopOnChange';
+import {useIsOnline} from '../../store/hooks';
 import {spacing, useIsLargeText} from '../../theme';
 import {BranchCard} from './BranchCard';
 import type {WithDistance} from './distance';
@@ -38,6 +39,7 @@ export function BranchFinder({
 }: BranchFinderProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const {height} = useWindowDimensions();
   // A pinned map would leave large text too little room for the list.
   const isMapPinned = !useIsLargeText();
@@ -97,6 +99,8 @@ export function BranchFinder({
       />
     );
   }
+  const hasListHeader =
+    !isMapPinned || !isOnline || location.status !== 'located';
   const map = (
     <MapPanel
       branches={matches}
@@ -128,11 +132,13 @@ export function BranchFinder({
         onRefresh={onRefresh}
         contentContainerStyle={isMapPinned ? styles.listBelowMap : styles.list}
         header={
-          <>
-            <OfflineBanner lastUpdatedAt={updatedAt} />
-            {!isMapPinned && map}
-            <LocationNotice location={location} />
-          </>
+          hasListHeader && (
+            <>
+              <OfflineBanner lastUpdatedAt={updatedAt} />
+              {!isMapPinned && map}
+              <LocationNotice location={location} />
+            </>
+          )
         }
       />
     </>

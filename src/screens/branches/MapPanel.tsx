@@ -126,6 +126,8 @@ const useStyles = createStyles(({colors, shadows}) => ({
     position: 'absolute',
     top: spacing.sm,
     right: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,

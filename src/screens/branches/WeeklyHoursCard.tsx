@@ -35,7 +35,12 @@ export function WeeklyHoursCard({branch}: {branch: Branch}) {
           const variant = isToday ? 'bodyStrong' : 'body';
           const color = isToday ? 'primaryText' : 'text';
           return (
-            <Row key={day} accessible wrap gap="xs" justify="space-between">
+            <Row
+              key={day}
+              accessible
+              stackOnLargeText
+              gap="xs"
+              justify="space-between">
               <Text variant={variant} color={color}>
                 {isToday ? t('branches.detail.today', {weekday}) : weekday}
               </Text>

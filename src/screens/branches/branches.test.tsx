@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 
+import {fillField, pressButton} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {Branch} from '../../api/types.generated';
 import {List} from '../../components';
@@ -9,11 +10,6 @@ const DISTANCE = /^[\d.,]+ k?m$/;
 // The list recycles its rows, so their order in the tree is not their order on screen.
 const listBranchNames = () =>
   screen.UNSAFE_getByType(List).props.data.map((branch: Branch) => branch.name);
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await advanceTime();
-}
 
 function layOutMap() {
   const map = screen.getByLabelText('Mapa de sucursales');
@@ -92,7 +88,7 @@ describe('Branches', () => {
     ['cdmx', ['Coyoacán', 'Del Valle', 'Polanco']],
   ])('searches by the city "%s"', async (query, expected) => {
     await renderApp({screen: 'Branches'});
-    fireEvent.changeText(screen.getByLabelText('Buscar sucursales'), query);
+    await fillField('Buscar sucursales', query);
 
     expect(listBranchNames()).toEqual(expected);
   });

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {format} from 'date-fns/format';
 import type {Branch, WeeklyHours} from '../../api/types.generated';
 import {convertToZonedDate} from '../../utils/timeZones';
@@ -14,7 +15,6 @@ export const WEEKDAYS: Weekday[] = [
   'sunday',
 ];
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const LOOKAHEAD_DAYS = 7;
 
 type Schedule = Pick<Branch, 'closedDates' | 'hours' | 'timeZone'>;
@@ -36,7 +36,7 @@ export function getLocalTime({timeZone}: Schedule, now: Date) {
 
 /** Counts in UTC, where every day has 24 hours. */
 function addDays(date: string, dayCount: number) {
-  const midnight = new Date(Date.parse(date) + dayCount * DAY_MS);
+  const midnight = new Date(Date.parse(date) + dayCount * millisecondsInDay);
   return {
     date: midnight.toISOString().slice(0, 10),
     weekday: WEEKDAYS[(midnight.getUTCDay() + 6) % 7],

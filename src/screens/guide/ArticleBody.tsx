@@ -47,7 +47,7 @@ function Block({block: {kind, spans, depth, marker}}: {block: TextBlock}) {
 function Span({span: {text, isBold, isItalic, href}}: {span: TextSpan}) {
   const styles = useStyles();
   const openLink = useExternalLink();
-  const style = [isBold && styles.bold, isItalic && styles.italic];
+  const style = [isItalic && styles.emphasis, isBold && styles.bold];
   if (!href) {
     return <NativeText style={style}>{text}</NativeText>;
   }
@@ -79,6 +79,7 @@ const useStyles = createStyles(({colors}) => ({
   marker: {minWidth: spacing.lg, lineHeight: 24},
   text: {flex: 1, lineHeight: 24},
   bold: {fontFamily: fonts.bold},
-  italic: {fontStyle: 'italic'},
+  // The bundled font has no italic face.
+  emphasis: {fontFamily: fonts.semibold},
   link: {color: colors.primaryText, textDecorationLine: 'underline'},
 }));

@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {Badge, Card, Column, Row, Text} from '../../components';
+import {Card, Column, Text} from '../../components';
+import {ArticleMetadata} from './ArticleMetadata';
 import type {Article} from './useGuide';
 
 interface ArticleCardProps {
@@ -13,7 +13,6 @@ export const ArticleCard = memo(function ArticleCardContent({
   article,
   onPress,
 }: ArticleCardProps) {
-  const {t} = useTranslation();
   return (
     <Card onPress={() => onPress(article.id)}>
       <Column gap="xs">
@@ -22,12 +21,7 @@ export const ArticleCard = memo(function ArticleCardContent({
           <Text variant="secondary">{article.summary}</Text>
         ) : null}
       </Column>
-      <Row wrap gap="sm">
-        <Badge icon="book-outline" label={article.topic} />
-        <Text variant="caption">
-          {t('guide.readingTime', {count: article.readingMinutes})}
-        </Text>
-      </Row>
+      <ArticleMetadata article={article} />
     </Card>
   );
 });

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import {
-  Badge,
   Card,
   Column,
   Divider,
@@ -9,7 +8,6 @@ import {
   Header,
   OfflineBanner,
   QueryContent,
-  Row,
   Screen,
   SectionTitle,
   Skeleton,
@@ -21,6 +19,7 @@ import {useDateFormat} from '../../utils/useDateFormat';
 import {StudyLinks} from '../studies/StudyLinks';
 import {useStudies} from '../studies/useStudies';
 import {ArticleBody} from './ArticleBody';
+import {ArticleMetadata} from './ArticleMetadata';
 import {useGuide, type Article} from './useGuide';
 
 export function ArticleScreen({navigation, route}: ScreenProps<'Article'>) {
@@ -67,12 +66,7 @@ function ArticleContent({article}: {article: Article}) {
   return (
     <>
       <Card>
-        <Row wrap gap="sm">
-          <Badge icon="book-outline" label={article.topic} />
-          <Text variant="caption">
-            {t('guide.readingTime', {count: article.readingMinutes})}
-          </Text>
-        </Row>
+        <ArticleMetadata article={article} />
         <Text role="heading" variant="figure">
           {article.title}
         </Text>

@@ -15,7 +15,7 @@ export function GuideScreen() {
       searchLabel={t('guide.searchLabel')}
       searchPlaceholder={t('guide.searchPlaceholder')}
       query={{...guide, data: guide.data?.articles}}
-      skeleton={<FilteredListSkeleton />}
+      skeleton={<FilteredListSkeleton leading="none" />}
       emptyState={{
         icon: 'book-outline',
         title: t('guide.empty.title'),

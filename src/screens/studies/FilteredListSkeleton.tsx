@@ -2,7 +2,7 @@ import {Row, Skeleton, SkeletonBlock, SkeletonCards} from '../../components';
 import {radii} from '../../theme';
 
 /** The shape of a row of filter chips above a list of cards. */
-export function FilteredListSkeleton() {
+export function FilteredListSkeleton({leading}: {leading: 'tile' | 'none'}) {
   return (
     <Skeleton>
       <Row gap="sm">
@@ -15,7 +15,7 @@ export function FilteredListSkeleton() {
           />
         ))}
       </Row>
-      <SkeletonCards count={5} hasBadge />
+      <SkeletonCards count={5} leading={leading} hasBadge />
     </Skeleton>
   );
 }

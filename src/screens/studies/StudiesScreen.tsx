@@ -22,7 +22,7 @@ export function StudiesScreen() {
       searchLabel={t('studies.searchLabel')}
       searchPlaceholder={t('studies.searchPlaceholder')}
       query={{...catalog, data: catalog.studies}}
-      skeleton={<FilteredListSkeleton />}
+      skeleton={<FilteredListSkeleton leading="tile" />}
       emptyState={{
         icon: 'flask-outline',
         title: t('studies.empty.title'),

@@ -24,7 +24,7 @@ import {formatMoney} from '../../utils/money';
 import {CartButton} from '../checkout/CartButton';
 import {useAddToCart} from '../checkout/useAddToCart';
 import {PackageContents} from './PackageContents';
-import {PreparationList} from './PreparationList';
+import {PreparationCard} from './PreparationCard';
 import {StudyFacts} from './StudyFacts';
 import {useStudies} from './useStudies';
 
@@ -50,6 +50,15 @@ export function StudyDetailScreen({
     />
   ) : (
     <StudyHeader study={study} />
+  );
+  const isPackage = study.category === 'packages';
+  const description = study.description !== '' && (
+    <Card>
+      <Text role="heading" variant="heading">
+        {t(isPackage ? 'studies.detail.aboutPackage' : 'studies.detail.about')}
+      </Text>
+      <Text>{study.description}</Text>
+    </Card>
   );
   return (
     <Screen
@@ -87,25 +96,11 @@ export function StudyDetailScreen({
           message={t('studies.detail.appointmentNotice')}
         />
       )}
-      <Card>
-        <Text role="heading" variant="heading">
-          {t('studies.preparation.title')}
-        </Text>
-        <PreparationList studies={[study]} />
-      </Card>
-      {study.description !== '' && (
-        <Card>
-          <Text role="heading" variant="heading">
-            {t(
-              study.category === 'packages'
-                ? 'studies.detail.aboutPackage'
-                : 'studies.detail.about',
-            )}
-          </Text>
-          <Text>{study.description}</Text>
-        </Card>
-      )}
+      {/* A package is chosen for its contents, so they precede its long preparation. */}
+      {isPackage && description}
       <PackageContents study={study} studiesById={catalog.studiesById} />
+      <PreparationCard studies={[study]} />
+      {!isPackage && description}
     </Screen>
   );
 }

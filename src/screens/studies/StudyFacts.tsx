@@ -11,8 +11,8 @@ export function StudyFacts({study}: {study: Study}) {
   const isStacked = useIsLargeText();
   const {category, fastingHours, turnaroundDays} = study;
   const takesSample = category === 'blood' || category === 'urine';
-  return (
-    <View style={[styles.facts, !isStacked && styles.row]}>
+  const facts = (
+    <>
       {study.sampleType !== '' && (
         <Fact
           icon={CATEGORY_ICONS[category]}
@@ -40,7 +40,12 @@ export function StudyFacts({study}: {study: Study}) {
             : t('studies.detail.sameDay')
         }
       />
-    </View>
+    </>
+  );
+  return isStacked ? (
+    <Card>{facts}</Card>
+  ) : (
+    <View style={styles.row}>{facts}</View>
   );
 }
 
@@ -51,22 +56,26 @@ interface FactProps {
 }
 
 function Fact({icon, label, value}: FactProps) {
-  const isLargeText = useIsLargeText();
-  return (
-    <Card accessible style={styles.fact}>
-      {!isLargeText && <Icon name={icon} />}
-      <View>
-        <Text variant="caption">{label}</Text>
-        <Text variant="bodyStrong">{value}</Text>
-      </View>
+  const isStacked = useIsLargeText();
+  const texts = (
+    <View accessible>
+      <Text variant="caption">{label}</Text>
+      <Text variant="bodyStrong">{value}</Text>
+    </View>
+  );
+  return isStacked ? (
+    texts
+  ) : (
+    <Card style={styles.fact}>
+      <Icon name={icon} />
+      {texts}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: {gap: spacing.sm},
   // A card whose value is long takes more than its third, and wraps to the next line if it must.
-  row: {flexDirection: 'row', flexWrap: 'wrap'},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   fact: {
     flexGrow: 1,
     minWidth: '28%',

@@ -86,9 +86,14 @@ describe('Study Detail', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows what a package saves, and opens a study that it contains', async () => {
+  it('shows what a package saves', async () => {
     await renderStudy('chequeo-basico');
+
     expect(screen.getByText('Ahorras $80.00')).toBeOnTheScreen();
+  });
+
+  it('opens a study that a package contains', async () => {
+    await renderStudy('chequeo-basico');
     fireEvent.press(screen.getByRole('button', {name: 'Glucosa en sangre'}));
 
     expect(await screen.findByText('Ayuno de 8 horas')).toBeOnTheScreen();

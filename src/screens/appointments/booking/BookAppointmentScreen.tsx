@@ -1,18 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {isConnectionError} from '../../../api/apiError';
 import {useErrorMessage} from '../../../api/errorMessage';
-import {Header, Text, useAnnouncement} from '../../../components';
 import type {ScreenProps} from '../../../navigation/types';
-import {createStyles} from '../../../theme';
-import {BOOKING_STEPS, type BookingStep} from '../rules/bookingFlow';
+import {joinDetails} from '../../../utils/text';
 import {getLatestExpiry} from '../rules/prepayment';
 import {useHeldStarts} from '../useAppointments';
 import {useAppointmentText} from '../useAppointmentText';
 import {BranchStep} from './BranchStep';
 import {ConfirmStep} from './ConfirmStep';
 import {SlotStep} from './SlotStep';
+import {StepHeader} from './StepHeader';
 import {StudiesStep} from './StudiesStep';
 import {useBookingFlow} from './useBookingFlow';
 import {useBookingRequest} from './useBookingRequest';
@@ -42,7 +40,8 @@ export function BookAppointmentScreen({route}: ScreenProps<'BookAppointment'>) {
         selectedId={branch?.id}
         refusedBranch={flow.refusedBranch}
         studiesChoice={{
-          summary: flow.summary,
+          title: flow.studyNames,
+          detail: person?.firstName,
           onChange: () => flow.goToStep('studies'),
         }}
         onSelect={({id}) => {
@@ -62,7 +61,7 @@ export function BookAppointmentScreen({route}: ScreenProps<'BookAppointment'>) {
         header={header}
         branch={branch}
         studies={flow.studies}
-        summary={flow.summary}
+        summary={joinDetails(flow.studyNames, person?.firstName)}
         fastingSubject={fastingSubject}
         limits={{
           heldStarts,
@@ -91,33 +90,3 @@ export function BookAppointmentScreen({route}: ScreenProps<'BookAppointment'>) {
     />
   );
 }
-
-function StepHeader({step}: {step: BookingStep}) {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const stepNumber = BOOKING_STEPS.indexOf(step) + 1;
-  const total = BOOKING_STEPS.length;
-  const title = t(`appointments.booking.titles.${step}`);
-  // The steps share one screen, so a screen reader would not notice the change.
-  useAnnouncement(title);
-  return (
-    <Header
-      title={title}
-      actions={
-        <Text variant="secondary" color="onHeader" maxFontSizeMultiplier={1.2}>
-          {t('appointments.booking.progress', {step: stepNumber, total})}
-        </Text>
-      }>
-      <View style={styles.track}>
-        <View
-          style={[styles.progress, {width: `${(stepNumber / total) * 100}%`}]}
-        />
-      </View>
-    </Header>
-  );
-}
-
-const useStyles = createStyles(({colors}) => ({
-  track: {flexDirection: 'row', height: 4, backgroundColor: colors.border},
-  progress: {backgroundColor: colors.accent},
-}));

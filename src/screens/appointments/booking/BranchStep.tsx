@@ -1,15 +1,11 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import type {Branch} from '../../../api/types.generated';
 import {
   Card,
   EmptyState,
-  Icon,
-  IconTile,
   List,
-  ListRow,
   Notice,
   OfflineBanner,
   QueryContent,
@@ -18,10 +14,10 @@ import {
   Skeleton,
   SkeletonCards,
 } from '../../../components';
-import {joinDetails} from '../../../utils/text';
-import {formatDistance} from '../../branches/distance';
+import {useIsLargeText} from '../../../theme';
 import {LocationNotice} from '../../branches/LocationNotice';
 import {useBranchSearch} from '../../branches/useBranchSearch';
+import {BranchOption} from './BranchOption';
 import {ChoiceRow} from './ChoiceRow';
 import {useProvidingBranches} from './useProvidingBranches';
 
@@ -35,7 +31,7 @@ interface BranchStepProps {
   /** A branch that was chosen earlier and does not provide the studies. */
   refusedBranch?: Branch;
   /** The chosen studies, when they can still be changed. */
-  studiesChoice?: {summary: string; onChange: () => void};
+  studiesChoice?: {title: string; detail?: string; onChange: () => void};
   onSelect: (branch: Branch) => void;
 }
 
@@ -51,6 +47,17 @@ export function BranchStep({
   const {location, lastVisitedId, ...query} = useProvidingBranches(studyIds);
   const [searchText, setSearchText] = useState('');
   const matches = useBranchSearch(query.data, searchText);
+  // With large text, the card follows the branches, which it would push off the screen.
+  const isLargeText = useIsLargeText();
+  const studiesCard = studiesChoice && (
+    <Card>
+      <ChoiceRow
+        icon="flask-outline"
+        changeLabel={t('appointments.branch.changeStudies')}
+        {...studiesChoice}
+      />
+    </Card>
+  );
 
   return (
     <Screen header={header} scroll={false}>
@@ -66,19 +73,11 @@ export function BranchStep({
             data={matches}
             keyExtractor={branch => branch.id}
             onRefresh={query.refetch}
+            footer={isLargeText && studiesCard}
             header={
               <>
                 <OfflineBanner message={t('appointments.booking.offline')} />
-                {studiesChoice && (
-                  <Card>
-                    <ChoiceRow
-                      icon="flask-outline"
-                      title={studiesChoice.summary}
-                      changeLabel={t('appointments.branch.changeStudies')}
-                      onChange={studiesChoice.onChange}
-                    />
-                  </Card>
-                )}
+                {!isLargeText && studiesCard}
                 {refusedBranch && branches.length > 0 && (
                   <Notice
                     tone="warning"
@@ -99,28 +98,12 @@ export function BranchStep({
               </>
             }
             renderItem={({item}) => (
-              <Card style={styles.option}>
-                <ListRow
-                  leading={<IconTile icon="location-outline" />}
-                  trailing={
-                    item.id === selectedId ? (
-                      <Icon name="checkmark-circle" size={24} color="primary" />
-                    ) : undefined
-                  }
-                  title={joinDetails(
-                    item.name,
-                    item.id === lastVisitedId &&
-                      t('appointments.branch.lastVisited'),
-                  )}
-                  subtitle={`${item.address}, ${item.city}`}
-                  value={
-                    item.distanceKm === undefined
-                      ? undefined
-                      : formatDistance(item.distanceKm)
-                  }
-                  onPress={() => onSelect(item)}
-                />
-              </Card>
+              <BranchOption
+                branch={item}
+                isSelected={item.id === selectedId}
+                isLastVisited={item.id === lastVisitedId}
+                onPress={() => onSelect(item)}
+              />
             )}
             ListEmptyComponent={
               branches.length > 0 ? (
@@ -128,6 +111,10 @@ export function BranchStep({
                   icon="search-outline"
                   title={t('branches.noMatches.title')}
                   message={t('branches.noMatches.message')}
+                  action={{
+                    label: t('branches.noMatches.showAll'),
+                    onPress: () => setSearchText(''),
+                  }}
                 />
               ) : (
                 <EmptyState
@@ -147,5 +134,3 @@ export function BranchStep({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({option: {paddingVertical: 2}});

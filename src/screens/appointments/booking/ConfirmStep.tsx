@@ -20,7 +20,7 @@ import {useDateFormat} from '../../../utils/useDateFormat';
 import {useNow} from '../../../utils/useNow';
 import {PersonPicker} from '../../account/PersonPicker';
 import {useRequireSignIn} from '../../auth/useRequireSignIn';
-import {PreparationCard} from '../PreparationCard';
+import {PreparationCard} from '../../studies/PreparationCard';
 import type {BookingStep} from '../rules/bookingFlow';
 import {findPurchaseValidAt} from '../rules/prepayment';
 import {

@@ -11,10 +11,7 @@ import {
   Column,
   IconButton,
   Notice,
-  Row,
   SectionTitle,
-  Skeleton,
-  SkeletonBlock,
   Text,
 } from '../../../components';
 import {useServices} from '../../../context/ServicesContext';
@@ -53,7 +50,7 @@ export function SlotPicker({
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const day =
     days.find(({date}) => date === choice.date) ??
-    findDefaultDay(days, studies, Date.now());
+    findDefaultDay(days, studies, branch.timeZone, Date.now());
   const freeSlots = listFreeSlots(day);
   const needsFast = mergePreparation(studies).fastingHours > 0;
   const selectDate = (date: string) => onChange({date, slotStart: undefined});
@@ -154,27 +151,5 @@ function UnavailableDayNotice({
         }
       }
     />
-  );
-}
-
-export function SlotSkeleton() {
-  const renderRow = (cellCount: number, height: number) => (
-    <Row gap="sm">
-      {Array.from({length: cellCount}, (_, index) => (
-        <Column key={index} fill>
-          <SkeletonBlock height={height} />
-        </Column>
-      ))}
-    </Row>
-  );
-  return (
-    <Skeleton>
-      <SkeletonBlock width="25%" height={24} />
-      {renderRow(5, 76)}
-      <SkeletonBlock width="40%" height={24} />
-      {renderRow(4, 44)}
-      {renderRow(4, 44)}
-      {renderRow(4, 44)}
-    </Skeleton>
   );
 }

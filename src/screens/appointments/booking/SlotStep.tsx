@@ -12,16 +12,16 @@ import {
   Screen,
 } from '../../../components';
 import {useIsOnline} from '../../../store/hooks';
+import {useIsLargeText} from '../../../theme';
 import {toCalendarDate} from '../../../utils/dates';
 import {useDateFormat} from '../../../utils/useDateFormat';
 import {useNow} from '../../../utils/useNow';
 import {applySlotLimits, type SlotLimits} from '../rules/availability';
 import type {SlotChoice} from '../rules/bookingFlow';
-import {getFastingStart, isChangeable} from '../rules/timing';
-import {useAppointmentText} from '../useAppointmentText';
 import {ChoiceRow} from './ChoiceRow';
-import {FooterHint} from './FooterHint';
-import {SlotPicker, SlotSkeleton} from './SlotPicker';
+import {SlotHints} from './SlotHints';
+import {SlotPicker} from './SlotPicker';
+import {SlotSkeleton} from './SlotSkeleton';
 
 interface SlotStepProps {
   header: ReactNode;
@@ -69,6 +69,19 @@ export function SlotStep({
     .find(slot => slot.isFree && slot.start === choice.slotStart)?.start;
   const expiryDate =
     limits.latestStart && toCalendarDate(limits.latestStart, branch.timeZone);
+  // With large text, the card follows the slots, which it would push off the screen.
+  const isLargeText = useIsLargeText();
+  const branchCard = (
+    <Card>
+      <ChoiceRow
+        icon="location-outline"
+        title={branch.name}
+        detail={summary}
+        changeLabel={t('appointments.slot.changeBranch')}
+        onChange={onChangeBranch}
+      />
+    </Card>
+  );
 
   return (
     <Screen
@@ -92,15 +105,7 @@ export function SlotStep({
           />
         </>
       }>
-      <Card>
-        <ChoiceRow
-          icon="location-outline"
-          title={branch.name}
-          detail={summary}
-          changeLabel={t('appointments.slot.changeBranch')}
-          onChange={onChangeBranch}
-        />
-      </Card>
+      {!isLargeText && branchCard}
       <QueryContent query={{...query, data: days}} skeleton={<SlotSkeleton />}>
         {loadedDays => (
           <>
@@ -122,51 +127,7 @@ export function SlotStep({
           </>
         )}
       </QueryContent>
+      {isLargeText && branchCard}
     </Screen>
-  );
-}
-
-type SlotHintsProps = {slotStart: string} & Pick<
-  SlotStepProps,
-  'branch' | 'studies' | 'fastingSubject'
->;
-
-function SlotHints({
-  slotStart,
-  branch,
-  studies,
-  fastingSubject,
-}: SlotHintsProps) {
-  const {t} = useTranslation();
-  const now = useNow();
-  const {formatMoment} = useAppointmentText();
-  const fastingStart = getFastingStart(slotStart, studies);
-  const isFastLate = fastingStart !== undefined && fastingStart < now;
-  return (
-    <>
-      {fastingStart !== undefined && (
-        <FooterHint
-          icon="time-outline"
-          iconColor="warning"
-          isWarning={isFastLate}
-          text={t(
-            isFastLate
-              ? 'appointments.fasting.shouldHaveStarted'
-              : 'appointments.fasting.wouldStart',
-            {
-              subject: fastingSubject,
-              moment: formatMoment(fastingStart, branch),
-            },
-          )}
-        />
-      )}
-      {!isChangeable(slotStart, now) && (
-        <FooterHint
-          icon="time-outline"
-          isWarning
-          text={t('appointments.deadline.warning')}
-        />
-      )}
-    </>
   );
 }

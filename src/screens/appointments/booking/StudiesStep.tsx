@@ -1,13 +1,9 @@
-import {memo, useCallback, useMemo, useState, type ReactNode} from 'react';
+import {useCallback, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {fieldLimits} from '../../../api/constraints.generated';
-import type {Study} from '../../../api/types.generated';
 import {
   Button,
-  Card,
-  Checkbox,
   EmptyState,
   List,
   OfflineBanner,
@@ -19,13 +15,12 @@ import {
   SkeletonCards,
   Text,
 } from '../../../components';
-import {spacing} from '../../../theme';
-import {formatMoney} from '../../../utils/money';
 import {joinDetails} from '../../../utils/text';
 import {PersonPicker} from '../../account/PersonPicker';
 import {useStudies, useStudySearch} from '../../studies/useStudies';
 import {PrepaidVisitList} from '../PrepaidVisitList';
 import {listStudyIds} from '../rules/prepayment';
+import {StudyOption} from './StudyOption';
 import type {BookingFlow} from './useBookingFlow';
 
 const MAX_STUDY_COUNT = fieldLimits.AppointmentInput.studyIds.maxItems;
@@ -146,6 +141,11 @@ export function StudiesStep({header, flow}: StudiesStepProps) {
                 icon="search-outline"
                 title={t('studies.noMatches.title')}
                 message={t('studies.noMatches.message')}
+                action={{
+                  variant: 'secondary',
+                  label: t('studies.noMatches.showAll'),
+                  onPress: () => setSearchText(''),
+                }}
               />
             }
           />
@@ -154,36 +154,3 @@ export function StudiesStep({header, flow}: StudiesStepProps) {
     </Screen>
   );
 }
-
-interface StudyOptionProps {
-  study: Study;
-  isPaid: boolean;
-  isSelected: boolean;
-  onToggle: (studyId: string, isSelected: boolean) => void;
-}
-
-const StudyOption = memo(function StudyOptionContent({
-  study,
-  isPaid,
-  isSelected,
-  onToggle,
-}: StudyOptionProps) {
-  const {t} = useTranslation();
-  return (
-    <Card style={styles.option}>
-      <Checkbox
-        label={study.name}
-        description={joinDetails(
-          isPaid ? t('appointments.studies.paid') : formatMoney(study.priceMXN),
-          study.fastingHours
-            ? t('studies.fastingBadge', {count: study.fastingHours})
-            : t('studies.noFasting'),
-        )}
-        checked={isSelected}
-        onChange={checked => onToggle(study.id, checked)}
-      />
-    </Card>
-  );
-});
-
-const styles = StyleSheet.create({option: {paddingVertical: spacing.xs}});

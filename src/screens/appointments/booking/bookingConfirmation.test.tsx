@@ -1,5 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {MATEO} from '../../../../dev/api/account';
+import {buildAppointment} from '../../../../dev/api/appointmentData';
 import {
   addPurchase,
   chooseSlot,
@@ -72,6 +74,40 @@ describe('confirming a booking', () => {
 
     expect(server.appointments.appointments).toHaveLength(1);
     expect(getCurrentScreenName()).toBe('Appointments');
+  });
+
+  it('offers the same studies, branch and day for a relative', async () => {
+    const {server} = await startBooking(
+      {...GLUCOSE_AT_DEL_VALLE, date: '2027-01-14'},
+      device => device.server.account.dependents.push(MATEO),
+    );
+    await chooseSlot();
+    await pressButton('Confirmar cita');
+
+    await pressButton('Agendar para Mateo');
+    await chooseSlot('7:45');
+    await pressButton('Confirmar cita');
+
+    expect(server.appointments.appointments[1]).toMatchObject({
+      ...GLUCOSE_AT_DEL_VALLE,
+      forPersonId: MATEO.id,
+      slotStart: '2027-01-14T13:45:00.000Z',
+    });
+  });
+
+  it('does not offer a relative who has an appointment that day', async () => {
+    await startBooking(GLUCOSE_AT_DEL_VALLE, ({server}) => {
+      server.account.dependents.push(MATEO);
+      server.appointments.appointments.push(
+        buildAppointment({forPersonId: MATEO.id}),
+      );
+    });
+    await chooseSlot();
+
+    await pressButton('Confirmar cita');
+
+    expect(getCurrentScreenName()).toBe('AppointmentDetail');
+    expect(screen.queryByText('¿Va alguien más?')).toBeNull();
   });
 
   it('cannot be sent offline', async () => {

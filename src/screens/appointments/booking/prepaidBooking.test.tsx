@@ -49,7 +49,7 @@ describe('booking with a purchase', () => {
     await chooseSlot('7:30');
     await pressButton('Confirmar cita');
 
-    await pressButton(/Mateo · K7M2P/);
+    await pressButton(/Mateo · Vence el 11 abr/);
     await chooseSlot('7:45');
     await pressButton('Confirmar cita');
 
@@ -67,7 +67,7 @@ describe('booking with a purchase', () => {
       addFamilyPurchase,
     );
 
-    await pressButton(/Mateo · K7M2P/);
+    await pressButton(/Mateo · Vence el 11 abr/);
     await chooseSlot();
     await pressButton('Confirmar cita');
 

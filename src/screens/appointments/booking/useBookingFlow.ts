@@ -4,7 +4,6 @@ import {useMemo, useState} from 'react';
 import {useListBookingBranchesQuery} from '../../../api/appointments';
 import {useLanguage} from '../../../i18n';
 import {getStudyName} from '../../../utils/studyName';
-import {joinDetails} from '../../../utils/text';
 import {usePeople} from '../../account/usePeople';
 import {useBranches} from '../../branches/useBranches';
 import {usePaidPurchases} from '../../checkout/usePaidPurchases';
@@ -77,7 +76,6 @@ export function useBookingFlow(params: BookingParams) {
     person,
     studies: studyIds.flatMap(id => studiesById.get(id) ?? []),
     studyNames,
-    summary: joinDetails(studyNames, person?.firstName),
     prepaidVisits,
     personVisits,
     payingPurchases: listPayingPurchases(

@@ -52,12 +52,20 @@ describe('findDefaultDay', () => {
 
   it('chooses the first day with a free slot', () => {
     expect(
-      findDefaultDay([buildDay('2027-01-10'), today, tomorrow], [], NOW),
+      findDefaultDay([buildDay('2027-01-10'), today, tomorrow], [], 'UTC', NOW),
     ).toBe(today);
   });
 
   it('skips a day on which it is too late to start the fast', () => {
-    expect(findDefaultDay([today, tomorrow], [{fastingHours: 8}], NOW)).toBe(
+    expect(
+      findDefaultDay([today, tomorrow], [{fastingHours: 8}], 'UTC', NOW),
+    ).toBe(tomorrow);
+  });
+
+  it('skips a day on which only an afternoon leaves time for the fast', () => {
+    const days = [buildDay('2027-01-11', '10:00', '18:00'), tomorrow];
+
+    expect(findDefaultDay(days, [{fastingHours: 8}], 'UTC', NOW)).toBe(
       tomorrow,
     );
   });

@@ -33,16 +33,27 @@ export function listFreeSlots(day: AvailabilityDay): Slot[] {
   return day.slots.filter(slot => slot.isFree);
 }
 
-/** Returns the first day on which a fast can still start on time, or else the first with a free slot. */
+function isMorning({start}: Slot, timeZone: string): boolean {
+  return convertToZonedTime(Date.parse(start), timeZone).getHours() < 12;
+}
+
+/** Returns the first day with a free slot, preferring a morning whose fast can still start on time. */
 export function findDefaultDay(
   days: AvailabilityDay[],
   studies: readonly StudyPreparation[],
+  timeZone: string,
   now: number,
 ): AvailabilityDay {
-  const canFastInTime = ({start}: Slot) =>
-    (getFastingStart(start, studies) ?? now) >= now;
+  function suitsFast(slot: Slot) {
+    const fastingStart = getFastingStart(slot.start, studies);
+    // An afternoon slot would have the patient fast through the day.
+    return (
+      fastingStart === undefined ||
+      (fastingStart >= now && isMorning(slot, timeZone))
+    );
+  }
   return (
-    days.find(day => listFreeSlots(day).some(canFastInTime)) ??
+    days.find(day => listFreeSlots(day).some(suitsFast)) ??
     findNextFreeDay(days, '') ??
     days[0]
   );
@@ -59,9 +70,7 @@ export function findNextFreeDay(
 
 /** Returns the morning and the afternoon of one day's `slots`, omitting an empty one. */
 export function splitAtNoon(slots: Slot[], timeZone: string) {
-  const isMorning = ({start}: Slot) =>
-    convertToZonedTime(Date.parse(start), timeZone).getHours() < 12;
-  const morning = slots.filter(isMorning);
+  const morning = slots.filter(slot => isMorning(slot, timeZone));
   const periods = [
     {period: 'morning', slots: morning},
     {period: 'afternoon', slots: slots.slice(morning.length)},

@@ -38,13 +38,17 @@ export function isUpcoming(appointment: Appointment, now: number): boolean {
   );
 }
 
+/** Returns the appointment's day at its branch, as `YYYY-MM-DD`. */
+export function getLocalDate({slotStart, branch}: Appointment): string {
+  return toCalendarDate(slotStart, branch.timeZone);
+}
+
 /** Groups consecutive `appointments` that share a date at their branches. */
 export function groupByDay(appointments: Appointment[]): Appointment[][] {
   const groups: Appointment[][] = [];
   let groupDate: string | undefined;
   for (const appointment of appointments) {
-    const {slotStart, branch} = appointment;
-    const date = toCalendarDate(slotStart, branch.timeZone);
+    const date = getLocalDate(appointment);
     if (date !== groupDate) {
       groups.push([]);
       groupDate = date;

@@ -1,16 +1,37 @@
 import {useTranslation} from 'react-i18next';
 
-import {Column, Icon, Notice, Row, Text, type IconName} from '../../components';
+import {
+  Card,
+  Column,
+  Icon,
+  Notice,
+  Row,
+  Text,
+  type IconName,
+} from '../../components';
+import {useIsLargeText} from '../../theme';
 import {mergePreparation, type StudyPreparation} from './preparation';
 import {RESTRICTION_ICONS} from './studyIcons';
 
-interface PreparationListProps {
+interface PreparationCardProps {
   /** Already localized. */
   studies: readonly StudyPreparation[];
 }
 
-/** The steps that prepare for all `studies`, to place inside a `Card`. */
-export function PreparationList({studies}: PreparationListProps) {
+/** One merged preparation for all `studies`. */
+export function PreparationCard({studies}: PreparationCardProps) {
+  const {t} = useTranslation();
+  return (
+    <Card>
+      <Text role="heading" variant="heading">
+        {t('studies.preparation.title')}
+      </Text>
+      <StepList studies={studies} />
+    </Card>
+  );
+}
+
+function StepList({studies}: PreparationCardProps) {
   const {t} = useTranslation();
   const {fastingHours, restrictions, notes} = mergePreparation(studies);
   const needsFast = fastingHours > 0;
@@ -58,9 +79,10 @@ interface StepProps {
 }
 
 function Step({icon, title, detail}: StepProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Row accessible align="flex-start">
-      <Icon name={icon} />
+      {!isLargeText && <Icon name={icon} />}
       <Column fill>
         {title ? <Text variant="bodyStrong">{title}</Text> : null}
         {detail ? <Text variant="secondary">{detail}</Text> : null}
