@@ -28,6 +28,22 @@ describe('cart', () => {
     expect(items).toEqual([buildGlucose(2), buildGlucose(1, 'mateo')]);
   });
 
+  it('places a line beside the other lines of its study', () => {
+    const lipidPanel = buildCartItem('perfil-lipidos');
+
+    const items = reduceItems(
+      itemAdded(buildGlucose(1)),
+      itemAdded(lipidPanel),
+      itemAdded(buildGlucose(1, 'mateo')),
+    );
+
+    expect(items).toEqual([
+      buildGlucose(1),
+      buildGlucose(1, 'mateo'),
+      lipidPanel,
+    ]);
+  });
+
   it('joins a line with the one that its new person already has', () => {
     const items = reduceItems(
       itemAdded(buildGlucose(2)),

@@ -3,6 +3,7 @@ import {isApiError} from '../api/apiError';
 import {api} from '../api/endpoints.generated';
 import {
   getTotalCentavos,
+  groupByStudy,
   isSameLine,
   MAX_LINE_COUNT,
   MAX_QUANTITY,
@@ -46,7 +47,7 @@ function addItem(state: CartState, item: CartItem) {
   const {unitPriceMXN} =
     state.items.find(other => other.studyId === item.studyId) ?? item;
   const items = mergeItems([...state.items, {...item, unitPriceMXN}]);
-  state.items = items.slice(0, MAX_LINE_COUNT);
+  state.items = groupByStudy(items.slice(0, MAX_LINE_COUNT));
 }
 
 function applyPrice(state: CartState, studyId: string, price?: string) {

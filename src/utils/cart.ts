@@ -44,6 +44,11 @@ export function isSameLine(first: CartLineKey, second: CartLineKey): boolean {
   );
 }
 
+/** Returns a React key for the line of a cart or a purchase. */
+export function getLineKey({studyId, forPersonId}: CartLineKey): string {
+  return `${studyId}/${forPersonId}`;
+}
+
 export function getTotalCentavos(
   items: readonly Pick<CartItem, 'unitPriceMXN' | 'quantity'>[],
 ): number {
@@ -68,6 +73,14 @@ export function mergeItems(items: readonly CartItem[]): CartItem[] {
     ...item,
     quantity: Math.min(item.quantity, MAX_QUANTITY),
   }));
+}
+
+/** Moves each study's lines next to its first one. */
+export function groupByStudy(items: readonly CartItem[]): CartItem[] {
+  const studyIds = new Set(items.map(item => item.studyId));
+  return [...studyIds].flatMap(studyId =>
+    items.filter(item => item.studyId === studyId),
+  );
 }
 
 /** Takes the quantities of `lines` out of `items`, and leaves everything else. */

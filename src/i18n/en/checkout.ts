@@ -45,7 +45,8 @@ export const checkout = {
   },
   status: {
     unfinishedTitle: 'You didn’t finish paying',
-    unfinishedMessage: 'You can continue until {{time}}.',
+    unfinishedMessage_one: 'You can continue until {{time}}.',
+    unfinishedMessage_other: 'You can continue until {{time}}.',
     processingTitle: 'We’re confirming your payment',
     processingMessage:
       'Your bank hasn’t answered yet. Don’t pay again: we’ll tell you as soon as it confirms.',
@@ -130,11 +131,11 @@ export const checkout = {
     date: 'Date',
     offline: 'You’re offline. You need internet to book.',
     itemUsed: 'Used',
-    invoiceRequested:
-      'You asked for an invoice. You’ll find it in More › Invoices.',
+    invoiceRequested: 'Your invoice will be in More › Invoices.',
+    viewInvoices: 'See my invoices',
     messages: {
       paid: 'Show this code at the branch',
-      pending: 'We haven’t received confirmation of this payment yet.',
+      pending: 'This payment isn’t confirmed yet.',
       used: 'You’ve used every study in this purchase.',
       expired: 'The 90 days to use this purchase have passed.',
       refunded: 'The lab refunded this purchase.',
@@ -146,7 +147,6 @@ export const checkout = {
     title: 'Purchases',
     validUntil: 'Valid until {{date}}',
     offline: 'Your valid vouchers work offline.',
-    moreStudies: '{{name}} and {{otherStudyCount}} more',
     emptyTitle: 'No purchases yet',
     emptyMessage: 'Pay in the app and skip the cashier’s line.',
     signedOutTitle: 'Your purchases, at hand',

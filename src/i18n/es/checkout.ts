@@ -46,7 +46,9 @@ export const checkout = {
   },
   status: {
     unfinishedTitle: 'No terminaste el pago',
-    unfinishedMessage: 'Puedes continuarlo hasta las {{time}}.',
+    // `count` is the hour.
+    unfinishedMessage_one: 'Puedes continuarlo hasta la {{time}}.',
+    unfinishedMessage_other: 'Puedes continuarlo hasta las {{time}}.',
     processingTitle: 'Estamos confirmando tu pago',
     processingMessage:
       'Tu banco aún no responde. No pagues de nuevo: te avisaremos en cuanto lo confirme.',
@@ -132,6 +134,7 @@ export const checkout = {
     offline: 'Sin conexión. Para agendar necesitas internet.',
     itemUsed: 'Utilizado',
     invoiceRequested: 'Pediste factura. La verás en Más › Facturas.',
+    viewInvoices: 'Ver mis facturas',
     messages: {
       paid: 'Muestra este código en la sucursal',
       pending: 'Aún no recibimos la confirmación de este pago.',
@@ -146,9 +149,8 @@ export const checkout = {
     title: 'Compras',
     validUntil: 'Válido hasta el {{date}}',
     offline: 'Tus comprobantes vigentes funcionan sin internet.',
-    moreStudies: '{{name}} y {{otherStudyCount}} más',
     emptyTitle: 'Aún no tienes compras',
-    emptyMessage: 'Paga tus estudios en la app y llega directo a la toma.',
+    emptyMessage: 'Paga tus estudios en la app y evita la fila de la caja.',
     signedOutTitle: 'Tus compras, a la mano',
     signedOutMessage: 'Inicia sesión para ver tus comprobantes.',
     states: {

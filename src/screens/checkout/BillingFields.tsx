@@ -40,6 +40,8 @@ export function BillingFields({control}: {control: Control<BillingValues>}) {
         autoComplete="off"
         autoCorrect={false}
         maxLength={limits.rfc.maxLength}
+        // All 13 characters stay in view at 320 points.
+        maxFontSizeMultiplier={1.5}
       />
       <FormTextField
         control={control}

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {MATEO} from '../../../dev/api/account';
 import {SIGN_IN_CODE} from '../../../dev/api/auth';
@@ -10,7 +10,11 @@ import {
   renderCart,
   setIsConnected,
 } from '../../../dev/testing/checkout';
-import {pressButton, pressControl} from '../../../dev/testing/interactions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import {baseApi} from '../../api/baseApi';
 import {itemAdded} from '../../store/cartSlice';
@@ -88,15 +92,9 @@ describe('Cart', () => {
     await renderCart({isSignedIn: false});
 
     await pressButton('Pagar');
-    fireEvent.changeText(
-      screen.getByLabelText('Correo electrónico'),
-      'ana@example.com',
-    );
+    await fillField('Correo electrónico', 'ana@example.com');
     await pressButton('Enviar código');
-    fireEvent.changeText(
-      screen.getByLabelText('Código de 6 dígitos'),
-      SIGN_IN_CODE,
-    );
+    await fillField('Código de 6 dígitos', SIGN_IN_CODE);
 
     expect(
       await screen.findByRole('button', {name: 'Pagar $480.00'}),

@@ -16,6 +16,7 @@ import {selectCartItems, selectCartTotalCentavos} from '../../store/cartSlice';
 import {outcomeDismissed} from '../../store/checkoutSlice';
 import {useAppDispatch, useAppSelector, useIsOnline} from '../../store/hooks';
 import {useIsLargeText} from '../../theme';
+import {getLineKey} from '../../utils/cart';
 import {formatCentavos} from '../../utils/money';
 import {useRequireSignIn} from '../auth/useRequireSignIn';
 import {CartItemCard} from './CartItemCard';
@@ -69,7 +70,7 @@ export function CartScreen({navigation}: ScreenProps<'Cart'>) {
       <PaymentNotice />
       <PriceChangeNotice />
       {items.map(item => (
-        <CartItemCard key={`${item.studyId}/${item.forPersonId}`} item={item} />
+        <CartItemCard key={getLineKey(item)} item={item} />
       ))}
       {isEmpty ? (
         <EmptyCart />

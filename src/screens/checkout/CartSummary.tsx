@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, Divider, Row, Text} from '../../components';
 import {selectCartItems, selectCartTotalCentavos} from '../../store/cartSlice';
 import {useAppSelector} from '../../store/hooks';
+import {getLineKey} from '../../utils/cart';
 import {formatCentavos} from '../../utils/money';
 import {usePeople} from '../account/usePeople';
 import {ItemRow} from './SummaryRow';
@@ -20,7 +21,7 @@ export function CartSummary() {
       </Text>
       {items.map(item => (
         <ItemRow
-          key={`${item.studyId}/${item.forPersonId}`}
+          key={getLineKey(item)}
           item={item}
           personName={findPerson(item.forPersonId ?? people[0]?.id)?.fullName}
         />

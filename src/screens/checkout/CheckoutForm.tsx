@@ -1,4 +1,4 @@
-import {useController} from 'react-hook-form';
+import {useController, type FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {useErrorMessage} from '../../api/errorMessage';
@@ -12,6 +12,7 @@ import {
   OfflineBanner,
   Row,
   Screen,
+  showToast,
   SwitchRow,
   Text,
   useConfirm,
@@ -35,7 +36,11 @@ import {BillingFields} from './BillingFields';
 import {CartSummary} from './CartSummary';
 import {PaymentNotice} from './PaymentNotice';
 import {PriceChangeNotice} from './PriceChangeNotice';
-import {toBillingDetails, useBillingForm} from './useBillingForm';
+import {
+  toBillingDetails,
+  useBillingForm,
+  type BillingValues,
+} from './useBillingForm';
 
 /** The most cart lines that leave room for the invoice switch below them. */
 const MAX_LEADING_LINE_COUNT = 4;
@@ -89,6 +94,16 @@ export function CheckoutForm({patientId}: {patientId: string}) {
     }
   }
 
+  /** An invalid text field takes the focus, but the regime's error can be off the screen. */
+  function reportErrors({
+    taxRegime,
+    ...otherErrors
+  }: FieldErrors<BillingValues>) {
+    if (taxRegime?.message && Object.keys(otherErrors).length === 0) {
+      showToast(taxRegime.message, 'error');
+    }
+  }
+
   function getPayLabel() {
     if (priceChangeCount > 0) {
       return t('checkout.payment.acceptAndPay', {total});
@@ -112,7 +127,7 @@ export function CheckoutForm({patientId}: {patientId: string}) {
           label={getPayLabel()}
           loading={isBusy}
           disabled={!isOnline}
-          onPress={() => handleSubmit(requestPayment)()}
+          onPress={() => handleSubmit(requestPayment, reportErrors)()}
         />
       }>
       <OfflineBanner message={t('checkout.payment.offline')} />

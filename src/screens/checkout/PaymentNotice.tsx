@@ -33,7 +33,10 @@ export function PaymentNotice() {
       <Notice
         icon="time-outline"
         title={t(`checkout.status.${stage}Title`)}
-        message={t(`checkout.status.${stage}Message`, {time})}
+        message={t(`checkout.status.${stage}Message`, {
+          time,
+          count: parseInt(time, 10),
+        })}
       />
     );
   }

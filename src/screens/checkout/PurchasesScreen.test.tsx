@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {MATEO} from '../../../dev/api/account';
 import {buildPurchase, buildPurchaseItem} from '../../../dev/api/purchases';
 import {getButton} from '../../../dev/testing/checkout';
 import {pressButton} from '../../../dev/testing/interactions';
@@ -22,6 +23,19 @@ describe('Purchases', () => {
 
     expect(screen.getByText('Quedan 7 de 10')).toBeVisible();
     expect(screen.getByText('Válido hasta el 11 abr 2027')).toBeVisible();
+  });
+
+  it('names each person of a purchase once', async () => {
+    const forMateo = {forPersonId: MATEO.id, personName: MATEO.fullName};
+    const items = [
+      buildPurchaseItem(),
+      buildPurchaseItem(forMateo),
+      buildPurchaseItem({...forMateo, studyId: 'perfil-lipidos'}),
+    ];
+
+    await renderPurchases(buildPurchase({items}));
+
+    expect(screen.getByText('Ana, Mateo · 11 ene 2027')).toBeVisible();
   });
 
   it('has an empty state', async () => {

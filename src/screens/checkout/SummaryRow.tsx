@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
-
 import {Column, Row, Text} from '../../components';
 import {useLanguage} from '../../i18n';
+import {useIsLargeText} from '../../theme';
 import {getTotalCentavos, type CartItem} from '../../utils/cart';
 import {formatCentavos} from '../../utils/money';
 import {getStudyName} from '../../utils/studyName';
@@ -15,15 +14,20 @@ interface SummaryRowProps {
 
 /** One line of a receipt. */
 export function SummaryRow({label, value, detail}: SummaryRowProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row accessible align="flex-start" stackOnLargeText>
+    <Row
+      accessible
+      align="flex-start"
+      gap={isLargeText ? 'xs' : 'md'}
+      stackOnLargeText>
       <Column fill>
         <Text variant="secondary">{label}</Text>
-        {detail !== undefined && (
+        {detail ? (
           <Text variant="caption" weight="semibold" color="primaryText">
             {detail}
           </Text>
-        )}
+        ) : null}
       </Column>
       <Text variant="label">{value}</Text>
     </Row>
@@ -33,24 +37,13 @@ export function SummaryRow({label, value, detail}: SummaryRowProps) {
 interface ItemRowProps {
   item: Omit<CartItem, 'forPersonId'>;
   personName?: string;
-  /** Shown when some of the item's units are gone. */
-  remainingUnitCount?: number;
+  detail?: string;
 }
 
 /** The receipt line of a study: "2 × Glucosa en sangre · Mateo". */
-export function ItemRow({item, personName, remainingUnitCount}: ItemRowProps) {
-  const {t} = useTranslation();
+export function ItemRow({item, personName, detail}: ItemRowProps) {
   const name = getStudyName(item, useLanguage());
   const {quantity} = item;
-
-  function describeRemainder() {
-    if (remainingUnitCount === undefined || remainingUnitCount === quantity) {
-      return undefined;
-    }
-    return remainingUnitCount === 0
-      ? t('checkout.voucher.itemUsed')
-      : t('checkout.remaining', {count: remainingUnitCount, total: quantity});
-  }
 
   return (
     <SummaryRow
@@ -58,7 +51,7 @@ export function ItemRow({item, personName, remainingUnitCount}: ItemRowProps) {
         quantity > 1 ? `${quantity} × ${name}` : name,
         personName && getFirstName(personName),
       )}
-      detail={describeRemainder()}
+      detail={detail}
       value={formatCentavos(getTotalCentavos([item]))}
     />
   );

@@ -1,10 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Purchase} from '../../api/types.generated';
-import {Header, Icon, Screen, Text, useAnnouncement} from '../../components';
+import {
+  Button,
+  Header,
+  Icon,
+  Screen,
+  Text,
+  useAnnouncement,
+} from '../../components';
 import {useIsOnline} from '../../store/hooks';
 import {spacing, useIsLargeText} from '../../theme';
 import {getPurchaseState} from '../../utils/purchases';
@@ -14,19 +22,21 @@ import {VoucherTicket} from './VoucherTicket';
 
 interface VoucherProps {
   purchase: Purchase;
-  /** Celebrates the payment, in place of the header. */
+  /** Replaces the header with the payment's approval. */
   isNew: boolean;
   onRefresh: () => unknown;
 }
 
 export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const isLargeText = useIsLargeText();
   const requestPushPermission = useRequestPushPermission();
   const state = getPurchaseState(purchase, Date.now());
   const isApproval = isNew && state === 'paid';
+  const {failureReason = 'timed_out', paidAt, wantsInvoice} = purchase;
 
   useAnnouncement(isApproval ? t('checkout.voucher.approved') : undefined);
   useEffect(() => {
@@ -65,23 +75,33 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
             </Text>
           </>
         )}
+        {state === 'failed' && (
+          <Text variant="heading" color="onHeader" align="center">
+            {t(`checkout.failure.${failureReason}.title`)}
+          </Text>
+        )}
         <Text color="onHeader" align="center">
           {state === 'failed'
-            ? t(
-                `checkout.failure.${
-                  purchase.failureReason ?? 'timed_out'
-                }.title`,
-              )
+            ? t(`checkout.failure.${failureReason}.message`)
             : t(`checkout.voucher.messages.${state}`)}
         </Text>
       </View>
       <VoucherTicket purchase={purchase} state={state} />
-      {isApproval && purchase.wantsInvoice && (
+      {isApproval && wantsInvoice && (
         <Text variant="secondary" color="onHeader" align="center">
           {t('checkout.voucher.invoiceRequested')}
         </Text>
       )}
-      {!isOnline && (
+      {!isApproval && wantsInvoice && paidAt && (
+        <Button
+          variant="onHeaderText"
+          size="small"
+          icon="receipt-outline"
+          label={t('checkout.voucher.viewInvoices')}
+          onPress={() => navigation.navigate('Invoices')}
+        />
+      )}
+      {!isOnline && state === 'paid' && (
         <Text variant="secondary" color="onHeader" align="center">
           {t('checkout.voucher.offline')}
         </Text>

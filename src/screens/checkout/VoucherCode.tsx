@@ -2,9 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import {Text} from '../../components';
 import {radii, spacing, useTheme} from '../../theme';
-import {formatFolio} from '../../utils/text';
+import {VoucherFolio} from './VoucherFolio';
 
 const CODE_SIZE = 168;
 
@@ -26,15 +25,7 @@ export function VoucherCode({folio}: {folio: string}) {
           backgroundColor={colors.white}
         />
       </View>
-      <Text variant="caption">{t('checkout.voucher.folio')}</Text>
-      <Text
-        selectable
-        variant="figure"
-        maxFontSizeMultiplier={1.3}
-        align="center"
-        style={styles.folio}>
-        {formatFolio(folio)}
-      </Text>
+      <VoucherFolio folio={folio} />
     </View>
   );
 }
@@ -46,5 +37,4 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.control,
   },
-  folio: {letterSpacing: 1.5},
 });

@@ -2,7 +2,10 @@ import {screen} from '@testing-library/react-native';
 
 import {buildPurchaseItem} from '../../../dev/api/purchases';
 import {renderVoucher} from '../../../dev/testing/checkout';
-import {pressButton} from '../../../dev/testing/interactions';
+import {
+  getCurrentScreenName,
+  pressButton,
+} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import type {Purchase} from '../../api/types.generated';
 import {navigationRef} from '../../navigation/navigationRef';
@@ -19,6 +22,33 @@ describe('Voucher', () => {
       name: 'BookAppointment',
       params: {purchaseId: 'purchase-1'},
     });
+  });
+
+  it.each([
+    ['glucosa', 'Ayuno 8 h'],
+    ['mastografia-bilateral', 'Requiere cita'],
+  ])('tells the buyer of %s %p', async (studyId, expected) => {
+    await renderVoucher({items: [buildPurchaseItem({studyId})]});
+
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  it('leads to the invoices when its purchase asked for one', async () => {
+    await renderVoucher({wantsInvoice: true});
+
+    await pressButton('Ver mis facturas');
+
+    expect(getCurrentScreenName()).toBe('Invoices');
+  });
+
+  it('says that a declined card was not charged', async () => {
+    await renderVoucher({
+      status: 'failed',
+      failureReason: 'card_declined',
+      paidAt: undefined,
+    });
+
+    expect(screen.getByText(/No se hizo ningún cargo/)).toBeVisible();
   });
 
   it('offers no booking when every unit is reserved', async () => {

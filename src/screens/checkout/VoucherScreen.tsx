@@ -4,6 +4,7 @@ import {
   Card,
   Header,
   QueryContent,
+  Row,
   Screen,
   Skeleton,
   SkeletonBlock,
@@ -43,8 +44,12 @@ function VoucherSkeleton() {
   return (
     <Skeleton>
       <Card>
-        <SkeletonBlock height={176} />
-        <SkeletonBlock width="60%" height={28} />
+        <Row justify="center">
+          <SkeletonBlock width={200} height={200} />
+        </Row>
+        <Row justify="center">
+          <SkeletonBlock width="60%" height={28} />
+        </Row>
         <SkeletonBlock />
         <SkeletonBlock />
         <SkeletonBlock width="40%" />

@@ -3,15 +3,17 @@ import {View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 
 import type {Purchase} from '../../api/types.generated';
-import {Divider, Text} from '../../components';
+import {Divider} from '../../components';
 import {createStyles, radii, spacing, useTheme} from '../../theme';
+import {getLineKey} from '../../utils/cart';
 import {formatMoney} from '../../utils/money';
 import type {PurchaseState} from '../../utils/purchases';
-import {formatFolio} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {PurchaseBadge} from './PurchaseBadge';
-import {ItemRow, SummaryRow} from './SummaryRow';
+import {SummaryRow} from './SummaryRow';
 import {VoucherCode} from './VoucherCode';
+import {VoucherFolio} from './VoucherFolio';
+import {VoucherItemRow} from './VoucherItemRow';
 
 const NOTCH_SIZE = 24;
 
@@ -34,28 +36,14 @@ export function VoucherTicket({purchase, state}: VoucherTicketProps) {
         <VoucherCode folio={folio} />
       ) : (
         <View style={styles.stub}>
-          <Text variant="caption">{t('checkout.voucher.folio')}</Text>
-          <Text
-            selectable
-            variant="figure"
-            maxFontSizeMultiplier={1.3}
-            align="center">
-            {formatFolio(folio)}
-          </Text>
+          <VoucherFolio folio={folio} />
           <PurchaseBadge state={state} />
         </View>
       )}
       <Perforation />
       <View style={styles.rows}>
         {items.map(item => (
-          <ItemRow
-            key={`${item.studyId}/${item.forPersonId}`}
-            item={item}
-            personName={item.personName}
-            remainingUnitCount={
-              hasUnitsLeft ? item.remainingUnitCount : undefined
-            }
-          />
+          <VoucherItemRow key={getLineKey(item)} item={item} state={state} />
         ))}
         <Divider />
         <SummaryRow
@@ -112,7 +100,7 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  stub: {alignItems: 'center', gap: spacing.xs, padding: spacing.md},
+  stub: {alignItems: 'center', gap: spacing.sm, padding: spacing.md},
   perforation: {
     flexDirection: 'row',
     alignItems: 'center',
