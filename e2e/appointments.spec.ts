@@ -10,23 +10,13 @@ import {
   bookAppointment,
   bookInOneHour,
   findFreeSlot,
+  getDay,
+  getSlot,
 } from './support/appointments';
 import {createPaidPurchase} from './support/purchases';
 
 async function fetchUpcoming({api}: Account): Promise<Appointment[]> {
   return (await api.request<AppointmentPage>('GET', '/appointments')).items;
-}
-
-function getSlot(page: Page, time: string) {
-  return page.getByRole('radio', {name: time, exact: true});
-}
-
-/** `dayOffset` is 0 for today at the branch. */
-function getDay(page: Page, dayOffset: number) {
-  return page
-    .getByRole('radiogroup', {name: 'Día', exact: true})
-    .getByRole('radio')
-    .nth(dayOffset);
 }
 
 function readScheduledReminderIds(page: Page) {
@@ -129,6 +119,7 @@ test('a dropped connection and a retry make one appointment', async ({
     studyIds: ['glucosa'],
     branchId: 'del-valle',
   });
+  await getDay(page, 1).click();
   await getSlot(page, '13:15').click();
   await app.getButton('Continuar').click();
   await expect(app.getByText('Ya está pagada')).toBeVisible();

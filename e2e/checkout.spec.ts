@@ -9,6 +9,7 @@ import {formatFolio} from '../src/utils/text';
 import {addDependent, expect, labClient, test, type Account} from './support';
 import {
   createPaidPurchase,
+  fillBillingDetails,
   fillCart,
   getCardPage,
   publishTestStudy,
@@ -92,11 +93,7 @@ test('the lab receives the invoice data that the patient typed', async ({
   await fillCart(app, 'glucosa');
   await app.getButton('Pagar').click();
   await page.getByRole('switch', {name: 'Necesito factura'}).click();
-  await app.getField('RFC').fill('tove 850615-ab1');
-  await app.getField('Nombre o razón social').fill('Elena Torres Vega');
-  await app.getField('Código postal fiscal').fill('03100');
-  await app.getButton(/^Régimen fiscal/).click();
-  await page.getByRole('radio', {name: /^605/}).click();
+  await fillBillingDetails(app, page);
   await app.getButton('Pagar $95.00').click();
   await submitCard(page, 'approved');
 

@@ -2,9 +2,14 @@ import type {Page} from '@playwright/test';
 
 import type {AppointmentPage} from '../src/api/types.generated';
 import {addDependent, expect, test, type PreviewApp} from './support';
-import {bookAppointment, findFreeSlot} from './support/appointments';
+import {
+  bookAppointment,
+  findFreeSlot,
+  getDay,
+  getSlot,
+} from './support/appointments';
 import {ACCESS_CODE, publishOrder, REPORT_TEXT} from './support/orders';
-import {submitCard} from './support/purchases';
+import {fillBillingDetails, submitCard} from './support/purchases';
 
 // Each journey crosses several areas by tapping only, so a dead end fails it.
 
@@ -14,13 +19,8 @@ async function chooseOption(page: Page, name: string | RegExp) {
   await page.getByRole('radio', {name, exact: true}).click();
 }
 
-async function chooseDay(page: Page, dayOffset: number) {
-  const days = page.getByRole('radiogroup', {name: 'Día', exact: true});
-  await days.getByRole('radio').nth(dayOffset).click();
-}
-
 async function confirmSlot(app: PreviewApp, page: Page, time: string) {
-  await chooseOption(page, time);
+  await getSlot(page, time).click();
   await app.getButton('Continuar').click();
   await app.getButton('Confirmar cita').click();
   await expect(app.getButton('Cancelar cita')).toBeVisible();
@@ -59,7 +59,7 @@ test('a mother buys one study for three new relatives and books each of them', a
   await app.getButton('Agendar cita').click();
   await app.getButton(/Sofía ·/).click();
   await app.getButton(/^Coyoacán/).click();
-  await chooseDay(page, 2);
+  await getDay(page, 2).click();
   await confirmSlot(app, page, '9:00');
   await app.getButton(/Regina ·/).click();
   await confirmSlot(app, page, '9:15');
@@ -157,16 +157,12 @@ test.describe('in Tijuana, with large text and a weak signal', () => {
     const invoiceSwitch = page.getByRole('switch', {name: 'Necesito factura'});
     await expect(invoiceSwitch).toBeInViewport();
     await invoiceSwitch.click();
-    await app.getField('RFC').fill('tove850615ab1');
-    await app.getField('Nombre o razón social').fill('Elena Torres Vega');
-    await app.getField('Código postal fiscal').fill('22010');
-    await app.getButton(/^Régimen fiscal/).click();
-    await chooseOption(page, /^605/);
+    await fillBillingDetails(app, page);
     await app.getButton(/^Pagar \$/).click();
     await submitCard(page, 'approved');
     await app.getButton('Agendar cita').click();
     await app.getButton(/^Tijuana Río · tu última visita/).click();
-    await chooseDay(page, 2);
+    await getDay(page, 2).click();
     await confirmSlot(app, page, '8:00');
     await app.setOffline(true);
 

@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 
 import {
   addDependent,
+  captureAfterPress,
   captureScreen,
-  createAccount,
   expect,
   test,
 } from '../support';
@@ -11,6 +11,7 @@ import {
   bookAppointment,
   bookInOneHour,
   findFreeSlot,
+  getSlot,
 } from '../support/appointments';
 import {publishOrder} from '../support/orders';
 import {createPaidPurchase} from '../support/purchases';
@@ -24,6 +25,9 @@ test('list and detail', async ({app, page, sampleAccount}) => {
   await app.getButton('Mi código').click();
   await captureScreen(page, 'appointments-list-code');
   await app.getButton('Cerrar').click();
+  await app.getButton('Cómo llegar').click();
+  await captureScreen(page, 'appointments-list-route');
+  await app.getButton('Cerrar').click();
 
   await app.getButton(/Perfil de lípidos/).click();
   await expect(app.getButton('Cancelar cita')).toBeVisible();
@@ -32,12 +36,14 @@ test('list and detail', async ({app, page, sampleAccount}) => {
   await captureScreen(page, 'appointments-detail-branch');
 
   await app.getButton('Cambiar cita').click();
-  await page.getByRole('radio', {name: '8:15', exact: true}).click();
+  await getSlot(page, '8:15').click();
   await captureScreen(page, 'appointments-reschedule');
 
   await app.openTab('Appointments');
   await app.setOffline(true);
   await captureScreen(page, 'appointments-list-offline');
+  await app.getButton(/Perfil de lípidos/).click();
+  await captureScreen(page, 'appointments-detail-offline');
 });
 
 test('list states', async ({app, page, account}) => {
@@ -61,6 +67,9 @@ test('list states', async ({app, page, account}) => {
   await app.getButton('Reintentar').click();
   await expect(app.getByText('No tienes citas próximas')).toBeVisible();
   await captureScreen(page, 'appointments-empty');
+  await page.getByRole('radio', {name: 'Anteriores'}).click();
+  await expect(app.getByText('Aún no tienes citas anteriores')).toBeVisible();
+  await captureScreen(page, 'appointments-past-empty');
 });
 
 test('late and past appointments', async ({app, page, account}) => {
@@ -83,73 +92,21 @@ test('late and past appointments', async ({app, page, account}) => {
   await page.getByRole('radio', {name: 'Anteriores'}).click();
   await expect(app.getByText('Cancelada')).toHaveCount(2);
   await captureScreen(page, 'appointments-past');
+  await app
+    .getButton(/Cancelada/)
+    .first()
+    .click();
+  await expect(app.getButton('Agendar de nuevo')).toBeVisible();
+  await captureScreen(page, 'appointments-detail-cancelled');
 
   await app.openScreen('AppointmentDetail', {appointmentId: id});
   await expect(app.getButton('Cancelar cita')).toBeVisible();
   await captureScreen(page, 'appointments-detail-unpaid');
-  await app.getButton('Cancelar cita').click();
-  await captureScreen(page, 'appointments-deadline');
-});
-
-test('booking', async ({app, page, account}) => {
-  const slotStart = await findFreeSlot(account, 'del-valle', 2, '07:30');
-  const fillSlot = async (start: string) => {
-    const {slotCapacity} = (
-      await bookAppointment(await createAccount(), {slotStart: start})
-    ).branch;
-    for (let count = 1; count < slotCapacity; count++) {
-      await bookAppointment(await createAccount(), {slotStart: start});
-    }
-  };
-  await createPaidPurchase(account, [{studyId: 'perfil-lipidos'}]);
-  await app.launchAs(account);
-  await app.openScreen('BookAppointment');
-  await expect(app.getByText('Ya pagados')).toBeVisible();
-  await captureScreen(page, 'booking-studies');
-
-  await page.getByRole('checkbox', {name: /Perfil de lípidos/}).click();
-  await app.getButton('Continuar').click();
-  await expect(app.getButton(/^Coyoacán/)).toBeVisible();
-  await captureScreen(page, 'booking-branch');
-
-  await page.getByRole('searchbox', {name: 'Buscar sucursales'}).fill('valle');
-  await app.getButton(/^Del Valle(?! 24)/).click();
-  await page
-    .getByRole('radiogroup', {name: 'Día', exact: true})
-    .getByRole('radio')
-    .nth(2)
-    .click();
-  await page.getByRole('radio', {name: '7:30', exact: true}).click();
-  await captureScreen(page, 'booking-slot');
-
-  await app.getButton('Continuar').click();
-  await captureScreen(page, 'booking-confirm');
-
-  await fillSlot(slotStart);
-  await app.getButton('Confirmar cita').click();
-  await expect(page.getByLabel('7:30, no disponible')).toBeVisible();
-  await captureScreen(page, 'booking-slot-full');
-});
-
-test('booking states', async ({app, page}) => {
-  const params = {studyIds: ['glucosa', 'perfil-lipidos'], branchId: 'tijuana'};
-  await app.launchAsVisitor();
-  await app.holdRequests('/branches/tijuana/availability');
-  await app.openScreen('BookAppointment', params);
-  await expect(app.getByText('Elige día y hora')).toBeVisible();
-  await captureScreen(page, 'booking-slot-loading');
-
-  await app.restoreRequests();
-  await app.launchAsVisitor();
-  await app.openScreen('BookAppointment', params);
-  await page
-    .getByRole('radio', {name: /^\d+:\d+$/})
-    .first()
-    .click();
-  await captureScreen(page, 'booking-slot-other-zone');
-
-  await app.getButton('Continuar').click();
-  await captureScreen(page, 'booking-confirm-visitor');
+  await captureAfterPress(
+    page,
+    'appointments-deadline',
+    app.getButton('Cancelar cita'),
+  );
 });
 
 test('a family purchase', async ({app, page, account}) => {
@@ -174,9 +131,42 @@ test('a family purchase', async ({app, page, account}) => {
   await captureScreen(page, 'booking-branch-selected');
 });
 
-test('missing appointment', async ({account, app, page}) => {
+test('a family on one day', async ({app, page, account}) => {
+  const children = [];
+  for (const name of ['Sofía', 'Regina', 'Camila', 'Maximiliano']) {
+    children.push(await addDependent(account, `${name} Torres Vega`));
+  }
+  const bookFor = async (forPersonId: string, clockTime: string) =>
+    bookAppointment(account, {
+      forPersonId,
+      studyIds: ['biometria-hematica'],
+      slotStart: await findFreeSlot(account, 'del-valle', 5, clockTime),
+    });
+  await bookFor(children[0].id, '09:00');
+  const {id} = await bookFor(children[1].id, '09:15');
+  await app.launchAs(account);
+  await app.openTab('Appointments');
+  await expect(app.getButton('Cómo llegar')).toBeVisible();
+  await captureScreen(page, 'appointments-list-family');
+
+  await app.openScreen('AppointmentDetail', {appointmentId: id, isNew: true});
+  await expect(app.getButton('Agendar para Camila')).toBeVisible();
+  await captureScreen(page, 'appointments-detail-relatives');
+  await captureAfterPress(
+    page,
+    'appointments-cancel',
+    app.getButton('Cancelar cita'),
+  );
+});
+
+test('an appointment without content', async ({account, app, page}) => {
   await app.launchAs(account);
   await app.openScreen('AppointmentDetail', {appointmentId: randomUUID()});
   await expect(app.getByText('No encontramos esta cita')).toBeVisible();
   await captureScreen(page, 'appointments-missing');
+
+  const appointmentId = randomUUID();
+  await app.holdRequests(`/appointments/${appointmentId}`);
+  await app.openScreen('AppointmentDetail', {appointmentId});
+  await captureScreen(page, 'appointments-detail-loading');
 });

@@ -47,8 +47,10 @@ test('study detail', async ({app, page}) => {
     await app.openScreen('StudyDetail', {studyId});
     await captureScreen(page, `study-${studyId}`);
   }
-  await app.getButton('Examen general de orina').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'study-package-contents');
+
+  await app.openScreen('StudyDetail', {studyId: 'electrocardiograma'});
+  await app.setOffline(true);
+  await captureScreen(page, 'study-offline');
 });
 
 test('branches', async ({app, page}) => {
@@ -77,6 +79,17 @@ test('branch detail', async ({app, page}) => {
   await captureScreen(page, 'branch-hours');
 });
 
+test('branches with the location blocked', async ({app, page}) => {
+  await app.launchAsVisitor();
+  await page.evaluate(() =>
+    window.aclara.services.location.promptResult.setValue('blocked'),
+  );
+  await app.openTab('Branches');
+  await app.getButton('Usar mi ubicación').click();
+  await expect(app.getButton('Abrir ajustes')).toBeVisible();
+  await captureScreen(page, 'branches-location-blocked');
+});
+
 test('guide', async ({app, page}) => {
   await app.launchAsVisitor();
   await app.openScreen('Guide');
@@ -90,6 +103,35 @@ test('guide', async ({app, page}) => {
 
   await app.openScreen('Certifications');
   await captureScreen(page, 'guide-certifications');
+});
+
+test('details while loading', async ({app, page}) => {
+  for (const {path} of LISTS) {
+    await app.holdRequests(path);
+  }
+  await app.launchAsVisitor();
+  await app.openScreen('StudyDetail', {studyId: 'glucosa'});
+  await captureScreen(page, 'study-loading');
+  await app.openScreen('BranchDetail', {branchId: 'tijuana'});
+  await captureScreen(page, 'branch-loading');
+  await app.openScreen('Article', {articleId: 'ayuno'});
+  await captureScreen(page, 'guide-article-loading');
+  await app.openScreen('Certifications');
+  await captureScreen(page, 'guide-certifications-loading');
+
+  await app.setOffline(true);
+  await app.openTab('Studies');
+  await captureScreen(page, 'studies-offline-uncached');
+});
+
+test('certifications when empty', async ({app, page}) => {
+  await page.route('**/server/guide', route =>
+    route.fulfill({json: {articles: []}}),
+  );
+  await app.launchAsVisitor();
+  await app.openScreen('Certifications');
+  await expect(app.getByText('Aún no hay información')).toBeVisible();
+  await captureScreen(page, 'guide-certifications-empty');
 });
 
 for (const {name, path, emptyBody, open} of LISTS) {

@@ -1,6 +1,14 @@
 import {randomUUID} from 'node:crypto';
 
-import {addDependent, captureScreen, expect, labClient, test} from '../support';
+import {
+  addDependent,
+  captureAfterPress,
+  captureScreen,
+  expect,
+  labClient,
+  test,
+  type PreviewApp,
+} from '../support';
 import {
   createPaidPurchase,
   createPendingPurchase,
@@ -12,20 +20,28 @@ import {
   submitCard,
 } from '../support/purchases';
 
+/** Waits for the toast too, which would cover the next pictures. */
+async function openCart(app: PreviewApp, ...studyIds: string[]) {
+  await fillCart(app, ...studyIds);
+  await expect(app.getByText('Agregado al carrito')).not.toBeInViewport();
+}
+
 test('cart and checkout', async ({app, account, page}) => {
   await addDependent(account, 'Mateo Torres');
   await app.launchAs(account);
   await app.openScreen('Cart');
   await captureScreen(page, 'cart-empty');
 
-  await fillCart(app, 'perfil-lipidos', 'glucosa', 'glucosa');
+  await openCart(app, 'perfil-lipidos', 'glucosa', 'glucosa');
   await app
     .getButton(/Para mí/)
     .last()
     .click();
   await page.getByRole('radio', {name: 'Mateo Torres'}).click();
-  await expect(app.getByText('Agregado al carrito')).not.toBeInViewport();
   await captureScreen(page, 'cart');
+  await app.setOffline(true);
+  await captureScreen(page, 'cart-offline');
+  await app.setOffline(false);
 
   await app.getButton('Pagar').click();
   await captureScreen(page, 'checkout');
@@ -34,9 +50,11 @@ test('cart and checkout', async ({app, account, page}) => {
   await app.setOffline(false);
 
   await page.getByRole('switch', {name: 'Necesito factura'}).click();
-  await app.getButton('Pagar $575.00').click();
-  await app.getByText('Elige tu régimen fiscal.').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'checkout-invoice-errors');
+  await captureAfterPress(
+    page,
+    'checkout-invoice-errors',
+    app.getButton('Pagar $575.00'),
+  );
   await app.getField('RFC').fill('TOVE850615AB1');
   await app.getField('Nombre o razón social').fill('Elena Torres Vega');
   await app.getField('Código postal fiscal').fill('03100');
@@ -65,11 +83,16 @@ test('cart and checkout', async ({app, account, page}) => {
   await submitCard(page, 'approved');
   await expect(app.getButton('Listo')).toBeVisible();
   await captureScreen(page, 'voucher-approved');
+
+  await app.openScreen('Purchases');
+  await app.getButton(/Pagada/).click();
+  await expect(app.getButton('Ver mis facturas')).toBeVisible();
+  await captureScreen(page, 'voucher-invoiced');
 });
 
 test('a payment that is not confirmed', async ({app, account, page}) => {
   await app.launchAs(account);
-  await fillCart(app, 'glucosa');
+  await openCart(app, 'glucosa');
   await app.getButton('Pagar').click();
   await app.failRequests('/purchases');
   await app.getButton('Pagar $95.00').click();
@@ -111,7 +134,7 @@ test('a price change', async ({app, account, page}) => {
   await publishTestStudy(studyId, '90.00');
   try {
     await app.launchAs(account);
-    await fillCart(app, 'perfil-lipidos', studyId);
+    await openCart(app, 'perfil-lipidos', studyId);
     await app.getButton('Pagar').click();
     await publishTestStudy(studyId, '95.00');
     await app.getButton('Pagar $475.00').click();
@@ -162,6 +185,8 @@ test('purchases without content', async ({app, account, page}) => {
   await app.launchAsVisitor();
   await app.openScreen('Purchases');
   await captureScreen(page, 'purchases-signed-out');
+  await app.openScreen('Checkout');
+  await captureScreen(page, 'checkout-signed-out');
 
   await app.failRequests('/purchases');
   await app.launchAs(account);
@@ -177,6 +202,10 @@ test('purchases without content', async ({app, account, page}) => {
   await app.holdRequests(`/purchases/${purchaseId}`);
   await app.openScreen('Voucher', {purchaseId});
   await captureScreen(page, 'voucher-loading');
+
+  await app.openScreen('Voucher', {purchaseId: randomUUID()});
+  await expect(app.getButton('Reintentar')).toBeVisible();
+  await captureScreen(page, 'voucher-error');
 });
 
 test('unpaid vouchers', async ({app, account, page}) => {
@@ -192,4 +221,27 @@ test('unpaid vouchers', async ({app, account, page}) => {
   await app.openScreen('Voucher', {purchaseId: failed.id});
   await expect(app.getByText('Glucosa en sangre')).toBeVisible();
   await captureScreen(page, 'voucher-failed');
+});
+
+test('vouchers that a branch no longer accepts', async ({
+  app,
+  account,
+  page,
+}) => {
+  const purchase = await createPaidPurchase(account, [{studyId: 'glucosa'}]);
+  // The server's clock is real, so these states are simulated.
+  const states = {
+    expired: {expiresAt: purchase.createdAt},
+    'refund-due': {isRefundDue: true},
+  };
+  await app.launchAs(account);
+  for (const [name, overrides] of Object.entries(states)) {
+    const id = randomUUID();
+    await page.route(`**/purchases/${id}`, route =>
+      route.fulfill({json: {...purchase, ...overrides, id}}),
+    );
+    await app.openScreen('Voucher', {purchaseId: id});
+    await expect(app.getByText('Folio de compra')).toBeVisible();
+    await captureScreen(page, `voucher-${name}`);
+  }
 });

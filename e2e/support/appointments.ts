@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
+import type {Page} from '@playwright/test';
 import {formatInTimeZone} from 'date-fns-tz';
 
 import type {
@@ -14,6 +15,18 @@ const HOUR_MS = 3_600_000;
 
 function fetchAvailability({api}: Account, branchId: string) {
   return api.request<Availability>('GET', `/branches/${branchId}/availability`);
+}
+
+/** `dayOffset` is 0 for today at the branch. */
+export function getDay(page: Page, dayOffset: number) {
+  return page
+    .getByRole('radiogroup', {name: 'Día', exact: true})
+    .getByRole('radio')
+    .nth(dayOffset);
+}
+
+export function getSlot(page: Page, clockTime: string) {
+  return page.getByRole('radio', {name: clockTime, exact: true});
 }
 
 /** Returns a free slot at `clockTime` (`HH:mm`), `dayOffset` days from today or later. */

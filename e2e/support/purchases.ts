@@ -111,6 +111,15 @@ export async function fillCart(app: PreviewApp, ...studyIds: string[]) {
   await app.getButton(/^Carrito/).click();
 }
 
+/** Types the invoice data as a patient would, leaving its normalization to the server. */
+export async function fillBillingDetails(app: PreviewApp, page: Page) {
+  await app.getField('RFC').fill('tove 850615-ab1');
+  await app.getField('Nombre o razón social').fill('Elena Torres Vega');
+  await app.getField('Código postal fiscal').fill('03100');
+  await app.getButton(/^Régimen fiscal/).click();
+  await page.getByRole('radio', {name: /^605/}).click();
+}
+
 export function getCardPage(page: Page) {
   return page.frameLocator('[data-testid=in-app-browser]');
 }
