@@ -112,6 +112,26 @@ test('the lab receives the invoice data that the patient typed', async ({
   });
 });
 
+test('paying without a tax regime scrolls to its error', async ({
+  app,
+  account,
+  page,
+}) => {
+  await app.launchAs(account);
+  await fillCart(app, 'glucosa');
+  await app.getButton('Pagar').click();
+  await page.evaluate(() => window.aclara.fontScale.setValue(2));
+  await page.getByRole('switch', {name: 'Necesito factura'}).click();
+  await app.getField('Código postal fiscal').fill('03100');
+  await app.getField('Nombre o razón social').fill('Elena Torres Vega');
+  await app.getField('RFC').fill('TOVE850615AB1');
+  await page.getByRole('switch').scrollIntoViewIfNeeded();
+
+  await app.getButton('Pagar $95.00').click();
+
+  await expect(app.getByText('Elige tu régimen fiscal.')).toBeInViewport();
+});
+
 test('a redemption at a branch updates the open list', async ({
   app,
   account,

@@ -9,8 +9,6 @@ import {pressButton} from './interactions';
 import {advanceTime, renderApp, type RenderOptions} from './renderApp';
 import type {TestDevice} from './testDevice';
 
-export {getButton, setIsConnected} from './interactions';
-
 export async function addToCart(store: AppStore, studyId: string) {
   act(() => {
     store.dispatch(itemAdded(buildCartItem(studyId)));

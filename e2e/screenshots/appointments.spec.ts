@@ -46,7 +46,7 @@ test('list and detail', async ({app, page, sampleAccount}) => {
   await captureScreen(page, 'appointments-detail-offline');
 });
 
-test('list states', async ({app, page, account}) => {
+test('the list before it loads', async ({app, page, account}) => {
   await app.launchAsVisitor();
   await app.openTab('Appointments');
   await captureScreen(page, 'appointments-signed-out');
@@ -55,8 +55,9 @@ test('list states', async ({app, page, account}) => {
   await app.launchAs(account);
   await app.openTab('Appointments');
   await captureScreen(page, 'appointments-loading');
+});
 
-  await app.restoreRequests();
+test('the list without appointments', async ({app, page, account}) => {
   await app.failRequests('/appointments');
   await app.launchAs(account);
   await app.openTab('Appointments');

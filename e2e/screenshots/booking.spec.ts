@@ -102,8 +102,8 @@ test('the branch step without a usable branch', async ({app, page}) => {
 });
 
 test('the slot step without slots', async ({app, page}) => {
-  const params = {studyIds: ['glucosa'], branchId: 'tijuana'};
-  await app.failRequests('/branches/tijuana/availability');
+  const params = {studyIds: ['glucosa'], branchId: 'cancun'};
+  await app.failRequests('/branches/cancun/availability');
   await app.launchAsVisitor();
   await app.openScreen('BookAppointment', params);
   await expect(app.getButton('Reintentar')).toBeVisible();

@@ -3,29 +3,26 @@ import {useTranslation} from 'react-i18next';
 
 import {fieldLimits} from '../../api/constraints.generated';
 import type {TaxRegime} from '../../api/types.generated';
-import {Card, FormTextField, SelectField, Text} from '../../components';
+import {
+  Card,
+  FormTextField,
+  ScrollTarget,
+  SelectField,
+  Text,
+} from '../../components';
 import {isValidPostalCode, listCfdiUses, TAX_REGIMES} from '../../utils/cfdi';
 import {isValidRfc} from '../../utils/rfc';
 import type {BillingValues} from './useBillingForm';
 
 const limits = fieldLimits.BillingDetails;
 
+interface BillingFieldsProps {
+  control: Control<BillingValues>;
+}
+
 /** The recipient fields of a CFDI 4.0 invoice. */
-export function BillingFields({control}: {control: Control<BillingValues>}) {
+export function BillingFields({control}: BillingFieldsProps) {
   const {t} = useTranslation();
-  const regime = useController({
-    control,
-    name: 'taxRegime',
-    rules: {required: t('checkout.billing.taxRegimeError')},
-  });
-  const use = useController({control, name: 'cfdiUse'});
-  const validUses = regime.field.value ? listCfdiUses(regime.field.value) : [];
-
-  function changeRegime(taxRegime: TaxRegime) {
-    regime.field.onChange(taxRegime);
-    use.field.onChange(listCfdiUses(taxRegime)[0]);
-  }
-
   return (
     <Card>
       <Text variant="secondary">{t('checkout.billing.hint')}</Text>
@@ -68,16 +65,41 @@ export function BillingFields({control}: {control: Control<BillingValues>}) {
         inputMode="numeric"
         maxLength={limits.postalCode.maxLength}
       />
-      <SelectField
-        label={t('checkout.billing.taxRegime')}
-        options={TAX_REGIMES.map(value => ({
-          value,
-          label: `${value} · ${t(`checkout.billing.regimes.${value}`)}`,
-        }))}
-        value={regime.field.value}
-        onChange={changeRegime}
-        error={regime.fieldState.error?.message}
-      />
+      <TaxFields control={control} />
+    </Card>
+  );
+}
+
+/** The regime, and the uses that it allows. */
+function TaxFields({control}: BillingFieldsProps) {
+  const {t} = useTranslation();
+  const regime = useController({
+    control,
+    name: 'taxRegime',
+    rules: {required: t('checkout.billing.taxRegimeError')},
+  });
+  const use = useController({control, name: 'cfdiUse'});
+  const validUses = regime.field.value ? listCfdiUses(regime.field.value) : [];
+
+  function changeRegime(taxRegime: TaxRegime) {
+    regime.field.onChange(taxRegime);
+    use.field.onChange(listCfdiUses(taxRegime)[0]);
+  }
+
+  return (
+    <>
+      <ScrollTarget ref={regime.field.ref}>
+        <SelectField
+          label={t('checkout.billing.taxRegime')}
+          options={TAX_REGIMES.map(value => ({
+            value,
+            label: `${value} · ${t(`checkout.billing.regimes.${value}`)}`,
+          }))}
+          value={regime.field.value}
+          onChange={changeRegime}
+          error={regime.fieldState.error?.message}
+        />
+      </ScrollTarget>
       <SelectField
         label={t('checkout.billing.cfdiUse')}
         placeholder={t('checkout.billing.cfdiUsePlaceholder')}
@@ -90,6 +112,6 @@ export function BillingFields({control}: {control: Control<BillingValues>}) {
         onChange={use.field.onChange}
         error={use.fieldState.error?.message}
       />
-    </Card>
+    </>
   );
 }

@@ -5,15 +5,15 @@ import {SIGN_IN_CODE} from '../../../dev/api/auth';
 import {buildCartItem} from '../../../dev/api/purchases';
 import {
   addToCart,
-  getButton,
   getCartQuantities,
   renderCart,
-  setIsConnected,
 } from '../../../dev/testing/checkout';
 import {
   fillField,
+  getButton,
   pressButton,
   pressControl,
+  setIsConnected,
 } from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import {baseApi} from '../../api/baseApi';

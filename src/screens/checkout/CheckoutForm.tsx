@@ -1,4 +1,4 @@
-import {useController, type FieldErrors} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {useErrorMessage} from '../../api/errorMessage';
@@ -12,7 +12,6 @@ import {
   OfflineBanner,
   Row,
   Screen,
-  showToast,
   SwitchRow,
   Text,
   useConfirm,
@@ -36,11 +35,7 @@ import {BillingFields} from './BillingFields';
 import {CartSummary} from './CartSummary';
 import {PaymentNotice} from './PaymentNotice';
 import {PriceChangeNotice} from './PriceChangeNotice';
-import {
-  toBillingDetails,
-  useBillingForm,
-  type BillingValues,
-} from './useBillingForm';
+import {toBillingDetails, useBillingForm} from './useBillingForm';
 
 /** The most cart lines that leave room for the invoice switch below them. */
 const MAX_LEADING_LINE_COUNT = 4;
@@ -94,16 +89,6 @@ export function CheckoutForm({patientId}: {patientId: string}) {
     }
   }
 
-  /** An invalid text field takes the focus, but the regime's error can be off the screen. */
-  function reportErrors({
-    taxRegime,
-    ...otherErrors
-  }: FieldErrors<BillingValues>) {
-    if (taxRegime?.message && Object.keys(otherErrors).length === 0) {
-      showToast(taxRegime.message, 'error');
-    }
-  }
-
   function getPayLabel() {
     if (priceChangeCount > 0) {
       return t('checkout.payment.acceptAndPay', {total});
@@ -127,7 +112,7 @@ export function CheckoutForm({patientId}: {patientId: string}) {
           label={getPayLabel()}
           loading={isBusy}
           disabled={!isOnline}
-          onPress={() => handleSubmit(requestPayment, reportErrors)()}
+          onPress={() => handleSubmit(requestPayment)()}
         />
       }>
       <OfflineBanner message={t('checkout.payment.offline')} />

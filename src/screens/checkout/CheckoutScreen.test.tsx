@@ -3,11 +3,10 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {
   addToCart,
   closeCardPage,
-  getButton,
   getCartQuantities,
   renderCheckout,
 } from '../../../dev/testing/checkout';
-import {pressButton} from '../../../dev/testing/interactions';
+import {getButton, pressButton} from '../../../dev/testing/interactions';
 import {advanceTime} from '../../../dev/testing/renderApp';
 import {navigationRef} from '../../navigation/navigationRef';
 

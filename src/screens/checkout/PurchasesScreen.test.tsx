@@ -2,8 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {MATEO} from '../../../dev/api/account';
 import {buildPurchase, buildPurchaseItem} from '../../../dev/api/purchases';
-import {getButton} from '../../../dev/testing/checkout';
-import {pressButton} from '../../../dev/testing/interactions';
+import {getButton, pressButton} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import type {Purchase} from '../../api/types.generated';
 

@@ -5,9 +5,8 @@ import {
   closeCardPage,
   getCartQuantities,
   renderCheckout,
-  setIsConnected,
 } from '../../../dev/testing/checkout';
-import {pressButton} from '../../../dev/testing/interactions';
+import {pressButton, setIsConnected} from '../../../dev/testing/interactions';
 import {advanceTime, renderApp} from '../../../dev/testing/renderApp';
 import type {TestDevice} from '../../../dev/testing/testDevice';
 import {REQUEST_TIMEOUT_MS} from '../../api/apiClient';
