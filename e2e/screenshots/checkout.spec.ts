@@ -203,7 +203,9 @@ test('purchases without content', async ({app, account, page}) => {
   await app.openScreen('Voucher', {purchaseId});
   await captureScreen(page, 'voucher-loading');
 
-  await app.openScreen('Voucher', {purchaseId: randomUUID()});
+  const failingId = randomUUID();
+  await app.failRequests(`/purchases/${failingId}`);
+  await app.openScreen('Voucher', {purchaseId: failingId});
   await expect(app.getButton('Reintentar')).toBeVisible();
   await captureScreen(page, 'voucher-error');
 });

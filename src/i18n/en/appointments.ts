@@ -65,7 +65,10 @@ export const appointments = {
   branch: {
     changeStudies: 'Change studies',
     lastVisited: 'your last visit',
-    notProvided: '{{name}} doesn’t offer all these studies. Choose another.',
+    notProvided_one:
+      '{{name}} doesn’t offer this study. Choose another branch.',
+    notProvided_other:
+      '{{name}} doesn’t offer all these studies. Choose another branch.',
     emptyTitle_one: 'No branch offers it right now',
     emptyTitle_other: 'No branch offers them together',
     emptyMessage_one: 'Choose another study or come back later.',
@@ -86,7 +89,7 @@ export const appointments = {
     idealForFasting: 'Best when fasting',
     localTime: 'Shown in {{city}} time.',
     purchaseExpires: 'Your purchase is valid until {{date}}.',
-    closedTitle: 'The branch has no times on this day',
+    closedTitle: 'The branch is closed on this day',
     fullTitle: 'This day is full',
     nextFreeDay: 'See {{date}}',
     noFreeDay: 'Nothing is free in the next 30 days. Try another branch.',
@@ -98,7 +101,7 @@ export const appointments = {
     passed: 'It’s less than 2 hours away. Call the branch for any change.',
     title: 'Less than 2 hours to go',
     message:
-      'You can cancel or change an appointment up to 2 hours before it. If you can’t make it, call {{branch}}:\n{{phone}}',
+      'You can cancel or reschedule up to 2 hours before. Call the branch:\n{{phone}}',
     dismiss: 'Got it',
   },
   confirm: {
@@ -134,8 +137,8 @@ export const appointments = {
     bookAgain: 'Book again',
   },
   cancel: {
-    title: 'Cancel your appointment?',
-    message: 'We’ll free your time for someone else.',
+    title: 'Cancel this appointment?',
+    message: 'We’ll offer the time to someone else.',
     paidMessage: 'Your purchase stays valid for another appointment.',
     confirm: 'Yes, cancel',
     dismiss: 'Keep appointment',

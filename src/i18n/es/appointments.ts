@@ -68,7 +68,8 @@ export const appointments = {
   branch: {
     changeStudies: 'Cambiar estudios',
     lastVisited: 'tu última visita',
-    notProvided: '{{name}} no realiza todos estos estudios. Elige otra.',
+    notProvided_one: '{{name}} no realiza este estudio. Elige otra.',
+    notProvided_other: '{{name}} no realiza todos estos estudios. Elige otra.',
     emptyTitle_one: 'Ninguna sucursal lo realiza por ahora',
     emptyTitle_other: 'Ninguna sucursal los realiza juntos',
     emptyMessage_one: 'Elige otro estudio o vuelve más tarde.',
@@ -101,7 +102,7 @@ export const appointments = {
     passed: 'Faltan menos de 2 horas. Para un cambio, llama a la sucursal.',
     title: 'Faltan menos de 2 horas',
     message:
-      'Solo puedes cancelar o cambiar tu cita hasta 2 horas antes. Si no puedes llegar, llama a {{branch}}:\n{{phone}}',
+      'Puedes cancelar o cambiar hasta 2 horas antes. Llama a la sucursal:\n{{phone}}',
     dismiss: 'Entendido',
   },
   confirm: {
@@ -137,8 +138,8 @@ export const appointments = {
     bookAgain: 'Agendar de nuevo',
   },
   cancel: {
-    title: '¿Cancelar tu cita?',
-    message: 'Liberaremos tu lugar para otra persona.',
+    title: '¿Cancelar esta cita?',
+    message: 'Liberaremos el horario para otra persona.',
     paidMessage: 'Tu compra sigue vigente y podrás usarla en otra cita.',
     confirm: 'Sí, cancelar',
     dismiss: 'Conservar cita',

@@ -14,7 +14,6 @@ export function useDeadlineExplanation(branch: Branch) {
     const shouldCall = await confirm({
       title: t('appointments.deadline.title'),
       message: t('appointments.deadline.message', {
-        branch: branch.name,
         phone: formatPhone(branch.phone),
       }),
       confirmLabel: t('common.callBranch'),

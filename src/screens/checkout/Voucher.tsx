@@ -13,7 +13,6 @@ import {
   Text,
   useAnnouncement,
 } from '../../components';
-import {useIsOnline} from '../../store/hooks';
 import {spacing, useIsLargeText} from '../../theme';
 import {getPurchaseState} from '../../utils/purchases';
 import {useRequestPushPermission} from '../notifications/useRequestPushPermission';
@@ -31,7 +30,6 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const isLargeText = useIsLargeText();
   const requestPushPermission = useRequestPushPermission();
   const state = getPurchaseState(purchase, Date.now());
@@ -87,11 +85,6 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
         </Text>
       </View>
       <VoucherTicket purchase={purchase} state={state} />
-      {isApproval && wantsInvoice && (
-        <Text variant="secondary" color="onHeader" align="center">
-          {t('checkout.voucher.invoiceRequested')}
-        </Text>
-      )}
       {!isApproval && wantsInvoice && paidAt && (
         <Button
           variant="onHeaderText"
@@ -101,16 +94,16 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
           onPress={() => navigation.navigate('Invoices')}
         />
       )}
-      {!isOnline && state === 'paid' && (
-        <Text variant="secondary" color="onHeader" align="center">
-          {t('checkout.voucher.offline')}
-        </Text>
-      )}
       {isLargeText && actions}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {alignItems: 'center', gap: 2, paddingBottom: spacing.sm},
+  heading: {
+    alignItems: 'center',
+    gap: 2,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
 });

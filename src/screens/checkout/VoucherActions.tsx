@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Purchase} from '../../api/types.generated';
-import {Button} from '../../components';
+import {Button, Text} from '../../components';
 import {selectCheckout} from '../../store/checkoutSlice';
 import {useAppSelector, useIsOnline} from '../../store/hooks';
 import {spacing} from '../../theme';
@@ -34,6 +34,10 @@ export function VoucherActions({
 
   return (
     <View style={styles.actions}>
+      {isApproval && purchase.wantsInvoice && (
+        <Hint text={t('checkout.voucher.invoiceRequested')} />
+      )}
+      {canBook && !isOnline && <Hint text={t('checkout.voucher.offline')} />}
       {canBook && (
         <Button
           variant="onHeader"
@@ -66,6 +70,19 @@ export function VoucherActions({
   );
 }
 
+function Hint({text}: {text: string}) {
+  return (
+    <Text
+      variant="secondary"
+      color="onHeader"
+      align="center"
+      style={styles.hint}>
+      {text}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   actions: {gap: spacing.xs, paddingHorizontal: spacing.sm},
+  hint: {marginBottom: spacing.xs},
 });

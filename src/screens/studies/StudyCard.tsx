@@ -10,6 +10,9 @@ import {joinDetails} from '../../utils/text';
 import {StudyBadges} from './StudyBadges';
 import {CATEGORY_ICONS} from './studyIcons';
 
+/** Keeps a name such as "Electrocardiograma" on one line of a card at 320 points. */
+export const NAME_MAX_FONT_SCALE = 1.7;
+
 interface StudyCardProps {
   study: Study;
   /** Keep its identity stable, or every keystroke of a search renders every card. */
@@ -35,9 +38,15 @@ export const StudyCard = memo(function StudyCardContent({
       <Column style={styles.texts}>
         <Row stackOnLargeText align="flex-start" gap="sm">
           <Column fill>
-            <Text variant="bodyStrong">{study.name}</Text>
+            <Text
+              variant="bodyStrong"
+              maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
+              {study.name}
+            </Text>
           </Column>
-          <Text weight="bold">{formatMoney(study.priceMXN)}</Text>
+          <Text weight="bold" maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
+            {formatMoney(study.priceMXN)}
+          </Text>
         </Row>
         <Text variant="secondary" style={styles.details}>
           {details}

@@ -25,6 +25,7 @@ import {CartButton} from '../checkout/CartButton';
 import {useAddToCart} from '../checkout/useAddToCart';
 import {PackageContents} from './PackageContents';
 import {PreparationCard} from './PreparationCard';
+import {NAME_MAX_FONT_SCALE} from './StudyCard';
 import {StudyFacts} from './StudyFacts';
 import {useStudies} from './useStudies';
 
@@ -82,10 +83,15 @@ export function StudyDetailScreen({
       <OfflineBanner lastUpdatedAt={catalog.updatedAt} />
       {isLargeText && (
         <Card>
-          <Text role="heading" variant="heading">
+          <Text
+            role="heading"
+            variant="bodyStrong"
+            maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
             {study.name}
           </Text>
-          <Text weight="bold">{formatMoney(study.priceMXN)} MXN</Text>
+          <Text weight="bold" maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
+            {formatMoney(study.priceMXN)} MXN
+          </Text>
         </Card>
       )}
       <StudyFacts study={study} />

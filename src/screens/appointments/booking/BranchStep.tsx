@@ -83,6 +83,7 @@ export function BranchStep({
                     tone="warning"
                     message={t('appointments.branch.notProvided', {
                       name: refusedBranch.name,
+                      count: studyIds.length,
                     })}
                   />
                 )}
@@ -125,6 +126,12 @@ export function BranchStep({
                   message={t('appointments.branch.emptyMessage', {
                     count: studyIds.length,
                   })}
+                  action={
+                    studiesChoice && {
+                      label: t('appointments.branch.changeStudies'),
+                      onPress: studiesChoice.onChange,
+                    }
+                  }
                 />
               )
             }

@@ -30,6 +30,7 @@ import {
 } from '../rules/timing';
 import {useAppointmentText} from '../useAppointmentText';
 import {ChoiceRow} from './ChoiceRow';
+import {FooterError} from './FooterError';
 import {PaymentHint} from './PaymentHint';
 import type {BookingFlow} from './useBookingFlow';
 import type {BookingRequest} from './useBookingRequest';
@@ -97,8 +98,7 @@ export function ConfirmStep({
       footer={
         <>
           {request.error && (
-            <Notice
-              tone="error"
+            <FooterError
               message={
                 isUncertain
                   ? t('appointments.confirm.uncertain')

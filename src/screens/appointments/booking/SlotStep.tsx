@@ -19,6 +19,7 @@ import {useNow} from '../../../utils/useNow';
 import {applySlotLimits, type SlotLimits} from '../rules/availability';
 import type {SlotChoice} from '../rules/bookingFlow';
 import {ChoiceRow} from './ChoiceRow';
+import {FooterError} from './FooterError';
 import {SlotHints} from './SlotHints';
 import {SlotPicker} from './SlotPicker';
 import {SlotSkeleton} from './SlotSkeleton';
@@ -89,7 +90,7 @@ export function SlotStep({
       onRefresh={query.refetch}
       footer={
         <>
-          {errorMessage && <Notice tone="error" message={errorMessage} />}
+          {errorMessage && <FooterError message={errorMessage} />}
           {slotStart && (
             <SlotHints
               slotStart={slotStart}
