@@ -1,4 +1,11 @@
-import {Children, useRef, useState, type PropsWithChildren} from 'react';
+import {
+  Children,
+  createContext,
+  useContext,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -34,6 +41,9 @@ const PALETTES = {
   onHeaderText: {foreground: 'onHeader'},
 } satisfies Record<string, Palette>;
 
+/** Whether a confirmation dialog waits for an answer. */
+export const IsConfirmingContext = createContext(false);
+
 export interface ButtonProps {
   label: string;
   /** While a returned promise is pending, the button shows progress and ignores taps. */
@@ -67,6 +77,8 @@ export function Button({
   const {isPending, handlePress} = usePendingPress(onPress);
   const hasRoomForIcon = !useIsLargeText();
   const isBusy = loading || isPending;
+  // Behind a dialog, a spinner would suggest that the action has already started.
+  const isConfirming = useContext(IsConfirmingContext);
   const isSmall = size === 'small';
   const palette: Palette = PALETTES[variant];
   const {foreground, background}: Palette = disabled
@@ -86,7 +98,7 @@ export function Button({
         background && {backgroundColor: colors[background]},
         style,
       ]}>
-      {isBusy ? (
+      {isBusy && !isConfirming ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
         icon &&

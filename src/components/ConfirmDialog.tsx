@@ -11,7 +11,7 @@ import {Keyboard, Modal, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyles, radii, spacing} from '../theme';
-import {Button} from './Button';
+import {Button, IsConfirmingContext} from './Button';
 import {Text} from './Text';
 
 interface Confirmation {
@@ -61,7 +61,7 @@ export function ConfirmProvider({children}: PropsWithChildren) {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <IsConfirmingContext value={isVisible}>{children}</IsConfirmingContext>
       {confirmation && (
         <Modal
           transparent

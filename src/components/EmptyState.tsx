@@ -60,8 +60,13 @@ export function EmptyState({
 }
 
 const useStyles = createStyles(({colors}) => ({
-  container: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
-  inset: {padding: spacing.lg},
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  inset: {paddingHorizontal: spacing.lg, paddingVertical: spacing.lg},
   illustration: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -54,7 +54,9 @@ export function Notice({
         ) : null}
         {children}
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable
+            onPress={() => action.onPress()}
+            style={[styles.action, !isLargeText && styles.compactAction]}>
             <Text variant="label" color={foreground} style={styles.actionLabel}>
               {action.label}
             </Text>
@@ -77,7 +79,8 @@ const styles = StyleSheet.create({
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',
-    marginBottom: -spacing.sm,
   },
+  // Regular text leaves part of the touch target empty, which serves as padding.
+  compactAction: {marginBottom: -spacing.sm},
   actionLabel: {textDecorationLine: 'underline'},
 });

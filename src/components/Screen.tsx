@@ -1,7 +1,5 @@
 import {
   createContext,
-  useCallback,
-  useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -10,11 +8,10 @@ import {View} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
 import {createStyles, spacing, useTheme, type ColorName} from '../theme';
-import {ScrollToViewContext} from './ScrollTarget';
+import {ScrollToViewContext, useScrollToView} from './ScrollTarget';
 import {useBottomInset} from './useBottomInset';
 import {useRefreshControl} from './useRefreshControl';
 
@@ -91,19 +88,6 @@ export function Screen({
       ) : null}
     </View>
   );
-}
-
-function useScrollToView() {
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-  const scrollToView = useCallback((view: View) => {
-    if (contentRef.current) {
-      view.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({y: y - spacing.lg}),
-      );
-    }
-  }, []);
-  return {scrollRef, contentRef, scrollToView};
 }
 
 const useStyles = createStyles(({colors}) => ({

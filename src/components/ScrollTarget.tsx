@@ -1,5 +1,6 @@
 import {
   createContext,
+  useCallback,
   useContext,
   useImperativeHandle,
   useRef,
@@ -7,9 +8,34 @@ import {
   type Ref,
 } from 'react';
 import {Keyboard, View} from 'react-native';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {spacing} from '../theme';
 
 /** Scrolls the enclosing `Screen` to one of its views. */
 export const ScrollToViewContext = createContext((_view: View) => {});
+
+/** Returns the value of `ScrollToViewContext`, and the refs of the scroll view and its content. */
+export function useScrollToView() {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const animated = !useReducedMotion();
+  const scrollToView = useCallback(
+    (view: View) => {
+      if (contentRef.current) {
+        view.measureLayout(contentRef.current, (_x, y) =>
+          scrollRef.current?.scrollTo({
+            y: Math.max(0, y - spacing.lg),
+            animated,
+          }),
+        );
+      }
+    },
+    [animated],
+  );
+  return {scrollRef, contentRef, scrollToView};
+}
 
 interface ScrollTargetProps extends PropsWithChildren {
   ref: Ref<{focus(): void}>;

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 
-import {useTheme} from '../theme';
+import {useIsLargeText, useTheme} from '../theme';
 import {useFieldStyles} from './Field';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
@@ -9,17 +9,18 @@ import {IconButton} from './IconButton';
 const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
-  /** Names the field for screen readers. */
+  /** Names the field for screen readers, and replaces `placeholder`, which large text would cut. */
   label: string;
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({label, ...props}: SearchFieldProps) {
+export function SearchField({label, placeholder, ...props}: SearchFieldProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useFieldStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.box}>
       <Icon name="search-outline" size={20} color="textSecondary" />
@@ -31,6 +32,7 @@ export function SearchField({label, ...props}: SearchFieldProps) {
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={1.5}
+        placeholder={isLargeText ? label : placeholder}
         placeholderTextColor={colors.textSecondary}
         {...props}
         style={styles.input}

@@ -28,6 +28,7 @@ export function SwitchRow({
       onValueChange={onChange}
       thumbColor={colors.white}
       trackColor={{false: colors.inactiveTrack, true: colors.accent}}
+      style={disabled && styles.disabled}
       ios_backgroundColor={colors.inactiveTrack}
     />
   );
@@ -43,5 +44,7 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
+  // `trackColor` replaces Android's own disabled colour.
+  disabled: {opacity: 0.6},
   stackedControl: {alignItems: 'flex-start', paddingBottom: spacing.lg},
 });

@@ -1,6 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Icon, Text, Touchable} from '../components';
 import {createStyles, spacing} from '../theme';
@@ -14,9 +14,14 @@ const ICONS = {
   More: 'grid',
 } as const;
 
+/** The window width at which five Spanish labels fit at their regular size. */
+const MIN_WINDOW_WIDTH = 320;
+
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {width} = useWindowDimensions();
+  const maxFontScale = Math.max(1, width / MIN_WINDOW_WIDTH);
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
@@ -53,7 +58,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.15}>
+              maxFontSizeMultiplier={maxFontScale}>
               {label}
             </Text>
           </Touchable>
@@ -74,7 +79,7 @@ const useStyles = createStyles(({colors}) => ({
     flex: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 2,
+    paddingHorizontal: 1,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },

@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 
 import type {Patient} from '../../api/types.generated';
 import {Avatar, Column, Icon, Row, Text, Touchable} from '../../components';
+import {useIsLargeText} from '../../theme';
 
 /** The patient's name in the header of More, or an invitation to sign in. */
 export function AccountLink({patient}: {patient: Patient | null}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       onPress={() => navigation.navigate(patient ? 'Profile' : 'SignIn')}>
@@ -30,7 +32,9 @@ export function AccountLink({patient}: {patient: Patient | null}) {
               : t('account.more.signInMessage')}
           </Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="onHeader" />
+        {!isLargeText && (
+          <Icon name="chevron-forward" size={18} color="onHeader" />
+        )}
       </Row>
     </Touchable>
   );

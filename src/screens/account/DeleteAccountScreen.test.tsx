@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {ActivityIndicator} from 'react-native';
 
 import {
   getCurrentScreenName,
@@ -51,6 +52,14 @@ it.each([
     expect(getCurrentScreenName()).toBe(screenName);
   },
 );
+
+it('shows no progress until the deletion is confirmed', async () => {
+  await renderDeletion();
+
+  await pressButton('Eliminar mi cuenta');
+
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).toBeNull();
+});
 
 it('stays signed in and says so when the deletion fails', async () => {
   const {server} = await renderDeletion();

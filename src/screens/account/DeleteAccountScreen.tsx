@@ -26,6 +26,7 @@ import {
 import {useAppSelector, useIsOnline} from '../../store/hooks';
 import {selectPatient} from '../../store/sessionSlice';
 import {radii} from '../../theme';
+import {formatEmail} from '../auth/email';
 import {SignedOutScreen} from './SignedOutScreen';
 
 export function DeleteAccountScreen() {
@@ -36,10 +37,12 @@ export function DeleteAccountScreen() {
   const query = useGetDeletionSummaryQuery(undefined, {skip: !patient});
   const [deleteAccount] = useDeleteAccountMutation();
 
-  async function confirmDeletion() {
+  async function confirmDeletion(email: string) {
     const isConfirmed = await confirm({
       title: t('account.deletion.confirmTitle'),
-      message: t('account.deletion.confirmMessage', {email: patient?.email}),
+      message: t('account.deletion.confirmMessage', {
+        email: formatEmail(email),
+      }),
       confirmLabel: t('account.deletion.confirm'),
       destructive: true,
     });
@@ -63,7 +66,7 @@ export function DeleteAccountScreen() {
             variant="destructive"
             label={t('account.deletion.submit')}
             disabled={!isOnline}
-            onPress={confirmDeletion}
+            onPress={() => confirmDeletion(patient.email)}
           />
         )
       }>

@@ -94,8 +94,9 @@ function DependentList({dependents}: {dependents: Dependent[]}) {
       {dependents.map(dependent => (
         <DependentCard key={dependent.id} dependent={dependent} />
       ))}
-      <Text variant="secondary">{t('account.dependents.footnote')}</Text>
-      {dependents.length >= limit && (
+      {dependents.length < limit ? (
+        <Text variant="secondary">{t('account.dependents.footnote')}</Text>
+      ) : (
         <Notice message={t('account.dependents.limitReached', {limit})} />
       )}
     </>

@@ -78,7 +78,7 @@ function SettingsList({settings}: {settings: NotificationSettings}) {
 
   return (
     <ScreenContent>
-      <OfflineBanner />
+      <OfflineBanner message={t('account.offline')} />
       <PermissionNotice />
       <SectionTitle title={t('notifications.settings.heading')} />
       <ListGroup hasIcons>
