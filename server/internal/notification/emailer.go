@@ -23,6 +23,8 @@ const (
 	emailBatchSize   = 20
 	emailConcurrency = 4
 	emailTimeout     = time.Minute
+	// No email starts after runTimeout, so each one ends before another replica can claim it again.
+	runTimeout = EmailRetryDelay - emailTimeout
 )
 
 // pendingEmail stands for every due notification of one patient with the same event and target, so
@@ -51,6 +53,8 @@ func NewEmailer(db *gorm.DB, sender *mail.Sender, now func() time.Time) *Emailer
 
 // SendDueEmails sends batches until none is due or one fails.
 func (e *Emailer) SendDueEmails(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, runTimeout)
+	defer cancel()
 	for {
 		retryAt := e.now().Add(EmailRetryDelay)
 		batch, err := e.claimBatch(ctx, retryAt)
