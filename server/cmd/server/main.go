@@ -1,4 +1,4 @@
-// Command server runs the Aclara API in production. docs/operations.md lists its settings.
+// Command server runs the Aclara API in production. docs/settings.md lists its settings.
 package main
 
 import (

@@ -22,8 +22,8 @@ type orderArea struct {
 }
 
 func (a *areas) wireOrders(d *Dependencies) {
-	files := &file.Service{DB: d.DB, Bucket: d.Bucket, Logger: d.Logger, Now: d.Now}
-	orders := &order.Service{
+	files := file.NewService(d.DB, d.Bucket, d.Logger, d.Now)
+	orders := order.NewService(order.Dependencies{
 		DB:        d.DB,
 		Catalog:   d.Catalog,
 		Files:     files,
@@ -32,7 +32,7 @@ func (a *areas) wireOrders(d *Dependencies) {
 		Tokens:    d.Tokens,
 		Publisher: d.Live,
 		Now:       d.Now,
-	}
+	})
 	reader := order.NewReader(d.DB, d.Catalog, d.Now)
 	accessChecks := map[file.OwnerType]file.AccessCheck{
 		file.OwnerOrder: reader.CanReadFiles,

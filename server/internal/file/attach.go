@@ -49,13 +49,9 @@ func (s *Service) Verify(ctx context.Context, owner Owner, references ...Referen
 	if len(references) == 0 {
 		return nil
 	}
-	var rows []file
-	if err := s.DB.WithContext(ctx).Where("key IN ?", listKeys(references)).Find(&rows).Error; err != nil {
+	rowsByKey, err := s.filesByKey.Find(ctx, listKeys(references)...)
+	if err != nil {
 		return fmt.Errorf("select %d files: %w", len(references), err)
-	}
-	rowsByKey := make(map[string]*file, len(rows))
-	for index := range rows {
-		rowsByKey[rows[index].Key] = &rows[index]
 	}
 
 	// Errors are kept by index, so that the same request always names the same field.

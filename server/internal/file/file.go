@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"aclara.mx/server/internal/api"
+	"aclara.mx/server/internal/database"
 	"aclara.mx/server/internal/problem"
 	"aclara.mx/server/internal/storage"
 )
@@ -56,6 +57,14 @@ type Service struct {
 	Bucket *storage.Bucket
 	Logger *slog.Logger
 	Now    func() time.Time
+
+	filesByKey *database.Lookup[file]
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, bucket *storage.Bucket, logger *slog.Logger, now func() time.Time) *Service {
+	filesByKey := database.NewLookup(db, "key", func(row *file) string { return row.Key })
+	return &Service{DB: db, Bucket: bucket, Logger: logger, Now: now, filesByKey: filesByKey}
 }
 
 // GetObjectKey returns where the bucket holds a file until it is revoked.
