@@ -166,9 +166,12 @@ test('dependents at the limit', async ({app, page, account}) => {
   await app.getButton(/^Sofía/).click();
   await app.getButton('Eliminar familiar').click();
   await app.getButton('Eliminar').click();
-  await app.getButton('Ver citas').scrollIntoViewIfNeeded();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureScreen(page, 'account-dependent-refused');
+  await captureScreen(
+    page,
+    'account-dependent-refused',
+    page.getByRole('alert'),
+  );
 });
 
 test('account deletion', async ({app, page, sampleAccount}) => {

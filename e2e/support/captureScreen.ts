@@ -94,10 +94,18 @@ async function captureVariants(
 
 /**
  * Saves the current screen as `build/screenshots/<name>.<variant>.png` in
- * every variant, and fails the test on an accessibility violation.
+ * every variant, and fails the test on an accessibility violation. Each
+ * variant scrolls to `subject`, which large text may push off the screen.
  */
-export async function captureScreen(page: Page, name: string) {
-  await captureVariants(page, name, variant => applyVariant(page, variant));
+export async function captureScreen(
+  page: Page,
+  name: string,
+  subject?: Locator,
+) {
+  await captureVariants(page, name, async variant => {
+    await applyVariant(page, variant);
+    await subject?.scrollIntoViewIfNeeded();
+  });
 }
 
 /**

@@ -44,7 +44,6 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  // `trackColor` replaces Android's own disabled colour.
   disabled: {opacity: 0.6},
   stackedControl: {alignItems: 'flex-start', paddingBottom: spacing.lg},
 });

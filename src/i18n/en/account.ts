@@ -194,7 +194,7 @@ export const account = {
       'By law, it keeps your orders, purchases and invoices, no longer linked to an account.',
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    confirmMessage: 'We’ll permanently delete the account for {{email}}.',
+    confirmMessage: 'We’ll permanently delete this account:\n{{email}}',
     confirm: 'Yes, delete',
   },
 };

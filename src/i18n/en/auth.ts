@@ -19,7 +19,7 @@ export const auth = {
     heading: 'No password needed',
     message: 'We’ll email you a code.',
     emailLabel: 'Email',
-    emailPlaceholder: 'name@email.com',
+    emailPlaceholder: 'you@email.com',
     emailHint: 'First time? We’ll create your account with this email.',
     emailRequired: 'Enter your email.',
     emailInvalid: 'Enter an address like name@email.com.',

@@ -197,7 +197,7 @@ export const account = {
       'Por ley, guarda tus órdenes, compras y facturas, ya sin vínculo con una cuenta.',
     submit: 'Eliminar mi cuenta',
     confirmTitle: '¿Eliminar tu cuenta?',
-    confirmMessage: 'Eliminaremos la cuenta de {{email}} para siempre.',
+    confirmMessage: 'Eliminaremos para siempre esta cuenta:\n{{email}}',
     confirm: 'Sí, eliminar',
   },
 };

@@ -19,7 +19,7 @@ export const auth = {
     heading: 'Entra sin contraseña',
     message: 'Te enviaremos un código a tu correo.',
     emailLabel: 'Correo electrónico',
-    emailPlaceholder: 'nombre@correo.com',
+    emailPlaceholder: 'tu@correo.com',
     emailHint: '¿Primera vez? Con este correo creamos tu cuenta.',
     emailRequired: 'Escribe tu correo.',
     emailInvalid: 'Escribe un correo como nombre@correo.com.',
