@@ -53,6 +53,17 @@ func TestDoctorPage_ShowsThePDFValuesImagesAndReport(t *testing.T) {
 	}
 }
 
+func TestDoctorPage_GroupsTheBranchPhone(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	for phone, expected := range map[string]string{"+525555500101": "55 5550 0101", "+526645550101": "664 555 0101", "+16195550101": "16195550101"} {
+		f.PublishBranch(apitest.OrderBranchID, func(branch *api.BranchInput) { branch.Phone = phone })
+
+		assert.Contains(t, f.OpenDoctorLink(f.link), expected+"</a>")
+	}
+}
+
 func TestDoctorPage_FollowsTheBrowserLanguage(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

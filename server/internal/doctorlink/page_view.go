@@ -2,8 +2,8 @@ package doctorlink
 
 import (
 	"fmt"
+	"regexp"
 	"slices"
-	"strings"
 	"time"
 
 	"aclara.mx/server/internal/api"
@@ -15,7 +15,8 @@ type resultsView struct {
 	Text                            pageText
 	PersonName, Folio               string
 	BirthDate, OrderDate, ExpiresOn string
-	BranchName, BranchPhone         string
+	BranchName                      string
+	BranchPhone, BranchPhoneText    string
 	FilePathPrefix                  string
 	HasWithdrawnStudy               bool
 	Studies                         []studyView
@@ -53,7 +54,8 @@ func buildResultsView(shared sharedOrder, snapshot *catalog.Snapshot, locale api
 		OrderDate:         text.formatDate(shared.OrderedAt.In(branch.Location)),
 		ExpiresOn:         text.formatDate(shared.LinkExpiresAt.In(branch.Location)),
 		BranchName:        branch.Name,
-		BranchPhone:       strings.TrimPrefix(branch.Phone, "+52"),
+		BranchPhone:       branch.Phone,
+		BranchPhoneText:   formatPhone(branch.Phone),
 		FilePathPrefix:    filePathPrefix,
 		HasWithdrawnStudy: len(shared.Studies) < len(shared.LinkStudyIDs),
 	}
@@ -92,4 +94,12 @@ func buildStudyView(study order.Study, name string, text pageText, location *tim
 
 func (t pageText) formatDate(date time.Time) string {
 	return fmt.Sprintf(t.dateFormat, date.Day(), t.monthNames[date.Month()-1], date.Year())
+}
+
+// Mexico City, Guadalajara and Monterrey have two-digit area codes.
+var phoneGroupsPattern = regexp.MustCompile(`^\+52(55|56|33|81|\d{3})(\d{3,4})(\d{4})$`)
+
+// formatPhone groups a Mexican E.164 number as the app does, and leaves any other unchanged.
+func formatPhone(phone string) string {
+	return phoneGroupsPattern.ReplaceAllString(phone, "$1 $2 $3")
 }

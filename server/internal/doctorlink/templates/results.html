@@ -10,7 +10,7 @@
     <div><dt class="secondary">{{$text.Folio}}</dt><dd>{{$page.Folio}}</dd></div>
     <div>
       <dt class="secondary">{{$text.Branch}}</dt>
-      <dd>{{$page.BranchName}}<br><a href="tel:{{$page.BranchPhone}}">{{$page.BranchPhone}}</a></dd>
+      <dd>{{$page.BranchName}}<br><a href="tel:{{$page.BranchPhone}}">{{$page.BranchPhoneText}}</a></dd>
     </div>
   </dl>
 </section>
