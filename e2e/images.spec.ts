@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import type {ImageItem, Patient} from '../src/api/types.generated';
 import {expect, test, type Account, type PreviewApp} from './support';
 import {ACCESS_CODE, publishOrder, uploadFile} from './support/orders';
-import {doubleTap, dragFingers, pinch} from './support/touch';
+import {doubleTap, dragAndHold, dragFingers, pinch} from './support/touch';
 
 const STUDY_ID = 'mastografia-bilateral';
 const REPORT_TEXT = 'Hallazgos benignos. BI-RADS 2.';
@@ -136,6 +136,21 @@ test('a swipe shows the next image once the zoom is reset', async ({
   await expect.poll(() => getScale(page)).toBe(1);
 
   await dragFingers(page, [
+    {...center, x: 350},
+    {...center, x: 40},
+  ]);
+
+  await expect(app.getByText('Imagen 2 de 2 · CC izquierda')).toBeVisible();
+});
+
+test('a drag past the middle shows the next image without a flick', async ({
+  app,
+  page,
+  account,
+}) => {
+  const center = await openViewer(app, page, account);
+
+  await dragAndHold(page, [
     {...center, x: 350},
     {...center, x: 40},
   ]);

@@ -5,13 +5,11 @@ export interface Point {
   y: number;
 }
 
+type Path = [from: Point, to: Point];
+
 const STEP_COUNT = 24;
 
-/** Moves one finger per path, all at once, through Chromium's real touch input. */
-export async function dragFingers(
-  page: Page,
-  ...paths: [from: Point, to: Point][]
-) {
+async function sendDrag(page: Page, paths: Path[], holdSeconds: number) {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= STEP_COUNT; step++) {
     await session.send('Input.dispatchTouchEvent', {
@@ -26,8 +24,19 @@ export async function dragFingers(
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
+    timestamp: Date.now() / 1000 + holdSeconds,
   });
   await session.detach();
+}
+
+/** Moves one finger per path, all at once, through Chromium's real touch input. */
+export function dragFingers(page: Page, ...paths: Path[]) {
+  return sendDrag(page, paths, 0);
+}
+
+/** Dates the release a second after the last move, so the drag ends with no velocity. */
+export function dragAndHold(page: Page, path: Path) {
+  return sendDrag(page, [path], 1);
 }
 
 /** Spreads two fingers about `center`, from `startGap` to `endGap` points apart. */

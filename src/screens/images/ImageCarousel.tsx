@@ -18,6 +18,8 @@ import type {Size} from './zoomGeometry';
 const RENDER_WINDOW_SIZE = 2;
 const MAX_DOT_COUNT = 9;
 const SWIPE_THRESHOLD = 12;
+/** How long a flick's velocity is projected to choose the nearest image. */
+const MOMENTUM_SECONDS = 0.15;
 
 /** Leaves a second finger, and the small movements before it lands, to the pinch. */
 function configureSwipe(gesture: CarouselPanGesture) {
@@ -75,6 +77,10 @@ export function ImageCarousel({
               style={viewport}
               renderWindowSize={RENDER_WINDOW_SIZE}
               scrollEnabled={!isZoomed && images.length > 1}
+              // The default mode returns to the same image after any drag that ends at rest.
+              snapMode="nearest"
+              snapMomentum={MOMENTUM_SECONDS}
+              overscrollEnabled={false}
               onConfigurePanGesture={configureSwipe}
               onSnapToItem={onIndexChange}
               renderItem={({item, index: itemIndex}) => (
