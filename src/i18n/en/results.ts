@@ -101,8 +101,8 @@ export const results = {
     shareFailed: 'We couldn’t share the file. Please try again.',
   },
   guest: {
-    subtitle_one: 'Folio access until {{time}}',
-    subtitle_other: 'Folio access until {{time}}',
+    subtitle_one: 'Access until {{time}}',
+    subtitle_other: 'Access until {{time}}',
     expiredTitle: 'Your access has ended',
     expiredMessage:
       'To protect your results, access with a folio lasts 30 minutes. You can open them again.',

@@ -30,6 +30,7 @@ export const values = {
     title: 'History',
     titleInUnit: 'History in {{unit}}',
     latest: 'Latest result',
+    latestInUnit: 'Latest in {{unit}}',
     more: '{{amount}} more than on {{date}}',
     less: '{{amount}} less than on {{date}}',
     same: 'The same as on {{date}}',

@@ -103,8 +103,8 @@ export const results = {
     shareFailed: 'No pudimos compartir el archivo. Inténtalo de nuevo.',
   },
   guest: {
-    subtitle_one: 'Acceso con folio hasta la {{time}}',
-    subtitle_other: 'Acceso con folio hasta las {{time}}',
+    subtitle_one: 'Acceso hasta la {{time}}',
+    subtitle_other: 'Acceso hasta las {{time}}',
     expiredTitle: 'Tu acceso terminó',
     expiredMessage:
       'Para proteger tus resultados, el acceso con folio dura 30 minutos. Puedes volver a entrar.',

@@ -30,6 +30,7 @@ export const values = {
     title: 'Historial',
     titleInUnit: 'Historial en {{unit}}',
     latest: 'Último resultado',
+    latestInUnit: 'Último en {{unit}}',
     more: '{{amount}} más que el {{date}}',
     less: '{{amount}} menos que el {{date}}',
     same: 'Igual que el {{date}}',

@@ -20,7 +20,7 @@ import {
 } from '../../components';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsSignedIn} from '../../store/sessionSlice';
-import {spacing} from '../../theme';
+import {spacing, useIsLargeText} from '../../theme';
 import {usePeople} from '../account/usePeople';
 import {NotificationBell} from '../notifications/NotificationBell';
 import {SignedOutResults} from './OrderContent';
@@ -29,13 +29,15 @@ import {OrderList} from './OrderList';
 export function ResultsScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   return (
     <Screen
       scroll={false}
       header={
         <LargeHeader
-          title={t('results.title')}
+          // With large text, only the tab's shorter name fits on one line beside both actions.
+          title={t(isLargeText ? 'common.tabs.Results' : 'results.title')}
           actions={
             <>
               {isSignedIn && (

@@ -29,6 +29,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsSignedIn} from '../../store/sessionSlice';
 import {sizes, spacing} from '../../theme';
+import {joinDetails} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {usePeople} from '../account/usePeople';
 import {describeValue} from './describeValue';
@@ -99,7 +100,15 @@ function History({
       {hasSeveralUnits && <Notice message={t('values.history.severalUnits')} />}
       {series.map(({unit, points}) => (
         <Fragment key={unit ?? ''}>
-          <SeriesCard points={points} personName={personName} />
+          <SeriesCard
+            points={points}
+            caption={joinDetails(
+              hasSeveralUnits && unit
+                ? t('values.history.latestInUnit', {unit})
+                : t('values.history.latest'),
+              personName,
+            )}
+          />
           <SectionTitle
             title={
               hasSeveralUnits && unit

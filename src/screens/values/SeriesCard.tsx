@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import type {AnalytePoint} from '../../api/types.generated';
 import {Card, Column, Row, Text} from '../../components';
 import {useIsLargeText} from '../../theme';
-import {joinDetails} from '../../utils/text';
 import {useDateFormat} from '../../utils/useDateFormat';
 import {listPlottablePoints} from './chartLayout';
 import {FlagBadge} from './FlagBadge';
@@ -14,11 +13,12 @@ import {appendUnit, getDifference} from './valueRules';
 interface SeriesCardProps {
   /** Newest first, all in one unit. */
   points: AnalytePoint[];
-  personName?: string;
+  /** Introduces the latest value. */
+  caption: string;
 }
 
 /** The latest value of a series, how it changed, and its chart. */
-export function SeriesCard({points, personName}: SeriesCardProps) {
+export function SeriesCard({points, caption}: SeriesCardProps) {
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
   const [latest, previous] = points;
@@ -35,9 +35,7 @@ export function SeriesCard({points, personName}: SeriesCardProps) {
       <Column gap={isLargeText ? 'xs' : undefined}>
         <Row gap="sm">
           <Column fill>
-            <Text variant="secondary">
-              {joinDetails(t('values.history.latest'), personName)}
-            </Text>
+            <Text variant="secondary">{caption}</Text>
           </Column>
           {!isLargeText && <FlagBadge value={latest.value} />}
         </Row>

@@ -150,6 +150,7 @@ describe('AnalyteHistory', () => {
 
     expect(screen.getByText('Historial en mmol/L')).toBeOnTheScreen();
     expect(screen.getByText('Historial en mg/dL')).toBeOnTheScreen();
+    expect(screen.getByText('Último en mg/dL · Ana')).toBeOnTheScreen();
     expect(screen.queryByRole('img', {name: /Gráfica/})).toBeNull();
   });
 
