@@ -86,8 +86,12 @@ test('links and access log with history', async ({
 }) => {
   await app.launchAs(sampleAccount);
   await app.openScreen('DoctorLinks', {orderId: 'sample-mammogram'});
-  await app.getByText('Desactivado').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'sharing-links');
+  await expect(app.getByText('Desactivado')).toBeVisible();
+  await captureScreen(
+    page,
+    'sharing-links',
+    app.getByText(/^(Activo|Active)$/),
+  );
   await captureAfterPress(
     page,
     'sharing-links-revoke',
@@ -123,8 +127,11 @@ test('a new account', async ({app, page, account}) => {
   await page.evaluate(() =>
     window.aclara.services.files.shareOffer.setValue(null),
   );
-  await app.getButton('Compartir').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'sharing-links-created');
+  await captureScreen(
+    page,
+    'sharing-links-created',
+    app.getButton(/^(Compartir|Share)$/),
+  );
 
   await app.setOffline(true);
   await app.getByText('Sin conexión').scrollIntoViewIfNeeded();
@@ -144,7 +151,11 @@ test('links that cannot be listed or created', async ({app, page, account}) => {
 
   await app.openScreen('DoctorLinks', {orderId: readyOrder.id});
   await expect(app.getButton('Reintentar')).toBeVisible();
-  await captureScreen(page, 'sharing-links-error');
+  await captureScreen(
+    page,
+    'sharing-links-error',
+    app.getButton(/^(Reintentar|Try again)$/),
+  );
 
   await app.openScreen('DoctorLinks', {orderId: pendingOrder.id});
   await expect(app.getByText(/cuando haya un resultado listo/)).toBeVisible();

@@ -69,6 +69,11 @@ test('values and history', async ({app, page, sampleAccount}) => {
   await app.setOffline(true);
   await captureScreen(page, 'values-history-offline');
   await app.setOffline(false);
+  await captureScreen(
+    page,
+    'values-history-list',
+    app.getButton(/, 97 mg\/dL/),
+  );
 
   await app.openScreen('ResultDetail', {orderId: 'sample-critical'});
   await page.getByRole('tab', {name: 'Valores'}).click();
