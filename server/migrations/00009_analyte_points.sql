@@ -1,5 +1,8 @@
 -- +goose Up
 
+-- A write between the copy below and the creation of the trigger would never reach the new table.
+LOCK TABLE orders IN SHARE ROW EXCLUSIVE MODE;
+
 -- One row per value of a linked order. It is a copy that only the trigger below writes, so that a
 -- history reads one index range instead of every order of the person.
 CREATE TABLE analyte_points (
@@ -35,6 +38,7 @@ CREATE INDEX analyte_points_history_idx
     ON analyte_points (patient_id, for_person_id, analyte_code, ordered_at DESC, order_id DESC, study_index, value_index)
     INCLUDE (study_id, branch_id, indexed_value);
 
+-- OLD is NULL for an insert, and NEW for a delete.
 -- +goose StatementBegin
 CREATE FUNCTION replace_analyte_points() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

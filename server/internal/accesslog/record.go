@@ -22,7 +22,7 @@ type Opening struct {
 
 // RecordFromSQL logs the rows of a CTE named opening (order_id, viewer, viewer_id, opened_at), so
 // that a read can log itself in its own round trip. Repeats within five minutes add no entry. The
-// subquery always uses the index, while NOT EXISTS could keep a plan made when the table was empty.
+// scalar subquery prevents the hash join over the whole log that NOT EXISTS would allow.
 const RecordFromSQL = `
 	INSERT INTO access_log (order_id, viewer, viewer_id, opened_at)
 	SELECT DISTINCT ON (order_id, viewer_id) order_id, viewer, viewer_id, opened_at FROM opening

@@ -45,7 +45,7 @@ type historyRow struct {
 	Value     api.ResultValue
 }
 
-func (r *historyRow) listFields() []any {
+func (r *historyRow) getDestinations() []any {
 	return []any{&r.OrderID, &r.StudyID, &r.OrderedAt, &r.BranchID, database.JSONField{Destination: &r.Value}}
 }
 
@@ -57,7 +57,7 @@ type Handler struct {
 
 // NewHandler returns a Handler.
 func NewHandler(db *gorm.DB, catalogStore *catalog.Store) *Handler {
-	return &Handler{query: database.NewBatchQuery[historyInput](db, historySQL, (*historyRow).listFields), catalog: catalogStore}
+	return &Handler{query: database.NewBatchQuery[historyInput](db, historySQL, (*historyRow).getDestinations), catalog: catalogStore}
 }
 
 // GetAnalyteHistory implements GET /analyte-history.

@@ -3,6 +3,7 @@ package analyte_test
 import (
 	"math/rand/v2"
 	"net/http"
+	"slices"
 	"testing"
 	"time"
 
@@ -158,6 +159,18 @@ func TestGetAnalyteHistory_KeepsTheOrderOfRepeatsWithinAnOrder(t *testing.T) {
 		s.NewReadyStudy("glucosa", apitest.NewGlucoseValue("90", "mg/dL")))
 
 	assert.Equal(t, [][]string{{"92", "140", "90"}}, listValueTexts(getHistory(ana, ana.ID)))
+}
+
+func TestGetAnalyteHistory_ReturnsTheNewest500Values(t *testing.T) {
+	t.Parallel()
+	s := apitest.New(t)
+	ana := s.NewPatient()
+	publishGlucose(s, ana, "108", "mg/dL")
+	s.Clock.Advance(time.Minute)
+	values := slices.Repeat([]api.ResultValueInput{apitest.NewGlucoseValue("97", "mg/dL")}, 250)
+	s.PublishOrder(ana, s.NewReadyStudy("glucosa", values...), s.NewReadyStudy("tolerancia", values...))
+
+	assert.Equal(t, [][]string{slices.Repeat([]string{"97"}, 500)}, listValueTexts(getHistory(ana, ana.ID)))
 }
 
 // newIncompressibleText returns characterCount seeded characters of 4 bytes each.

@@ -9,10 +9,10 @@ import (
 
 // BatchQuery answers concurrent calls with one statement.
 type BatchQuery[Input, Row any] struct {
-	db         *gorm.DB
-	statement  string
-	listFields func(row *Row) []any
-	batcher    *Batcher[*queryCall[Input, Row]]
+	db              *gorm.DB
+	statement       string
+	getDestinations func(row *Row) []any
+	batcher         *Batcher[*queryCall[Input, Row]]
 }
 
 type queryCall[Input, Row any] struct {
@@ -21,10 +21,10 @@ type queryCall[Input, Row any] struct {
 }
 
 // NewBatchQuery returns a BatchQuery for statement, whose only argument is a JSON array of inputs.
-// Its first column must be the position, from 1, of the input that a row answers. listFields returns
-// the destinations of the other columns.
-func NewBatchQuery[Input, Row any](db *gorm.DB, statement string, listFields func(row *Row) []any) *BatchQuery[Input, Row] {
-	query := &BatchQuery[Input, Row]{db: db, statement: statement, listFields: listFields}
+// Its first column must be the position, from 1, of the input that a row answers. getDestinations
+// returns the fields that receive the other columns.
+func NewBatchQuery[Input, Row any](db *gorm.DB, statement string, getDestinations func(row *Row) []any) *BatchQuery[Input, Row] {
+	query := &BatchQuery[Input, Row]{db: db, statement: statement, getDestinations: getDestinations}
 	query.batcher = NewBatcher(query.runStatement)
 	return query
 }
@@ -55,11 +55,11 @@ func (q *BatchQuery[Input, Row]) runStatement(ctx context.Context, calls []*quer
 
 	var position int
 	var row, emptyRow Row
-	fields := append([]any{&position}, q.listFields(&row)...)
+	destinations := append([]any{&position}, q.getDestinations(&row)...)
 	for cursor.Next() {
 		// Decoding JSON over the previous row would overwrite the slices and pointers that it shares.
 		row = emptyRow
-		if err := cursor.Scan(fields...); err != nil {
+		if err := cursor.Scan(destinations...); err != nil {
 			return err
 		}
 		call := calls[position-1]

@@ -31,7 +31,7 @@ func Open(url string, maxConnections int) (*gorm.DB, error) {
 	}
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(maxConnectionIdle)
@@ -58,7 +58,15 @@ func Close(db *gorm.DB) error {
 	return pool.Close()
 }
 
-func registerCodecs(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	registerCodecs(connection)
+	// The planner overestimates batched queries, and compiling one takes longer than running it.
+	// Connection poolers refuse this setting as a startup parameter.
+	_, err := connection.Exec(ctx, "SET jit = off")
+	return err
+}
+
+func registerCodecs(connection *pgx.Conn) {
 	// uuid.UUID yields text, which the binary codec accepts only after a failed attempt and a second parse.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "uuid",
@@ -71,5 +79,4 @@ func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
 }

@@ -36,10 +36,10 @@ func (tr *traffic) killReplicaWritingTo(table string) (replicaIndex int) {
 	require.NoError(tr.t, lock.Exec("LOCK TABLE "+table+" IN SHARE MODE").Error)
 
 	var applicationName string
-	tr.waitUntil("several requests of one replica wait for the lock", func() bool {
+	tr.waitUntil("two connections of one replica wait for the lock", func() bool {
 		return tr.db.Raw(`
 			SELECT application_name FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
-			GROUP BY 1 HAVING count(*) >= ? LIMIT 1`, patientCount/replicaCount-1).Row().Scan(&applicationName) == nil
+			GROUP BY 1 HAVING count(*) >= 2 LIMIT 1`).Row().Scan(&applicationName) == nil
 	})
 	replicaIndex, err := strconv.Atoi(applicationName)
 	require.NoError(tr.t, err)

@@ -13,8 +13,8 @@ import (
 	"aclara.mx/server/internal/problem"
 )
 
-// readableOrdersSQL joins each viewer with their order, if they may read it. Its LIMIT keeps the
-// planner on the indexes, whatever the size of the tables.
+// readableOrdersSQL is a FROM clause that joins each viewerInput of its JSON argument with its order,
+// if the viewer may read it. The LIMIT prevents a hash join, which would scan a whole table.
 const readableOrdersSQL = `
 	ROWS FROM (json_to_recordset(?) AS (
 		order_id text, viewer text, viewer_id uuid, session_id uuid, access_code_version integer, opened_at timestamptz
@@ -35,8 +35,8 @@ const openSQL = `
 	logged AS (` + accesslog.RecordFromSQL + `)
 	SELECT ordinality, ` + headerColumns + `, studies FROM found`
 
-// viewer is an owner or a guest who asks for one order.
-type viewer struct {
+// viewerInput is an owner or a guest who asks for one order.
+type viewerInput struct {
 	OrderID  string     `json:"order_id"`
 	Kind     api.Viewer `json:"viewer"`
 	OpenedAt time.Time  `json:"opened_at"`
@@ -47,13 +47,13 @@ type viewer struct {
 }
 
 // getViewer returns false for the guest of an order other than orderID.
-func (r *Reader) getViewer(ctx context.Context, orderID string) (viewer, bool) {
+func (r *Reader) getViewer(ctx context.Context, orderID string) (viewerInput, bool) {
 	if guest, isGuest := principal.GetGuest(ctx); isGuest {
-		return viewer{OrderID: orderID, Kind: api.ViewerGuest, OpenedAt: r.now(), AccessCodeVersion: guest.AccessCodeVersion},
+		return viewerInput{OrderID: orderID, Kind: api.ViewerGuest, OpenedAt: r.now(), AccessCodeVersion: guest.AccessCodeVersion},
 			guest.OrderID == orderID
 	}
 	owner := principal.GetPatient(ctx)
-	return viewer{OrderID: orderID, Kind: api.ViewerOwner, OpenedAt: r.now(), ID: owner.ID, SessionID: owner.SessionID}, true
+	return viewerInput{OrderID: orderID, Kind: api.ViewerOwner, OpenedAt: r.now(), ID: owner.ID, SessionID: owner.SessionID}, true
 }
 
 var (

@@ -12,8 +12,8 @@ import (
 
 const headerColumns = "id, folio, for_person_id, person_name, branch_id, ordered_at"
 
-// listHeaderFields returns the destinations of headerColumns.
-func (o *Order) listHeaderFields() []any {
+// getHeaderDestinations returns the fields that receive headerColumns.
+func (o *Order) getHeaderDestinations() []any {
 	return []any{&o.ID, &o.Folio, &o.ForPersonID, &o.PersonName, &o.BranchID, &o.OrderedAt}
 }
 
@@ -22,8 +22,8 @@ type Reader struct {
 	catalog     *catalog.Store
 	now         func() time.Time
 	listQuery   *database.BatchQuery[listInput, Order]
-	openQuery   *database.BatchQuery[viewer, Order]
-	accessQuery *database.BatchQuery[viewer, struct{}]
+	openQuery   *database.BatchQuery[viewerInput, Order]
+	accessQuery *database.BatchQuery[viewerInput, struct{}]
 }
 
 // NewReader returns a Reader.
@@ -32,12 +32,12 @@ func NewReader(db *gorm.DB, catalogStore *catalog.Store, now func() time.Time) *
 		catalog: catalogStore,
 		now:     now,
 		listQuery: database.NewBatchQuery[listInput](db, listSQL, func(order *Order) []any {
-			return append(order.listHeaderFields(), database.JSONField{Destination: &order.StudySummaries})
+			return append(order.getHeaderDestinations(), database.JSONField{Destination: &order.StudySummaries})
 		}),
-		openQuery: database.NewBatchQuery[viewer](db, openSQL, func(order *Order) []any {
-			return append(order.listHeaderFields(), database.JSONField{Destination: &order.Studies})
+		openQuery: database.NewBatchQuery[viewerInput](db, openSQL, func(order *Order) []any {
+			return append(order.getHeaderDestinations(), database.JSONField{Destination: &order.Studies})
 		}),
-		accessQuery: database.NewBatchQuery[viewer](db, accessSQL, func(*struct{}) []any { return nil }),
+		accessQuery: database.NewBatchQuery[viewerInput](db, accessSQL, func(*struct{}) []any { return nil }),
 	}
 }
 

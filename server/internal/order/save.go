@@ -7,6 +7,7 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -40,7 +41,13 @@ func (s *Service) savePublications(ctx context.Context, publications []publicati
 	}
 
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		// The insert locks the accounts before the orders, as an account's deletion does.
+		// Accounts are locked before orders, as in an account's deletion. A single publication
+		// needs no more than the lock that its notifications take.
+		if len(publications) > 1 {
+			if err := lockOwners(tx, publications); err != nil {
+				return err
+			}
+		}
 		if err := notification.Insert(tx, entries...); err != nil {
 			return err
 		}
@@ -65,6 +72,18 @@ func (s *Service) savePublications(ctx context.Context, publications []publicati
 		if hasLostOwner(p.previous, p.current) {
 			s.Publisher.Notify(ctx, *p.previous.PatientID)
 		}
+	}
+	return nil
+}
+
+// lockOwners keeps the accounts that publications name from being deleted until tx ends.
+func lockOwners(tx *gorm.DB, publications []publication) error {
+	var patientIDs []*uuid.UUID
+	for _, p := range publications {
+		patientIDs = append(patientIDs, p.previous.PatientID, p.current.PatientID)
+	}
+	if err := tx.Exec(`SELECT FROM patients WHERE id IN ? FOR KEY SHARE`, patientIDs).Error; err != nil {
+		return fmt.Errorf("lock the owners of %d orders: %w", len(publications), err)
 	}
 	return nil
 }

@@ -27,7 +27,7 @@ type Position[ID Key] struct {
 	ID   ID        `json:"i"`
 }
 
-// isValid refuses the times that Trim never writes and that PostgreSQL cannot parse.
+// isValid refuses a JSON null, and the times that Trim never writes and that PostgreSQL cannot parse.
 func (p *Position[ID]) isValid() bool {
 	return p != nil && p.Time.Location() == time.UTC && p.Time.Year() >= 1
 }
