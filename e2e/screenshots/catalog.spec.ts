@@ -25,6 +25,8 @@ test('studies', async ({app, page}) => {
   await app.launchAsVisitor();
   await expect(app.getByText('Glucosa en sangre')).toBeVisible();
   await captureScreen(page, 'studies-list');
+  await page.getByRole('searchbox').fill('electrocardiograma');
+  await captureScreen(page, 'studies-long-word');
 
   await page.getByRole('searchbox').fill('zzz');
   await expect(app.getByText('No encontramos ese estudio')).toBeVisible();

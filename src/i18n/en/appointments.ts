@@ -101,7 +101,7 @@ export const appointments = {
     passed: 'It’s less than 2 hours away. Call the branch for any change.',
     title: 'Less than 2 hours to go',
     message:
-      'You can cancel or reschedule up to 2 hours before. Call the branch:\n{{phone}}',
+      'You can only cancel or reschedule up to 2 hours before. Call the branch:\n{{phone}}',
     dismiss: 'Got it',
   },
   confirm: {

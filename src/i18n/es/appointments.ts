@@ -68,8 +68,9 @@ export const appointments = {
   branch: {
     changeStudies: 'Cambiar estudios',
     lastVisited: 'tu última visita',
-    notProvided_one: '{{name}} no realiza este estudio. Elige otra.',
-    notProvided_other: '{{name}} no realiza todos estos estudios. Elige otra.',
+    notProvided_one: '{{name}} no realiza este estudio. Elige otra sucursal.',
+    notProvided_other:
+      '{{name}} no realiza todos estos estudios. Elige otra sucursal.',
     emptyTitle_one: 'Ninguna sucursal lo realiza por ahora',
     emptyTitle_other: 'Ninguna sucursal los realiza juntos',
     emptyMessage_one: 'Elige otro estudio o vuelve más tarde.',
@@ -102,7 +103,7 @@ export const appointments = {
     passed: 'Faltan menos de 2 horas. Para un cambio, llama a la sucursal.',
     title: 'Faltan menos de 2 horas',
     message:
-      'Puedes cancelar o cambiar hasta 2 horas antes. Llama a la sucursal:\n{{phone}}',
+      'Solo puedes cancelar o cambiar hasta 2 horas antes. Llama al\n{{phone}}',
     dismiss: 'Entendido',
   },
   confirm: {

@@ -63,7 +63,7 @@ export function Voucher({purchase, isNew, onRefresh}: VoucherProps) {
       <View style={styles.heading}>
         {isApproval && (
           <>
-            <Icon name="checkmark-circle" size={52} color="onHeader" />
+            <Icon name="checkmark-circle" size={48} color="onHeader" />
             <Text
               role="heading"
               variant="title"
@@ -103,7 +103,6 @@ const styles = StyleSheet.create({
   heading: {
     alignItems: 'center',
     gap: 2,
-    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
 });

@@ -117,7 +117,7 @@ const useStyles = createStyles(({colors}) => ({
   rows: {
     gap: spacing.md,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.xl,
+    paddingBottom: spacing.lg,
     paddingHorizontal: spacing.lg + spacing.xs,
   },
 }));

@@ -9,9 +9,7 @@ import {formatMoney} from '../../utils/money';
 import {joinDetails} from '../../utils/text';
 import {StudyBadges} from './StudyBadges';
 import {CATEGORY_ICONS} from './studyIcons';
-
-/** Keeps a name such as "Electrocardiograma" on one line of a card at 320 points. */
-export const NAME_MAX_FONT_SCALE = 1.7;
+import {StudyName} from './StudyName';
 
 interface StudyCardProps {
   study: Study;
@@ -38,15 +36,9 @@ export const StudyCard = memo(function StudyCardContent({
       <Column style={styles.texts}>
         <Row stackOnLargeText align="flex-start" gap="sm">
           <Column fill>
-            <Text
-              variant="bodyStrong"
-              maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
-              {study.name}
-            </Text>
+            <StudyName variant="bodyStrong" name={study.name} />
           </Column>
-          <Text weight="bold" maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
-            {formatMoney(study.priceMXN)}
-          </Text>
+          <Text weight="bold">{formatMoney(study.priceMXN)}</Text>
         </Row>
         <Text variant="secondary" style={styles.details}>
           {details}

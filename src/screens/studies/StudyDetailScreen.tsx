@@ -25,8 +25,8 @@ import {CartButton} from '../checkout/CartButton';
 import {useAddToCart} from '../checkout/useAddToCart';
 import {PackageContents} from './PackageContents';
 import {PreparationCard} from './PreparationCard';
-import {NAME_MAX_FONT_SCALE} from './StudyCard';
 import {StudyFacts} from './StudyFacts';
+import {StudyName} from './StudyName';
 import {useStudies} from './useStudies';
 
 export function StudyDetailScreen({
@@ -83,15 +83,8 @@ export function StudyDetailScreen({
       <OfflineBanner lastUpdatedAt={catalog.updatedAt} />
       {isLargeText && (
         <Card>
-          <Text
-            role="heading"
-            variant="bodyStrong"
-            maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
-            {study.name}
-          </Text>
-          <Text weight="bold" maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
-            {formatMoney(study.priceMXN)} MXN
-          </Text>
+          <StudyName role="heading" variant="heading" name={study.name} />
+          <Text weight="bold">{formatMoney(study.priceMXN)} MXN</Text>
         </Card>
       )}
       <StudyFacts study={study} />
