@@ -24,10 +24,10 @@ func (s *Service) PublishInvoice(ctx context.Context, invoiceID string, input ap
 	}
 	owner := file.Owner{Type: file.OwnerInvoice, ID: invoiceID}
 	references := []file.Reference{
-		{Key: input.PdfKey, Field: "pdfKey", ContentTypes: []api.FileContentType{"application/pdf"}},
-		{Key: input.XMLKey, Field: "xmlKey", ContentTypes: []api.FileContentType{"application/xml"}},
+		{Key: input.PdfKey, Owner: owner, Field: "pdfKey", ContentTypes: []api.FileContentType{"application/pdf"}},
+		{Key: input.XMLKey, Owner: owner, Field: "xmlKey", ContentTypes: []api.FileContentType{"application/xml"}},
 	}
-	if err := s.Files.Verify(ctx, owner, references...); err != nil {
+	if err := s.Files.Verify(ctx, references...); err != nil {
 		return err
 	}
 
@@ -43,7 +43,7 @@ func (s *Service) PublishInvoice(ctx context.Context, invoiceID string, input ap
 		if replacedKeys, err = saveInvoice(tx, invoice); err != nil {
 			return err
 		}
-		if err := file.Attach(tx, owner, references...); err != nil {
+		if err := file.Attach(tx, references...); err != nil {
 			return err
 		}
 		return file.Revoke(tx, s.Now(), replacedKeys...)

@@ -48,11 +48,13 @@ func compareFiles(previous, current *Order) (fileChanges, error) {
 }
 
 func listFiles(order *Order) []file.Reference {
+	owner := file.Owner{Type: file.OwnerOrder, ID: order.ID}
 	var references []file.Reference
 	for studyIndex, study := range order.Studies {
 		if study.ResultFileKey != nil {
 			references = append(references, file.Reference{
 				Key:          *study.ResultFileKey,
+				Owner:        owner,
 				Field:        fmt.Sprintf("studies.%d.resultFileKey", studyIndex),
 				ContentTypes: resultContentTypes,
 			})
@@ -60,14 +62,11 @@ func listFiles(order *Order) []file.Reference {
 		for imageIndex, image := range study.ImageSeries {
 			references = append(references, file.Reference{
 				Key:          image.Key,
+				Owner:        owner,
 				Field:        fmt.Sprintf("studies.%d.imageSeries.%d.key", studyIndex, imageIndex),
 				ContentTypes: imageContentTypes,
 			})
 		}
 	}
 	return references
-}
-
-func (o *Order) getFileOwner() file.Owner {
-	return file.Owner{Type: file.OwnerOrder, ID: o.ID}
 }

@@ -8,6 +8,7 @@ import (
 	"fmt"
 
 	"aclara.mx/server/internal/api"
+	"aclara.mx/server/internal/database"
 	"aclara.mx/server/internal/problem"
 )
 
@@ -62,14 +63,31 @@ func (s *Service) publishRevision(ctx context.Context, orderID string, input api
 	if err != nil {
 		return nil, err
 	}
-	if err := s.Files.Verify(ctx, current.getFileOwner(), changes.added...); err != nil {
+	if err := s.Files.Verify(ctx, changes.added...); err != nil {
 		return nil, err
 	}
-	if err := s.publications.Submit(ctx, publication{previous: previous, current: current, files: changes}); err != nil {
+	err = s.publications.Submit(ctx, publication{previous: previous, current: current, files: changes})
+	if database.IsUniqueViolation(err, "orders_folio_key") {
+		return nil, s.explainFolioCollision(ctx, current)
+	}
+	if err != nil {
 		return nil, err
 	}
 	s.Files.ArchiveRevoked(ctx, changes.removedKeys...)
 	return current, nil
+}
+
+// explainFolioCollision tells another order's folio from a parallel request that created this order.
+func (s *Service) explainFolioCollision(ctx context.Context, order *Order) error {
+	var otherOrderCount int64
+	err := s.DB.WithContext(ctx).Model(&Order{}).Where("folio = ? AND id <> ?", order.Folio, order.ID).Count(&otherOrderCount).Error
+	if err != nil {
+		return fmt.Errorf("count orders with the folio of %q: %w", order.ID, err)
+	}
+	if otherOrderCount > 0 {
+		return problem.Conflict(api.ErrorCodeFolioInUse, "folio belongs to another order").WithField("folio")
+	}
+	return errConcurrentChange
 }
 
 // hashBody ignores the access code, which a 6-digit search would recover from a fast hash.

@@ -31,6 +31,9 @@ func (s *Service) buildRevision(ctx context.Context, previous *Order, input api.
 		BirthDate:  input.BirthDate.Time,
 		BranchID:   input.BranchID,
 		OrderedAt:  input.Date,
+
+		AccessCodeHash:    previous.AccessCodeHash,
+		AccessCodeVersion: previous.AccessCodeVersion,
 	}
 
 	var err error
