@@ -26,18 +26,15 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"aclara.mx/server/internal/app"
+	"aclara.mx/server/internal/ballast"
 	"aclara.mx/server/internal/config"
 	"aclara.mx/server/internal/database"
 )
 
 const metricsReadTimeout = 10 * time.Second
 
-// heapBallastBytes makes the collector run half as often while the live heap is small. Unlike a higher
-// GOGC, it does not multiply the memory of thousands of sockets. Its pages are never touched.
-const heapBallastBytes = 14 << 20
-
 func main() {
-	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
+	defer runtime.KeepAlive(ballast.Heap)
 	// Linking net/http/pprof turns on allocation sampling, whose profile is not served.
 	runtime.MemProfileRate = 0
 	if err := runServer(); err != nil {
