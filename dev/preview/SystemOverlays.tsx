@@ -55,7 +55,10 @@ function InAppBrowser({services}: PreviewProps) {
 
   return (
     page && (
-      <SystemSheet title="Browser" onClose={() => page.close('dismissed')}>
+      <SystemSheet
+        title="Browser"
+        heading={new URL(page.url).hostname}
+        onClose={() => page.close('dismissed')}>
         {page.kind === 'payment' ? (
           <iframe title="Page" data-testid="in-app-browser" src={page.url} />
         ) : (

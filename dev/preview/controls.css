@@ -102,6 +102,19 @@
   border: 0;
 }
 
+@media (prefers-color-scheme: dark) {
+  .system-overlay .system-sheet {
+    background: #1e2228;
+    color: #e8eef0;
+    color-scheme: dark;
+  }
+
+  .system-overlay .system-sheet :is(button:enabled, input[type='date']) {
+    background: #223538;
+    color: #67d8e8;
+  }
+}
+
 .pdf-view {
   flex: 1 1 0;
   min-height: 0;

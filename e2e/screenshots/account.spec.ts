@@ -103,6 +103,7 @@ test('profile setup', async ({app, page}) => {
     'account-setup-consent',
     app.getButton('Continuar'),
   );
+  await page.getByRole('checkbox').click();
   await captureAfterPress(page, 'account-setup-leave', app.getButton('Cerrar'));
 });
 

@@ -68,8 +68,8 @@ test('the list without appointments', async ({app, page, account}) => {
   await app.getButton('Reintentar').click();
   await expect(app.getByText('No tienes citas próximas')).toBeVisible();
   await captureScreen(page, 'appointments-empty');
-  await page.getByRole('radio', {name: 'Anteriores'}).click();
-  await expect(app.getByText('Aún no tienes citas anteriores')).toBeVisible();
+  await page.getByRole('radio', {name: 'Pasadas'}).click();
+  await expect(app.getByText('Aún no tienes citas pasadas')).toBeVisible();
   await captureScreen(page, 'appointments-past-empty');
 });
 
@@ -90,7 +90,7 @@ test('late and past appointments', async ({app, page, account}) => {
   const {id} = await bookInOneHour(account);
   await app.launchAs(account);
   await app.openTab('Appointments');
-  await page.getByRole('radio', {name: 'Anteriores'}).click();
+  await page.getByRole('radio', {name: 'Pasadas'}).click();
   await expect(app.getByText('Cancelada')).toHaveCount(2);
   await captureScreen(page, 'appointments-past');
   await app

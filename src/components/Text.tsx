@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {Text as NativeText, type TextProps as NativeProps} from 'react-native';
 
 import {
@@ -24,6 +25,18 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.8,
 };
 
+const LONG_WORD = /[a-záéíóúñ]{16}/i;
+/** The size at which "Electrocardiograma" fits a card at 320 points. */
+const LONG_WORD_MAX_FONT_SIZE = 27;
+
+/** Text with a long word scales less, so that the word does not break. */
+function getMaxFontScale(variant: TextVariant, children: ReactNode) {
+  if (typeof children === 'string' && LONG_WORD.test(children)) {
+    return Math.max(1, LONG_WORD_MAX_FONT_SIZE / typography[variant].fontSize);
+  }
+  return MAX_FONT_SCALES[variant];
+}
+
 export function Text({
   variant = 'body',
   weight,
@@ -37,7 +50,7 @@ export function Text({
   const {colors} = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={getMaxFontScale(variant, props.children)}
       {...props}
       style={[
         typography[variant],

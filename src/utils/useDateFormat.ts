@@ -5,6 +5,7 @@ import {useLanguage} from '../i18n';
 import {
   formatDate,
   getDayOffset,
+  toCalendarDate,
   type DateInput,
   type DateStyle,
 } from './dates';
@@ -24,11 +25,17 @@ export function useDateFormat() {
       formatDate: (value: DateInput, style: DateStyle, timeZone?: string) =>
         formatDate(value, style, language, timeZone),
 
-      /** Returns "ayer", "hoy" or "mañana", or else the date in `style`. */
+      /**
+       * Returns "ayer", "hoy" or "mañana", or else the date in `style`. Around midnight, when
+       * `timeZone` and the phone are on different days, those words would name the wrong one.
+       */
       formatRelativeDay(value: DateInput, style: DateStyle, timeZone?: string) {
-        const offset = getDayOffset(value, Date.now(), timeZone);
-        const relativeDay = RELATIVE_DAYS.get(offset);
-        return relativeDay
+        const now = Date.now();
+        const relativeDay = RELATIVE_DAYS.get(
+          getDayOffset(value, now, timeZone),
+        );
+        const isSameDay = toCalendarDate(now, timeZone) === toCalendarDate(now);
+        return relativeDay && isSameDay
           ? t(`common.${relativeDay}`)
           : formatDate(value, style, language, timeZone);
       },

@@ -95,7 +95,7 @@ var defaultContents = map[string]studyContent{
 	},
 	"colposcopia": {
 		modality: api.ModalityColposcopy,
-		reportText: "Colposcopia adecuada, con zona de transformación tipo 1. Sin áreas acetoblancas ni vasos atípicos." +
+		reportText: "Colposcopía adecuada, con zona de transformación tipo 1. Sin áreas acetoblancas ni vasos atípicos." +
 			"\n\nConclusión: hallazgos normales.",
 	},
 }

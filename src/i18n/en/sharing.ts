@@ -15,6 +15,7 @@ export const sharing = {
     message:
       'I’m sharing these lab results with you. The link expires on {{date}}: {{url}}',
     shareFailed: 'We couldn’t open the share menu.',
+    notReadyTitle: 'Nothing to share yet',
     notReady: 'You can create a link once a result is ready.',
     listTitle: 'Your links',
     listFailed: 'We couldn’t load your links',

@@ -18,7 +18,7 @@ export const appointments = {
   list: {
     periodFilter: 'Periodo',
     upcoming: 'Próximas',
-    past: 'Anteriores',
+    past: 'Pasadas',
     route: 'Cómo llegar',
     code: 'Mi código',
     empty: {
@@ -27,7 +27,7 @@ export const appointments = {
         message: 'Aparta tu horario y te decimos cómo prepararte.',
       },
       past: {
-        title: 'Aún no tienes citas anteriores',
+        title: 'Aún no tienes citas pasadas',
         message: 'Aquí verás las citas que ya pasaron o que cancelaste.',
       },
     },

@@ -16,6 +16,7 @@ export const sharing = {
     message:
       'Le comparto estos resultados de laboratorio. El enlace vence el {{date}}: {{url}}',
     shareFailed: 'No pudimos abrir el menú para compartir.',
+    notReadyTitle: 'Aún no hay nada que compartir',
     notReady: 'Podrás crear un enlace cuando haya un resultado listo.',
     listTitle: 'Tus enlaces',
     listFailed: 'No pudimos cargar tus enlaces',

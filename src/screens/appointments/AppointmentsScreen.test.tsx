@@ -45,6 +45,17 @@ describe('the Appointments tab', () => {
     ).toBeOnTheScreen();
   });
 
+  it('names the date of a fast while the phone and the branch are on different days', async () => {
+    // It is already January 11 in Mexico City, and still January 10 in Tijuana.
+    jest.setSystemTime(new Date('2027-01-11T07:00:00Z'));
+
+    await openList(buildAppointment(PAID));
+
+    expect(
+      screen.getByText(/Tu ayuno empieza el lunes 11 de enero a las 19:30/),
+    ).toBeOnTheScreen();
+  });
+
   it('names the dependent who has to fast', async () => {
     await openList(
       buildAppointment({forPersonId: MATEO.id, personName: MATEO.fullName}),
@@ -87,7 +98,7 @@ describe('the Appointments tab', () => {
     await openList(buildAppointment({status: 'cancelled'}));
     expect(screen.getByText('No tienes citas próximas')).toBeOnTheScreen();
 
-    await pressControl('radio', 'Anteriores');
+    await pressControl('radio', 'Pasadas');
     await advanceTime();
 
     expect(screen.getByText('Cancelada')).toBeOnTheScreen();
@@ -96,7 +107,7 @@ describe('the Appointments tab', () => {
   it('loads the list on a retry after an error', async () => {
     const {server} = await openList(buildAppointment({status: 'attended'}));
     server.failNext('listAppointments', 'internal_error');
-    await pressControl('radio', 'Anteriores');
+    await pressControl('radio', 'Pasadas');
 
     await pressButton('Reintentar');
 

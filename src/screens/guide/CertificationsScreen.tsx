@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../components';
 import {openTab} from '../../navigation/navigationRef';
+import {formatEmail} from '../auth/email';
 import {CallRow} from '../branches/CallRow';
 import {useExternalLink} from '../branches/useExternalLink';
 import {CertificationCard} from './CertificationCard';
@@ -68,7 +69,7 @@ function LabDetails({profile}: {profile: LabProfile}) {
         <ListRow
           icon="mail-outline"
           title={t('guide.certifications.email')}
-          subtitle={profile.email}
+          subtitle={formatEmail(profile.email)}
           onPress={() =>
             openLink(browser => browser.openUrl(`mailto:${profile.email}`))
           }

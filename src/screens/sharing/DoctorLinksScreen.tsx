@@ -5,6 +5,7 @@ import {useListDoctorLinksQuery} from '../../api/sharing';
 import {
   Button,
   Card,
+  EmptyState,
   Header,
   OfflineBanner,
   Screen,
@@ -20,7 +21,10 @@ import {DoctorLinkList} from './DoctorLinkList';
 import {NewLinkCard, type ValidDays} from './NewLinkCard';
 import {useLinkSharing} from './useLinkSharing';
 
-export function DoctorLinksScreen({route}: ScreenProps<'DoctorLinks'>) {
+export function DoctorLinksScreen({
+  navigation,
+  route,
+}: ScreenProps<'DoctorLinks'>) {
   const {t} = useTranslation();
   const {orderId} = route.params;
   const isOnline = useIsOnline();
@@ -32,13 +36,15 @@ export function DoctorLinksScreen({route}: ScreenProps<'DoctorLinks'>) {
   );
   const {createdLinks, createAndShareLink, shareLink} = useLinkSharing(orderId);
   const [validDays, setValidDays] = useState<ValidDays>(7);
+  const hasReadyStudy = orderQuery.order?.studies.some(isStudyReady);
+  const isEmpty = !hasReadyStudy && linksQuery.currentData?.length === 0;
 
   return (
     <Screen
       header={<Header title={t('sharing.links.title')} />}
       onRefresh={hasAccess ? linksQuery.refetch : undefined}
       footer={
-        orderQuery.order?.studies.some(isStudyReady) && (
+        hasReadyStudy && (
           <Button
             icon="link-outline"
             label={t('sharing.links.create')}
@@ -48,21 +54,31 @@ export function DoctorLinksScreen({route}: ScreenProps<'DoctorLinks'>) {
         )
       }>
       <OrderContent query={orderQuery} skeleton={<NewLinkSkeleton />}>
-        {order => (
-          <>
-            <OfflineBanner />
-            <NewLinkCard
-              order={order}
-              validDays={validDays}
-              onChange={setValidDays}
+        {order =>
+          isEmpty ? (
+            <EmptyState
+              icon="link-outline"
+              badgeIcon="time"
+              title={t('sharing.links.notReadyTitle')}
+              message={t('sharing.links.notReady')}
+              action={{label: t('common.back'), onPress: navigation.goBack}}
             />
-            <DoctorLinkList
-              query={{...linksQuery, data: linksQuery.currentData}}
-              createdLinks={createdLinks}
-              onShare={shareLink}
-            />
-          </>
-        )}
+          ) : (
+            <>
+              <OfflineBanner />
+              <NewLinkCard
+                order={order}
+                validDays={validDays}
+                onChange={setValidDays}
+              />
+              <DoctorLinkList
+                query={{...linksQuery, data: linksQuery.currentData}}
+                createdLinks={createdLinks}
+                onShare={shareLink}
+              />
+            </>
+          )
+        }
       </OrderContent>
     </Screen>
   );

@@ -9,7 +9,6 @@ import {formatMoney} from '../../utils/money';
 import {joinDetails} from '../../utils/text';
 import {StudyBadges} from './StudyBadges';
 import {CATEGORY_ICONS} from './studyIcons';
-import {StudyName} from './StudyName';
 
 interface StudyCardProps {
   study: Study;
@@ -36,7 +35,7 @@ export const StudyCard = memo(function StudyCardContent({
       <Column style={styles.texts}>
         <Row stackOnLargeText align="flex-start" gap="sm">
           <Column fill>
-            <StudyName variant="bodyStrong" name={study.name} />
+            <Text variant="bodyStrong">{study.name}</Text>
           </Column>
           <Text weight="bold">{formatMoney(study.priceMXN)}</Text>
         </Row>

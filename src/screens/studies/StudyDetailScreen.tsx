@@ -26,7 +26,6 @@ import {useAddToCart} from '../checkout/useAddToCart';
 import {PackageContents} from './PackageContents';
 import {PreparationCard} from './PreparationCard';
 import {StudyFacts} from './StudyFacts';
-import {StudyName} from './StudyName';
 import {useStudies} from './useStudies';
 
 export function StudyDetailScreen({
@@ -83,7 +82,9 @@ export function StudyDetailScreen({
       <OfflineBanner lastUpdatedAt={catalog.updatedAt} />
       {isLargeText && (
         <Card>
-          <StudyName role="heading" variant="heading" name={study.name} />
+          <Text role="heading" variant="heading">
+            {study.name}
+          </Text>
           <Text weight="bold">{formatMoney(study.priceMXN)} MXN</Text>
         </Card>
       )}
